@@ -1,0 +1,26 @@
+import { DAY } from '@/Limits';
+import type { EventFields, EventRecord, TimeRange } from '@/types/Calendar';
+import { wallOfDate } from './plainDate';
+import type { Zone } from './zone';
+
+type Timed = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
+
+/** Occurrences of a series share an id, so the start is part of their identity. */
+export const keyOf = (event: Pick<EventRecord, 'id' | 'instanceStart'>): string =>
+    `${event.id}@${event.instanceStart}`;
+
+export const titleOf = (event: Pick<EventFields, 'title'>): string => event.title.trim() || '(No title)';
+
+export const startOf = (event: Omit<Timed, 'endDate'>, zone: Zone): number =>
+    event.allDay ? zone.at(event.startDate) : Date.parse(event.startDate);
+
+/** An all-day event runs from local midnight to local midnight. An end before the start counts as no length. */
+export function rangeOf(event: Timed, zone: Zone): TimeRange {
+    const start = startOf(event, zone);
+    const end = event.allDay ? zone.fromWall(wallOfDate(event.endDate) + DAY) : Date.parse(event.endDate);
+    return { start, end: end > start ? end : start };
+}
+
+/** Whether an event is in a range. One of no length is in the range that holds its start. */
+export const fallsIn = (event: TimeRange, range: TimeRange): boolean =>
+    event.start < range.end && (event.end > range.start || event.start >= range.start);

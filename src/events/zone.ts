@@ -1,0 +1,51 @@
+import { IANAZone } from 'luxon';
+import { DAY, MINUTE } from '@/Limits';
+import type { PlainDate } from '@/types/Calendar';
+import { dateOfWall, wallOfDate } from './plainDate';
+
+/** All local time goes through a Zone: on Hermes, Date's local getters go stale when the phone changes zone. */
+export interface Zone {
+    name: string;
+    toWall(time: number): number;
+    /** A clock reading that occurs twice is its first; one that is skipped moves forward. */
+    fromWall(wall: number): number;
+    dateOf(time: number): PlainDate;
+    /** Minutes after midnight, as the clock shows them. */
+    minutesOf(time: number): number;
+    at(date: PlainDate, minutes?: number): number;
+}
+
+export function createZone(name: string): Zone {
+    const rules = IANAZone.create(name);
+    const lookUp = (time: number) => Math.round(rules.offset(time) * MINUTE);
+
+    // A look-up goes through Intl, which is too slow to do for each event.
+    const dayOffsets = new Map<number, number>();
+    const offsetOnDay = (day: number) => {
+        let offset = dayOffsets.get(day);
+        if (offset === undefined) dayOffsets.set(day, (offset = lookUp(day * DAY)));
+        return offset;
+    };
+    const offsetAt = (time: number) => {
+        const day = Math.floor(time / DAY);
+        const offset = offsetOnDay(day);
+        return offset === offsetOnDay(day + 1) ? offset : lookUp(time);
+    };
+
+    const toWall = (time: number) => time + offsetAt(time);
+    const fromWall = (wall: number) => {
+        const byOldOffset = wall - offsetAt(wall - DAY);
+        if (toWall(byOldOffset) === wall) return byOldOffset;
+        const byNewOffset = wall - offsetAt(wall + DAY);
+        return toWall(byNewOffset) === wall ? byNewOffset : byOldOffset;
+    };
+
+    return {
+        name,
+        toWall,
+        fromWall,
+        dateOf: (time) => dateOfWall(toWall(time)),
+        minutesOf: (time) => Math.floor((((toWall(time) % DAY) + DAY) % DAY) / MINUTE),
+        at: (date, minutes = 0) => fromWall(wallOfDate(date) + minutes * MINUTE),
+    };
+}
