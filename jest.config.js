@@ -16,7 +16,11 @@ module.exports = {
     preset: 'jest-expo',
     roots: ['<rootDir>/tests'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeMocks.js'],
+    setupFiles: [
+        '<rootDir>/tests/support/withoutMissingBuiltins.js',
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/tests/support/nativeMocks.js',
+    ],
     moduleNameMapper: {
         '^@/(.*)$': '<rootDir>/src/$1',
         '^three$': '<rootDir>/node_modules/three/build/three.module.js',

@@ -1,0 +1,3 @@
+import { removeWhatHermesLacks } from './hermes';
+
+removeWhatHermesLacks();
