@@ -30,6 +30,8 @@ export interface Probe {
     /** What the app handed to another app. Nothing is opened. */
     openedLinks: string[];
     setPaint(paint: boolean): void;
+    /** Waits for the browser's own next frame, whatever the test clock is doing. */
+    realFrame(): Promise<number>;
 }
 
 declare global {
@@ -59,10 +61,13 @@ export function installProbe({ limits, paint }: { limits: typeof GL_LIMITS; pain
         prototype;
     let frame = { glCalls: 0, drawCalls: 0, instances: 0 };
 
+    const realRequestFrame = requestAnimationFrame.bind(window);
+
     globalThis.probe = {
         counts,
         frames: [],
         openedLinks: [],
+        realFrame: () => new Promise(realRequestFrame),
         // Unpainted draws are still validated and counted. They only skip the pixels, which are slow in software.
         setPaint(on) {
             paint = on;

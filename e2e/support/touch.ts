@@ -31,7 +31,11 @@ export async function createTouch(page: Page, clock: Clock) {
         await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     };
     const down = (...fingers: Point[]) => send('touchStart', fingers);
-    const move = (...fingers: Point[]) => send('touchMove', fingers);
+    const move = async (...fingers: Point[]) => {
+        await send('touchMove', fingers);
+        // Chromium holds a move until its next frame, and time must not pass before the page has it.
+        await page.evaluate(() => probe.realFrame());
+    };
     const up = () => send('touchEnd', []);
 
     /** Moves the fingers along `path` (0 to 1) in `ms`, and keeps them still for `restMs` before they lift. */
