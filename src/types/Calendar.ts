@@ -63,6 +63,8 @@ export interface EventRecord extends EventFields {
     /** Shared by all occurrences of a series. */
     id: string;
     instanceStart: string;
+    /** For an occurrence that was changed by itself: the startDate that its series had given it. */
+    originalStart?: string;
     /** Also true for an occurrence that was changed by itself and has no rule of its own. */
     recurring: boolean;
     url: string | null;

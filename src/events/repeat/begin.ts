@@ -1,0 +1,34 @@
+import { DAY } from '@/Limits';
+import type { RecurrenceRule } from '@/types/Calendar';
+import { wallOfDate } from '../plainDate';
+import { UserError } from '../UserError';
+import type { Zone } from '../zone';
+import { dayOf, daysAhead, ruleTextOf, shiftedRule } from './rule';
+import type { Series } from './series';
+import { clockOf, movedTo, type Span } from './span';
+
+export const weekdayOfDay = (day: number): number => new Date(day * DAY).getUTCDay();
+
+export function refuseEndBeforeStart(rule: RecurrenceRule, firstDay: number): void {
+    if (rule.endDate && wallOfDate(rule.endDate) < firstDay * DAY) {
+        throw new UserError('The repeat would end before its first event. Choose a later end date.');
+    }
+}
+
+/** Both phones would add a start that is on none of the chosen weekdays as an extra occurrence. */
+function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Zone): Span {
+    if (frequency !== 'weekly' || !daysOfWeek?.length) return span;
+    const weekday = weekdayOfDay(dayOf(span, zone));
+    const wait = Math.min(...daysOfWeek.map((day) => (day - weekday + 7) % 7));
+    const clock = clockOf(span, zone);
+    return wait ? movedTo(span, clock.fromWall(clock.toWall(span.start) + wait * DAY)) : span;
+}
+
+/** The series for a rule that the user chose in their own zone. The event may be kept in another. */
+export function beginSeries(span: Span, rule: RecurrenceRule, userZone: Zone, zone = userZone): Series {
+    if (rule.foreign !== undefined) throw new UserError('This custom repeat cannot be saved here.');
+    const first = aligned(span, rule, userZone);
+    refuseEndBeforeStart(rule, dayOf(first, userZone));
+    const ruleThere = shiftedRule(rule, -daysAhead(first, zone, userZone));
+    return { first, rule: ruleTextOf(ruleThere, first, zone), zone };
+}

@@ -1,0 +1,54 @@
+import { RRule } from 'rrule';
+import { DAY } from '@/Limits';
+import type { Zone } from '../zone';
+import { partsOf, stampOf, textOf, untilOf, withParts } from './ruleParts';
+import { clockOf, type Span } from './span';
+
+export interface Series {
+    first: Span;
+    /** An RRULE value. */
+    rule: string;
+    /** A timed series keeps its clock time in this zone. */
+    zone: Zone;
+}
+
+/** The starts that the rule gives from one time up to and including another. The first always counts. */
+export function startsBetween({ first, rule, zone }: Series, from: number, to: number): number[] {
+    const clock = clockOf(first, zone);
+    const parts = partsOf(rule);
+    const last = Math.min(to, untilOf(parts, clock));
+    const starts = [first.start];
+
+    if (last > first.start && last >= from) {
+        // rrule is given clock readings only: its own zone support depends on the zone of the device.
+        const pattern = new RRule(
+            {
+                ...RRule.parseString(textOf({ ...parts, UNTIL: undefined })),
+                dtstart: new Date(clock.toWall(first.start)),
+            },
+            true,
+        );
+        for (const wall of pattern.between(new Date(from - DAY), new Date(last + DAY), true)) {
+            const start = clock.fromWall(wall.getTime());
+            if (start > first.start && start <= last) starts.push(start);
+        }
+    }
+    return starts.filter((start) => start >= from && start <= to);
+}
+
+export const startsAt = (series: Series, time: number): boolean =>
+    startsBetween(series, time, time).length > 0;
+
+/** The rule for the occurrences before the cut, or null if there are none. */
+export function ruleBefore({ first, rule }: Series, cut: number): string | null {
+    if (cut <= first.start) return null;
+    return withParts(rule, { COUNT: undefined, UNTIL: stampOf(cut - 1000, first.allDay) });
+}
+
+/** The rule for the occurrences from the cut on. Deleted ones before it have still used up their count. */
+export function ruleFrom(series: Series, cut: number): string {
+    const { COUNT } = partsOf(series.rule);
+    if (!COUNT) return series.rule;
+    const used = startsBetween(series, series.first.start, cut - 1).length;
+    return withParts(series.rule, { COUNT: String(Math.max(1, Number(COUNT) - used)) });
+}

@@ -1,0 +1,44 @@
+import { DAY } from '@/Limits';
+import type { EventFields, TimeRange } from '@/types/Calendar';
+import { fallsIn } from '../occurrence';
+import { dateOfWall } from '../plainDate';
+import { createZone, type Zone } from '../zone';
+
+export type Dates = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
+
+/** An event's dates as numbers. All-day ones run from UTC midnight to UTC midnight, the end excluded. */
+export interface Span extends TimeRange {
+    allDay: boolean;
+}
+
+export const utc: Zone = { ...createZone('UTC'), toWall: (time) => time, fromWall: (wall) => wall };
+
+/** The zone in which a span's numbers give its date and clock time. */
+export const clockOf = (span: Pick<Span, 'allDay'>, zone: Zone): Zone => (span.allDay ? utc : zone);
+
+export const startDateOf = (start: number, allDay: boolean): string =>
+    allDay ? dateOfWall(start) : new Date(start).toISOString();
+
+export function spanOf({ startDate, endDate, allDay }: Dates): Span {
+    return { start: Date.parse(startDate), end: Date.parse(endDate) + (allDay ? DAY : 0), allDay };
+}
+
+export function datesOf({ start, end, allDay }: Span): Dates {
+    const last = Math.max(start, allDay ? end - 1 : end);
+    return { startDate: startDateOf(start, allDay), endDate: startDateOf(last, allDay), allDay };
+}
+
+export const movedTo = (span: Span, start: number): Span => ({
+    start,
+    end: start + span.end - span.start,
+    allDay: span.allDay,
+});
+
+export const sameSpan = (a: Span, b: Span): boolean =>
+    a.start === b.start && a.end === b.end && a.allDay === b.allDay;
+
+/** A test for whether a span is in the range, for someone in the given zone. */
+export function within(range: TimeRange, zone: Zone): (span: Span) => boolean {
+    const wallRange = { start: zone.toWall(range.start), end: zone.toWall(range.end) };
+    return (span) => fallsIn(span, span.allDay ? wallRange : range);
+}

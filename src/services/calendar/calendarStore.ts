@@ -1,0 +1,6 @@
+import type { CalendarStore } from '@/types/CalendarStore';
+import { createMemoryStore } from './memory/createMemoryStore';
+
+export const isSampleCalendar: boolean = false;
+
+export const calendarStore: CalendarStore = createMemoryStore({ permission: 'denied' });

@@ -1,0 +1,186 @@
+import { startsAt } from '@/events/repeat/series';
+import { datesOf, spanOf } from '@/events/repeat/span';
+import { UserError } from '@/events/UserError';
+import type { Zone } from '@/events/zone';
+import type { CalendarRef, EventRecord } from '@/types/Calendar';
+import type { CalendarStore, Permission, SavedStart } from '@/types/CalendarStore';
+import { messages } from '../messages';
+import { nearestOccurrence, reachAround } from '../nearestOccurrence';
+import { editOf, refusalsOf, refuse, requireWritable, slotOf, wholeSeconds } from '../writeRules';
+import { deviceZone } from '../zones';
+import { entryOf, occurrenceAt, occurrencesIn, seriesOf, singleRecordOf } from './entry';
+import type { Entry, GivenEvent } from './entry';
+import { editFollowing, editOccurrence, editSingle, headOf, withException } from './entryWrites';
+import type { Rewrite } from './entryWrites';
+
+export interface MemoryOptions {
+    permission?: Permission;
+    /** What the user answers when asked for permission. */
+    answer?: 'granted' | 'denied';
+    calendars?: CalendarRef[];
+    events?: GivenEvent[];
+    /** The device's, if not given. */
+    zone?: Zone;
+}
+
+/** A calendar store with the controls that a test needs to play the phone and other apps. */
+export interface MemoryStore extends CalendarStore {
+    setPermission(permission: Permission): void;
+    /** Every later call answers after this many milliseconds. */
+    setDelay(ms: number): void;
+    /** Every later write fails with this message, until it is null again. */
+    failWrites(message: string | null): void;
+    /** These calendars fail to list. */
+    failCalendars(ids: string[]): void;
+    setCalendars(calendars: CalendarRef[]): void;
+    /** Adds an event or series, or replaces the one with its id. */
+    putEvent(event: GivenEvent): void;
+    removeEvent(id: string): void;
+    notify(): void;
+    entries(): Entry[];
+    setEntries(entries: Entry[]): void;
+}
+
+export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
+    const zone = () => options.zone ?? deviceZone();
+    const listeners = new Set<() => void>();
+    const firstZone = zone();
+    let { permission = 'granted', calendars = [] } = options;
+    let entries = (options.events ?? []).map((event) => entryOf(event, firstZone));
+    let delay = 0;
+    let writeFailure: string | null = null;
+    let failingCalendars: string[] = [];
+    let idCount = 0;
+
+    const notify = () => [...listeners].forEach((listener) => listener());
+    const entryWith = (id: string) => entries.find((entry) => entry.id === id);
+
+    function newId(): string {
+        const id = `event-${++idCount}`;
+        return entryWith(id) ? newId() : id;
+    }
+
+    function replace(id: string, replacements: Entry[]) {
+        entries = [...entries.filter((entry) => entry.id !== id), ...replacements];
+        notify();
+    }
+
+    function commit(id: string, rewrite: Rewrite): SavedStart {
+        replace(id, rewrite.entries);
+        const { startDate, allDay } = datesOf(rewrite.saved);
+        return { startDate, allDay };
+    }
+
+    async function answer<Result>(compute: () => Result): Promise<Result> {
+        if (delay) await new Promise((resolve) => setTimeout(resolve, delay));
+        return compute();
+    }
+    const read = <Result>(compute: () => Result) =>
+        answer(() => {
+            if (permission !== 'granted') refuse(messages.noAccess);
+            return compute();
+        });
+    const write = <Result>(compute: () => Result) =>
+        read(() => {
+            refuse(writeFailure);
+            return compute();
+        });
+
+    function find(event: EventRecord): EventRecord | null {
+        const entry = entryWith(event.id);
+        if (!entry) return null;
+        const series = seriesOf(entry);
+        if (!series) return singleRecordOf(entry);
+        const slot = slotOf(event);
+        return startsAt(series, slot) ? occurrenceAt(entry, series, slot, zone()) : null;
+    }
+
+    function refusals(event: EventRecord) {
+        const writable = calendars.some(({ id, writable }) => id === event.calendarId && writable);
+        const unreadable = event.recurring && entryWith(event.id)?.unreadable;
+        return refusalsOf(writable ? null : messages.readOnly, unreadable ? messages.customRepeat : null);
+    }
+
+    function target(event: EventRecord) {
+        const [entry, current] = [entryWith(event.id), find(event)];
+        if (!entry || current?.recurring !== event.recurring) throw new UserError(messages.gone);
+        return { entry, current, series: seriesOf(entry), slot: slotOf(current) };
+    }
+
+    return {
+        getPermission: () => answer(() => permission),
+        request: () =>
+            answer(() => {
+                if (permission === 'undetermined') permission = options.answer ?? 'granted';
+                return permission;
+            }),
+        listCalendars: () => read(() => calendars),
+        defaultCalendarId: () => read(() => calendars.find(({ writable }) => writable)?.id ?? null),
+        listEvents: (calendarIds, range) =>
+            read(() => {
+                const failedCalendarIds = calendarIds.filter((id) => failingCalendars.includes(id));
+                const wanted = new Set(calendarIds.filter((id) => !failingCalendars.includes(id)));
+                const theirs = entries.filter((entry) => wanted.has(entry.details.calendarId));
+                return { events: occurrencesIn(theirs, range, zone()), failedCalendarIds };
+            }),
+        locate: (event) =>
+            read(() => {
+                if (failingCalendars.includes(event.calendarId)) refuse(messages.notRead);
+                const own = entries.filter((entry) => entry.id === event.id);
+                return (
+                    find(event) ??
+                    nearestOccurrence(event, occurrencesIn(own, reachAround(slotOf(event)), zone()))
+                );
+            }),
+        refusals: (event) => read(() => refusals(event)),
+        create: (fields) =>
+            write(() => {
+                requireWritable(calendars, fields.calendarId);
+                const entry = entryOf({ ...fields, id: newId(), recurrence: null }, zone());
+                const span = wholeSeconds(spanOf(fields));
+                const edit = { details: {}, from: span, to: span, rule: fields.recurrence };
+                return commit(entry.id, editSingle(entry, edit, zone()));
+            }),
+        update: (event, changes, scope) =>
+            write(() => {
+                const { entry, current, series, slot } = target(event);
+                refuse(refusals(current).edit[scope]);
+                const edit = editOf(current, changes, scope);
+                if (edit.details.calendarId) requireWritable(calendars, edit.details.calendarId);
+                if (!series) return commit(entry.id, editSingle(entry, edit, zone()));
+                if (scope === 'this') return commit(entry.id, editOccurrence(entry, slot, edit));
+                return commit(entry.id, editFollowing(entry, series, slot, edit, zone(), newId));
+            }),
+        delete: (event, scope) =>
+            write(() => {
+                if (!find(event)) return;
+                const { entry, current, series, slot } = target(event);
+                refuse(refusals(current).delete[scope]);
+                if (!series) replace(entry.id, []);
+                else if (scope === 'this') replace(entry.id, [withException(entry, slot, null)]);
+                else replace(entry.id, headOf(entry, series, slot));
+            }),
+        openInSystemCalendar: () => Promise.reject(new UserError('The preview has no calendar app to open.')),
+        subscribe(onChange) {
+            listeners.add(onChange);
+            return () => void listeners.delete(onChange);
+        },
+
+        setPermission: (value) => void (permission = value),
+        setDelay: (ms) => void (delay = ms),
+        failWrites: (message) => void (writeFailure = message),
+        failCalendars: (ids) => void (failingCalendars = ids),
+        setCalendars(value) {
+            calendars = value;
+            notify();
+        },
+        putEvent: (event) => replace(event.id, [entryOf(event, zone())]),
+        removeEvent: (id) => replace(id, []),
+        notify,
+        entries: () => entries,
+        setEntries(value) {
+            entries = value;
+            notify();
+        },
+    };
+}

@@ -1,0 +1,101 @@
+import { ruleOf, ruleTextOf, daysAhead, shiftedRule, unreadableRule } from '@/events/repeat/rule';
+import { startsBetween, type Series } from '@/events/repeat/series';
+import { datesOf, movedTo, spanOf, startDateOf, within, type Span } from '@/events/repeat/span';
+import type { Zone } from '@/events/zone';
+import { DAY } from '@/Limits';
+import type { EventFields, EventRecord, TimeRange } from '@/types/Calendar';
+import type { Details } from '../writeRules';
+import { zoneNamed } from '../zones';
+
+export interface Content {
+    details: Details & Pick<EventRecord, 'url' | 'status'>;
+    span: Span;
+}
+
+/** A single event or a whole series, as plain data. It is replaced and never changed. */
+export interface Entry extends Content {
+    id: string;
+    rule: string | null;
+    /** The rule is shown as one that cannot be read. */
+    unreadable?: boolean;
+    zoneName: string;
+    /** Occurrences that were changed by themselves, or deleted (null), by the start that the rule gives them. */
+    exceptions: Record<number, Content | null>;
+}
+
+/** A single event, or a series by its first occurrence. */
+export type GivenEvent = Pick<EventRecord, 'id' | 'calendarId' | 'startDate' | 'endDate'> &
+    Partial<Omit<EventFields, 'title'> & Pick<EventRecord, 'url' | 'status'> & { title: string | null }>;
+
+export function entryOf(event: GivenEvent, zone: Zone): Entry {
+    const { id, calendarId, startDate, endDate, allDay = false, recurrence } = event;
+    const { location = null, notes = null, alarms = [], url = null, status = 'confirmed' } = event;
+    const span = spanOf({ startDate, endDate, allDay });
+    return {
+        id,
+        details: { calendarId, title: event.title ?? '', location, notes, alarms, url, status },
+        span,
+        rule: recurrence ? recurrence.foreign || ruleTextOf(recurrence, span, zone) : null,
+        unreadable: recurrence?.foreign === '',
+        zoneName: zone.name,
+        exceptions: {},
+    };
+}
+
+export const seriesOf = ({ span, rule, zoneName }: Entry): Series | null =>
+    rule === null ? null : { first: span, rule, zone: zoneNamed(zoneName) };
+
+function recordOf(id: string, { details, span }: Content, repeat: Partial<EventRecord>): EventRecord {
+    const dates = datesOf(span);
+    return {
+        id,
+        ...details,
+        ...dates,
+        instanceStart: dates.startDate,
+        recurrence: null,
+        recurring: false,
+        ...repeat,
+    };
+}
+
+const singleRecords = new WeakMap<Entry, EventRecord>();
+
+export function singleRecordOf(entry: Entry): EventRecord {
+    let record = singleRecords.get(entry);
+    if (!record) singleRecords.set(entry, (record = recordOf(entry.id, entry, {})));
+    return record;
+}
+
+/** The occurrence for a start that the rule gives, or null if it was deleted. */
+export function occurrenceAt(entry: Entry, series: Series, slot: number, zone: Zone): EventRecord | null {
+    const exception = entry.exceptions[slot];
+    if (exception === null) return null;
+    if (exception) {
+        const originalStart = startDateOf(slot, entry.span.allDay);
+        return recordOf(entry.id, exception, { recurring: true, originalStart });
+    }
+    const span = movedTo(entry.span, slot);
+    const rule = entry.unreadable ? unreadableRule : ruleOf(series);
+    const recurrence = shiftedRule(rule, daysAhead(span, series.zone, zone));
+    return recordOf(entry.id, { details: entry.details, span }, { recurring: true, recurrence });
+}
+
+export function occurrencesIn(entries: Entry[], range: TimeRange, zone: Zone): EventRecord[] {
+    const inRange = within(range, zone);
+    const records: EventRecord[] = [];
+    for (const entry of entries) {
+        const series = seriesOf(entry);
+        if (!series) {
+            if (inRange(entry.span)) records.push(singleRecordOf(entry));
+            continue;
+        }
+        const { span, exceptions } = entry;
+        const regular = startsBetween(series, range.start - (span.end - span.start) - DAY, range.end + DAY);
+        for (const slot of new Set([...regular, ...Object.keys(exceptions).map(Number)])) {
+            if (!inRange(exceptions[slot]?.span ?? movedTo(span, slot))) continue;
+            const record = occurrenceAt(entry, series, slot, zone);
+            if (record) records.push(record);
+        }
+    }
+    return records;
+}

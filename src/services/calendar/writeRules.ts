@@ -1,0 +1,65 @@
+import { spanOf, type Span } from '@/events/repeat/span';
+import { UserError } from '@/events/UserError';
+import type { CalendarRef, EventFields, EventRecord } from '@/types/Calendar';
+import type { Refusals, Scope } from '@/types/CalendarStore';
+import { messages } from './messages';
+
+/** The fields of an event other than its dates and repeat. */
+export type Details = Pick<EventFields, 'calendarId' | 'title' | 'location' | 'notes' | 'alarms'>;
+
+/** What a save really changes. */
+export interface Edit {
+    details: Partial<Details>;
+    from: Span;
+    to: Span;
+    /** Null removes the repeat, and undefined leaves it. */
+    rule: EventFields['recurrence'] | undefined;
+}
+
+/** Android matches the occurrences of a series to the second. */
+export function wholeSeconds({ start, end, allDay }: Span): Span {
+    if (!(end >= start)) throw new UserError('The event must end after it starts.');
+    return { start: Math.floor(start / 1000) * 1000, end: Math.floor(end / 1000) * 1000, allDay };
+}
+
+export function requireWritable(calendars: CalendarRef[], id: string): void {
+    if (!calendars.some((calendar) => calendar.id === id && calendar.writable)) {
+        throw new UserError(messages.noCalendar);
+    }
+}
+
+export function refuse(reason: string | null): void {
+    if (reason) throw new UserError(reason);
+}
+
+export const refusalsOf = (always: string | null, following: string | null = null): Refusals => ({
+    edit: { this: always, following: always ?? following },
+    delete: { this: always, following: always ?? following },
+});
+
+const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** Sets the user's changes against the event as it is stored now, and drops those that change nothing. */
+export function editOf(current: EventRecord, changes: Partial<EventFields>, scope: Scope): Edit {
+    const real: Partial<EventFields> = Object.fromEntries(
+        Object.entries(changes).filter(
+            ([name, value]) => value !== undefined && !same(value, current[name as keyof EventFields]),
+        ),
+    );
+    const { startDate, endDate, allDay, recurrence, ...details } = real;
+    if (current.recurring && details.calendarId) refuse(messages.seriesCannotMove);
+    if (current.recurring && scope === 'this' && recurrence !== undefined)
+        refuse(messages.ruleNeedsFollowing);
+
+    const from = spanOf(current);
+    const moved = startDate !== undefined || endDate !== undefined || allDay !== undefined;
+    return {
+        details,
+        from,
+        to: moved ? wholeSeconds(spanOf({ ...current, ...real })) : from,
+        rule: recurrence,
+    };
+}
+
+/** The start that the series' rule gives an occurrence, in the form of a Span. */
+export const slotOf = (event: EventRecord): number => Date.parse(event.originalStart ?? event.startDate);
