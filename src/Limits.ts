@@ -13,6 +13,9 @@ export const editorLimits = {
     maxOccurrences: 999,
     maxReminders: 5,
     maxReminderMinutes: 40_320,
+    maxTitleLength: 1000,
+    maxLocationLength: 2000,
+    maxNotesLength: 100_000,
 } as const;
 
 export const LANE_COUNT = 4;

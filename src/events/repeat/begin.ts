@@ -6,6 +6,7 @@ import type { Zone } from '../zone';
 import { dayOf, daysAhead, ruleTextOf, shiftedRule } from './rule';
 import type { Series } from './series';
 import { clockOf, movedTo, type Span } from './span';
+import { daysUntilWeekday } from './weekdays';
 
 export const weekdayOfDay = (day: number): number => new Date(day * DAY).getUTCDay();
 
@@ -19,7 +20,7 @@ export function refuseEndBeforeStart(rule: RecurrenceRule, firstDay: number): vo
 function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Zone): Span {
     if (frequency !== 'weekly' || !daysOfWeek?.length) return span;
     const weekday = weekdayOfDay(dayOf(span, zone));
-    const wait = Math.min(...daysOfWeek.map((day) => (day - weekday + 7) % 7));
+    const wait = daysUntilWeekday(weekday, daysOfWeek);
     const clock = clockOf(span, zone);
     return wait ? movedTo(span, clock.fromWall(clock.toWall(span.start) + wait * DAY)) : span;
 }

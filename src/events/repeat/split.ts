@@ -7,6 +7,7 @@ import { dayOf, ruleOf, untilText, weekdaysText } from './rule';
 import { withParts, type RuleParts } from './ruleParts';
 import { ruleFrom, startsAt, type Series } from './series';
 import { clockOf, movedTo, sameSpan, type Span } from './span';
+import { weekdaysAfterMove } from './weekdays';
 
 /** An edit of "This and following". */
 export interface FollowingEdit {
@@ -47,7 +48,7 @@ function partsAfterMove(series: Series, cut: number, first: Span): RuleParts {
 
     const [oldWeekday, newWeekday] = [oldDay, newDay].map(weekdayOfDay);
     if (rule.daysOfWeek && !rule.daysOfWeek.includes(newWeekday)) {
-        parts.BYDAY = weekdaysText([...rule.daysOfWeek.filter((day) => day !== oldWeekday), newWeekday]);
+        parts.BYDAY = weekdaysText(weekdaysAfterMove(rule.daysOfWeek, oldWeekday, newWeekday));
     }
     return { ...parts, BYMONTH: undefined, BYMONTHDAY: undefined };
 }

@@ -1,0 +1,75 @@
+import type { EventFields } from '@/types/Calendar';
+import type { EditorTask } from '@/types/EditorTask';
+import type { Zone } from '../zone';
+import { alarmsOf, type DraftReminder } from './draftReminders';
+import { draftRepeatOf, ruleOfDraft, type DraftRepeat, type RepeatAnchor } from './draftRepeat';
+import { momentOf, type DraftTimes } from './draftTimes';
+
+/** The editor's form. */
+export interface Draft {
+    title: string;
+    calendarId: string;
+    times: DraftTimes;
+    location: string;
+    notes: string;
+    repeat: DraftRepeat;
+    reminders: DraftReminder[];
+}
+
+/** The task, its form as it opened, and its form now. */
+export interface Editing {
+    task: EditorTask;
+    opened: Draft;
+    draft: Draft;
+    zone: Zone;
+}
+
+export const draftOf = ({ startDate, endDate, allDay, ...fields }: EventFields): Draft => ({
+    title: fields.title,
+    calendarId: fields.calendarId,
+    times: { startDate, endDate, allDay },
+    location: fields.location ?? '',
+    notes: fields.notes ?? '',
+    repeat: draftRepeatOf(fields.recurrence),
+    reminders: fields.alarms.map((alarm) => ({ alarm })),
+});
+
+export const anchorOf = ({ task, opened, draft, zone }: Editing): RepeatAnchor => ({
+    rule: task.fields.recurrence,
+    openedOn: momentOf(opened.times, 'startDate', zone).date,
+    startsOn: momentOf(draft.times, 'startDate', zone).date,
+});
+
+/** Why the repeat cannot be changed: only one occurrence is edited, or the editor cannot express the rule. */
+export function repeatLockOf({ target }: EditorTask): 'oneOccurrence' | 'custom' | null {
+    if (!target?.event.recurring) return null;
+    if (target.scope === 'this') return 'oneOccurrence';
+    return target.event.recurrence?.foreign === undefined ? null : 'custom';
+}
+
+/** Each field in a form that can be compared, whichever way it was written. */
+function fieldsOf({ times, ...draft }: Draft, anchor: RepeatAnchor): EventFields {
+    const normal = (date: string) => (times.allDay ? date : new Date(date).toISOString());
+    return {
+        calendarId: draft.calendarId,
+        title: draft.title.trim(),
+        startDate: normal(times.startDate),
+        endDate: normal(times.endDate),
+        allDay: times.allDay,
+        location: draft.location.trim() || null,
+        notes: draft.notes.trim() || null,
+        recurrence: ruleOfDraft(draft.repeat, anchor),
+        alarms: alarmsOf(draft.reminders),
+    };
+}
+
+/** The fields that the user changed. Weekdays that only followed the start are left to the store. */
+export function changesOf(editing: Editing): Partial<EventFields> {
+    const anchor = anchorOf(editing);
+    const before = fieldsOf(editing.opened, anchor);
+    return Object.fromEntries(
+        Object.entries(fieldsOf(editing.draft, anchor)).filter(
+            ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof EventFields]),
+        ),
+    );
+}

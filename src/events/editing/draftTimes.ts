@@ -1,0 +1,74 @@
+import { HOUR } from '@/Limits';
+import type { EventFields, PlainDate, TimeRange } from '@/types/Calendar';
+import { addDays, daysBetween } from '../plainDate';
+import type { Zone } from '../zone';
+
+export interface DraftTimes extends Pick<EventFields, 'startDate' | 'endDate' | 'allDay'> {
+    /** The times from before "All day" was switched on, so that switching it off brings them back. */
+    setAside?: TimeRange;
+}
+
+/** What the pickers show: a day, and minutes after its midnight. */
+export interface Moment {
+    date: PlainDate;
+    minutes: number;
+}
+
+const USUAL_START_MINUTES = 9 * 60;
+
+export const instantDates = ({ start, end }: TimeRange) => ({
+    startDate: new Date(start).toISOString(),
+    endDate: new Date(end).toISOString(),
+});
+
+const timed = (range: TimeRange): DraftTimes => ({ allDay: false, ...instantDates(range) });
+
+const instantsOf = (times: DraftTimes): TimeRange => ({
+    start: Date.parse(times.startDate),
+    end: Date.parse(times.endDate),
+});
+
+/** An event that ends at midnight does not touch the day that begins there. */
+const daysOf = ({ start, end }: TimeRange, zone: Zone) => ({
+    startDate: zone.dateOf(start),
+    endDate: zone.dateOf(Math.max(start, end - 1)),
+});
+
+export function momentOf(times: DraftTimes, edge: 'startDate' | 'endDate', zone: Zone): Moment {
+    if (times.allDay) return { date: times[edge], minutes: 0 };
+    const time = Date.parse(times[edge]);
+    return { date: zone.dateOf(time), minutes: zone.minutesOf(time) };
+}
+
+/** Keeps the length. An end that is before the start stays put, so that moving the start can mend it. */
+export function withStart(times: DraftTimes, { date, minutes }: Moment, zone: Zone): DraftTimes {
+    const { start, end } = instantsOf(times);
+    if (times.allDay) {
+        const endDate =
+            end < start ? times.endDate : addDays(date, daysBetween(times.startDate, times.endDate));
+        return { ...times, startDate: date, endDate };
+    }
+    const moved = zone.at(date, minutes);
+    return timed({ start: moved, end: end < start ? end : moved + end - start });
+}
+
+export const withEnd = (times: DraftTimes, { date, minutes }: Moment, zone: Zone): DraftTimes => ({
+    ...times,
+    endDate: times.allDay ? date : new Date(zone.at(date, minutes)).toISOString(),
+});
+
+export function withAllDay(times: DraftTimes, allDay: boolean, zone: Zone): DraftTimes {
+    if (allDay === times.allDay) return times;
+    if (allDay) return { allDay, ...daysOf(instantsOf(times), zone), setAside: instantsOf(times) };
+
+    const usualStart = zone.at(times.startDate, USUAL_START_MINUTES);
+    const earlier = times.setAside ?? { start: usualStart, end: usualStart + HOUR };
+    const earlierDays = daysOf(earlier, zone);
+    const onDay = (time: number, edge: 'startDate' | 'endDate') => {
+        const days = daysBetween(earlierDays[edge], times[edge]);
+        return days ? zone.at(addDays(zone.dateOf(time), days), zone.minutesOf(time)) : time;
+    };
+    const start = onDay(earlier.start, 'startDate');
+    const end = onDay(earlier.end, 'endDate');
+    return timed({ start, end: end < start ? start + HOUR : end });
+}

@@ -1,0 +1,22 @@
+import { HOUR } from '@/Limits';
+import type { EventFields, EventRecord } from '@/types/Calendar';
+import { titleOf } from '../occurrence';
+import { instantDates } from './draftTimes';
+import { alarmOf } from './draftReminders';
+
+export const blankFields = (start: number, calendarId: string, reminder: number | null): EventFields => ({
+    calendarId,
+    title: '',
+    ...instantDates({ start, end: start + HOUR }),
+    allDay: false,
+    location: null,
+    notes: null,
+    recurrence: null,
+    alarms: reminder === null ? [] : [alarmOf(reminder)],
+});
+
+export function copiedFields(event: EventRecord, calendarId: string): EventFields {
+    const { startDate, endDate, allDay, location, notes, alarms } = event;
+    const title = `${titleOf(event)} (copy)`;
+    return { calendarId, title, startDate, endDate, allDay, location, notes, recurrence: null, alarms };
+}
