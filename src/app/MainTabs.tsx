@@ -1,0 +1,45 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import Coverable from '@/components/Coverable/Coverable';
+import CapsuleIcon from '@/components/FloatingTabs/CapsuleIcon';
+import FloatingTabs from '@/components/FloatingTabs/FloatingTabs';
+import { suggestPowerSaverOnLowPower } from '@/state/preferences';
+import PreferencesScreen from './PreferencesScreen';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+// The GL context dies on Android when its tab is detached, and on iOS when it is hidden instead.
+const DETACH_INACTIVE = Platform.OS === 'ios';
+
+function TabLayer({ children }: { children: ReactNode }) {
+    return <Coverable covered={!useIsFocused()}>{children}</Coverable>;
+}
+
+export default function MainTabs() {
+    useEffect(() => suggestPowerSaverOnLowPower(), []);
+    return (
+        <Tabs.Navigator
+            detachInactiveScreens={DETACH_INACTIVE}
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
+            tabBar={(props) => <FloatingTabs {...props} />}
+        >
+            <Tabs.Screen name="Timeline" options={{ tabBarIcon: (icon) => <CapsuleIcon {...icon} /> }}>
+                {() => null}
+            </Tabs.Screen>
+            <Tabs.Screen
+                name="Settings"
+                component={PreferencesScreen}
+                options={{
+                    tabBarIcon: ({ focused, ...icon }) => (
+                        <Ionicons name={focused ? 'settings' : 'settings-outline'} {...icon} />
+                    ),
+                }}
+            />
+        </Tabs.Navigator>
+    );
+}

@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import Coverable from '@/components/Coverable/Coverable';
+import NoticeBar from '@/components/NoticeBar/NoticeBar';
+import QuestionDialog from '@/components/QuestionDialog/QuestionDialog';
+import { useQuestion } from '@/state/question';
+
+interface ScreenLayersProps {
+    children: ReactNode;
+}
+
+/** The dialog and the toast are drawn by the topmost screen, because iOS shows a modal above the app's root view. */
+export default function ScreenLayers({ children }: ScreenLayersProps) {
+    const focused = useIsFocused();
+    const question = useQuestion((state) => state.question);
+    return (
+        <>
+            <Coverable covered={!focused || question !== null}>{children}</Coverable>
+            {focused && question && <QuestionDialog question={question} />}
+            {focused && <NoticeBar />}
+        </>
+    );
+}

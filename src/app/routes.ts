@@ -1,0 +1,12 @@
+import type { EditorTask } from '@/types/EditorTask';
+
+export type StackRoutes = {
+    Gate: undefined;
+    Main: undefined;
+    Editor: EditorTask;
+};
+
+export type TabRoutes = {
+    Timeline: undefined;
+    Settings: undefined;
+};

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: {
+        flexGrow: 1,
+        alignSelf: 'center',
+        justifyContent: 'center',
+        width: '100%',
+        maxWidth: 400,
+        padding: 24,
+        gap: 12,
+    },
+    emblem: { alignItems: 'center', marginBottom: 12 },
+    centred: { textAlign: 'center' },
+    buttons: { marginTop: 16, gap: 12 },
+});

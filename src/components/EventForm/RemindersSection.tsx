@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import BodyText from '@/components/BodyText/BodyText';
+import FieldRow from '@/components/FieldRow/FieldRow';
+import ListRow from '@/components/ListRow/ListRow';
+import RoundButton from '@/components/RoundButton/RoundButton';
+import RowGroup from '@/components/RowGroup/RowGroup';
+import TextBox from '@/components/TextBox/TextBox';
+import { alarmOf, alarmsOf, isValidLead, leadOf, type DraftReminder } from '@/events/editing/draftReminders';
+import { ALL_DAY_REMINDER_PRESETS, TIMED_REMINDER_PRESETS } from '@/events/reminderPresets';
+import { reminderWords } from '@/events/reminderWords';
+import { editorLimits } from '@/Limits';
+import { ask } from '@/state/question';
+import { useRegion } from '@/state/region';
+import type { Alarm } from '@/types/Calendar';
+import type { SectionProps } from './sectionProps';
+
+export default function RemindersSection({ editing: { draft }, problems, onChange }: SectionProps) {
+    const { reminders, times } = draft;
+    const region = useRegion();
+    const [now] = useState(Date.now);
+    const full = reminders.length >= editorLimits.maxReminders;
+    const wordsFor = (alarm: Alarm) => reminderWords({ ...times, alarms: [alarm] }, { ...region, now })[0];
+
+    async function add() {
+        const taken = alarmsOf(reminders).map(leadOf);
+        const presets = (times.allDay ? ALL_DAY_REMINDER_PRESETS : TIMED_REMINDER_PRESETS)
+            .filter((minutes) => !taken.includes(minutes))
+            .map(alarmOf);
+        const added = await ask<DraftReminder>({
+            title: 'Add reminder',
+            choices: [
+                ...presets.map((alarm) => ({ label: wordsFor(alarm), value: { alarm } })),
+                { label: 'Another time', value: { typed: '' } },
+            ],
+        });
+        if (added) onChange({ reminders: [...reminders, added] });
+    }
+
+    const removeButton = (index: number) => (
+        <RoundButton
+            icon="close"
+            diameter={32}
+            label={`Remove reminder ${index + 1}`}
+            onPress={() => onChange({ reminders: reminders.toSpliced(index, 1) })}
+        />
+    );
+
+    return (
+        <RowGroup
+            title="Reminders"
+            note={full ? `You can set up to ${editorLimits.maxReminders} reminders.` : undefined}
+        >
+            {reminders.map((entry, index) => {
+                if ('alarm' in entry) {
+                    return (
+                        <FieldRow key={index} label={wordsFor(entry.alarm)}>
+                            {leadOf(entry.alarm) === null ? (
+                                <BodyText size="caption" tone="mutedText">
+                                    Kept as it is
+                                </BodyText>
+                            ) : (
+                                removeButton(index)
+                            )}
+                        </FieldRow>
+                    );
+                }
+                const problem = isValidLead(entry.typed) ? undefined : problems.reminders;
+                return (
+                    <FieldRow key={index} label="Minutes before" problem={problem}>
+                        <TextBox
+                            numeric
+                            autoFocus={!entry.typed}
+                            label={`Reminder ${index + 1}, minutes before`}
+                            value={entry.typed}
+                            invalid={!!problem}
+                            onChangeText={(typed) =>
+                                onChange({ reminders: reminders.with(index, { typed }) })
+                            }
+                        />
+                        {removeButton(index)}
+                    </FieldRow>
+                );
+            })}
+            {!full && <ListRow label="Add reminder" tone="accentText" onPress={add} />}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { themed } from '@/state/appearance';
+import { sizes } from '@/Tokens';
+
+export const useStyles = themed((palette) =>
+    StyleSheet.create({
+        row: {
+            minHeight: 52,
+            paddingHorizontal: sizes.gutter,
+            paddingVertical: 8,
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: 12,
+        },
+        pressed: { backgroundColor: palette.control },
+        swatch: { width: 20, height: 10, borderRadius: 5 },
+        words: { flexGrow: 1, flexShrink: 1 },
+    }),
+);

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { themed } from '@/state/appearance';
+import { radii, sizes } from '@/Tokens';
+
+export const useStyles = themed((palette) =>
+    StyleSheet.create({
+        group: { gap: 6 },
+        aside: { paddingHorizontal: sizes.gutter },
+        rows: { borderRadius: radii.card, overflow: 'hidden', backgroundColor: palette.card },
+    }),
+);

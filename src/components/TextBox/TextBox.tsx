@@ -1,0 +1,31 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '@/state/appearance';
+import { useStyles } from './TextBox.styles';
+
+export interface TextBoxProps extends TextInputProps {
+    label: string;
+    invalid?: boolean;
+    numeric?: boolean;
+}
+
+const FOR_NUMBERS = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+
+export default function TextBox({ label, invalid, numeric, ...input }: TextBoxProps) {
+    const styles = useStyles();
+    const palette = usePalette();
+    return (
+        <TextInput
+            aria-label={label}
+            autoComplete="off"
+            cursorColor={palette.accent}
+            style={[
+                styles.box,
+                numeric && styles.number,
+                input.multiline && styles.lines,
+                invalid && styles.invalid,
+            ]}
+            {...(numeric && FOR_NUMBERS)}
+            {...input}
+        />
+    );
+}

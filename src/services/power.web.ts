@@ -1,0 +1,2 @@
+/** A browser does not tell whether the device is in low-power mode. */
+export const onLowPower = (): (() => void) => () => {};

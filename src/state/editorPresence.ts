@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useEditorPresence = create<{ open: boolean }>(() => ({ open: false }));
