@@ -33,3 +33,18 @@ export const RULER_STEPS = [
     2 * DAY,
     7 * DAY,
 ];
+
+/** What the event card reads and draws. Anything past these is cut on screen only. */
+export const cardLimits = {
+    titleLength: 2000,
+    locationLength: 1000,
+    linkLength: 4000,
+    /** Notes within `unfolded` show whole. Longer ones start as `folded` and open to `expanded`. */
+    notes: {
+        folded: { characters: 150, lines: 3, markup: 12_000 },
+        unfolded: { characters: 260, lines: 6, markup: 12_000 },
+        expanded: { characters: 10_000, lines: 300, markup: 100_000 },
+    },
+    styledRuns: 150,
+    meetingSearchLength: 200_000,
+} as const;
