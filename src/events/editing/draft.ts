@@ -4,6 +4,7 @@ import type { Zone } from '../zone';
 import { alarmsOf, type DraftReminder } from './draftReminders';
 import { draftRepeatOf, ruleOfDraft, type DraftRepeat, type RepeatAnchor } from './draftRepeat';
 import { momentOf, type DraftTimes } from './draftTimes';
+import { editableNotes } from './editableNotes';
 
 /** The editor's form. */
 export interface Draft {
@@ -29,7 +30,7 @@ export const draftOf = ({ startDate, endDate, allDay, ...fields }: EventFields):
     calendarId: fields.calendarId,
     times: { startDate, endDate, allDay },
     location: fields.location ?? '',
-    notes: fields.notes ?? '',
+    notes: editableNotes(fields.notes ?? ''),
     repeat: draftRepeatOf(fields.recurrence),
     reminders: fields.alarms.map((alarm) => ({ alarm })),
 });

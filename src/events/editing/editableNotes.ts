@@ -1,0 +1,16 @@
+import { isHtml, readHtml, type Run } from '../notes/html';
+
+const hidesAddress = ({ text, href }: Run) =>
+    href !== null && !text.includes(href.replace(/^\w+:(\/\/)?|\/$/g, ''));
+
+/** HTML notes as plain text. A link's address is written out, so that saving the text does not lose it. */
+export function editableNotes(stored: string): string {
+    if (!isHtml(stored)) return stored;
+    const { runs } = readHtml(stored, Infinity);
+    const endsLink = (run: Run, index: number) => runs[index + 1]?.href !== run.href;
+    return runs
+        .map((run, index) =>
+            hidesAddress(run) && endsLink(run, index) ? `${run.text} (${run.href})` : run.text,
+        )
+        .join('');
+}
