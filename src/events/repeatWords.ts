@@ -3,6 +3,7 @@ import { startOf } from './occurrence';
 import { weekdayOf, weekOrder } from './plainDate';
 import { WEEKDAY_CODES, weekdaysText } from './repeat/rule';
 import { partsOf, type RuleParts } from './repeat/ruleParts';
+import { WEEKDAY_NAMES } from './weekdayNames';
 import { dateWords, listed, type Reader } from './wording';
 
 export interface RepeatWords {
@@ -16,7 +17,6 @@ interface Pattern {
     skips?: string;
 }
 
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const MONTHS = [
     ...['January', 'February', 'March', 'April', 'May', 'June'],
     ...['July', 'August', 'September', 'October', 'November', 'December'],
@@ -58,7 +58,7 @@ const daysOf = (byDay: string) =>
 
 function weekdaysWords(days: number[], weekStart: number): string {
     if (weekdaysText(days) === WORKDAYS) return 'weekdays';
-    const names = weekOrder(weekStart).flatMap((day) => (days.includes(day) ? WEEKDAYS[day] : []));
+    const names = weekOrder(weekStart).flatMap((day) => (days.includes(day) ? WEEKDAY_NAMES[day] : []));
     return listed(names.length > 2 ? names.map((name) => name.slice(0, 3)) : names);
 }
 
@@ -71,7 +71,7 @@ function monthDayWords(item: string): string | undefined {
 
 function nthWeekdayWords(item: string): string | undefined {
     const position = POSITIONS[Number(item.slice(0, -2))];
-    const weekday = WEEKDAYS[WEEKDAY_CODES.indexOf(item.slice(-2))];
+    const weekday = WEEKDAY_NAMES[WEEKDAY_CODES.indexOf(item.slice(-2))];
     return position && weekday && `${position} ${weekday}`;
 }
 
@@ -82,7 +82,7 @@ function dayInMonthWords({ BYDAY, BYMONTHDAY, BYSETPOS }: RuleParts): string | u
     else if (BYDAY && !BYSETPOS) words = each(BYDAY, nthWeekdayWords);
     else if (BYDAY && BYSETPOS) {
         const days = daysOf(BYDAY) ?? [];
-        const kind = days.length === 1 ? WEEKDAYS[days[0]] : DAY_SETS[weekdaysText(days)];
+        const kind = days.length === 1 ? WEEKDAY_NAMES[days[0]] : DAY_SETS[weekdaysText(days)];
         const positions = each(BYSETPOS, (position) => POSITIONS[Number(position)]);
         words = kind && positions ? [`${listed(positions)} ${kind}`] : undefined;
     }

@@ -7,7 +7,9 @@ const hidesAddress = ({ text, href }: Run) =>
 export function editableNotes(stored: string): string {
     if (!isHtml(stored)) return stored;
     const { runs } = readHtml(stored, Infinity);
-    const endsLink = (run: Run, index: number) => runs[index + 1]?.href !== run.href;
+    // A link that changes style is several runs, with the spaces between them in runs of their own.
+    const endsLink = (run: Run, index: number) =>
+        runs[index + (runs[index + 1]?.text === ' ' ? 2 : 1)]?.href !== run.href;
     return runs
         .map((run, index) =>
             hidesAddress(run) && endsLink(run, index) ? `${run.text} (${run.href})` : run.text,
