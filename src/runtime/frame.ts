@@ -1,0 +1,60 @@
+import { MINUTE } from '@/Limits';
+import { useAgenda } from '@/state/agenda';
+import { usePreferences } from '@/state/preferences';
+import { useRegion } from '@/state/region';
+import { useOwnWrites } from '@/state/selection';
+import { followOpenEvents } from './followOpenEvent';
+import { runFrames, wake } from './frameLoop';
+import { refreshOnScreen } from './onScreen';
+import { advanceReveal, revealForm, settleReveal } from './reveal';
+import { advanceView } from './view';
+import { refreshWorld } from './world';
+
+/** The sky and the halo repeat after this long, so that the shaders' clock stays small and exact. */
+const AMBIENT_PERIOD_MS = 240_000;
+
+/** An angle that goes round once in the period. */
+export const ambient = { phase: 0 };
+
+let draw: (() => void) | null = null;
+
+/** The Canvas signs in here, each time that it gets a GL context. Returns the way to sign out. */
+export function drawWith(drawFrame: () => void): () => void {
+    draw = drawFrame;
+    wake();
+    return () => {
+        if (draw === drawFrame) draw = null;
+    };
+}
+
+function frame(elapsedMs: number): boolean {
+    const gliding = advanceView(elapsedMs);
+    refreshWorld();
+    followOpenEvents();
+    const revealing = advanceReveal(elapsedMs);
+    const alive = revealForm() === 'shatter' && draw !== null;
+    if (alive)
+        ambient.phase = (ambient.phase + (elapsedMs / AMBIENT_PERIOD_MS) * 2 * Math.PI) % (2 * Math.PI);
+    draw?.();
+    refreshOnScreen();
+    return gliding || revealing || alive;
+}
+
+/** Runs the timeline until the returned function is called. Nothing is drawn outside that time. */
+export function runTimeline(): () => void {
+    let minuteTimer: ReturnType<typeof setTimeout>;
+    const wakeEachMinute = () => {
+        wake();
+        minuteTimer = setTimeout(wakeEachMinute, MINUTE - (Date.now() % MINUTE));
+    };
+    const stops = [
+        runFrames(frame),
+        ...[useAgenda, useRegion, usePreferences, useOwnWrites].map((store) => store.subscribe(wake)),
+    ];
+    wakeEachMinute();
+    return () => {
+        stops.forEach((stop) => stop());
+        clearTimeout(minuteTimer);
+        settleReveal();
+    };
+}

@@ -1,0 +1,99 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { MathUtils } from 'three';
+import { floorAt, type Point } from '@/timeline/camera';
+import type { Capsule } from '@/timeline/capsule';
+import { isFlick, timeDragged, turned, zoomed } from '@/timeline/motion';
+import { pick, silhouettesOf, type Touch } from '@/timeline/silhouettes';
+import { timeAt, type ViewState } from '@/timeline/view';
+import type { EventRecord } from '@/types/Calendar';
+import { capsuleTitledAt } from './labels';
+import { revealCapsule } from './reveal';
+import { coast, panBy, restingView, setView, stepDays, stopGlide } from './view';
+import { world } from './world';
+
+export interface PressHandlers {
+    onHoldTime: (time: number) => void;
+    onHoldEvent: (event: EventRecord) => void;
+}
+
+const TAP_SLOP = 10;
+
+function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
+    const capsule = capsuleTitledAt(point);
+    return capsule ? { capsule } : pick(silhouettesOf(world.layout, world.view, world.camera), point);
+}
+
+export const zoomAt = (point: Point, scale: number): void =>
+    setView(zoomed(world.view, scale, floorAt(world.camera, point).x));
+
+/** A clockwise turn of the fingers turns the corridor clockwise, which is a smaller yaw. */
+export const turnBy = (clockwiseDegrees: number): void => setView(turned(world.view, -clockwiseDegrees));
+
+/** Every callback runs on the JS thread, where the scene lives; as worklets they would change copies. */
+export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
+    let touch: { stoppedGlide: boolean; twoFingers: boolean; heading: ViewState; start: Point; last: Point };
+
+    const pan = Gesture.Pan()
+        .runOnJS(true)
+        .maxPointers(1)
+        .minDistance(TAP_SLOP)
+        .onBegin(({ x, y }) => {
+            touch = {
+                heading: restingView(),
+                stoppedGlide: stopGlide(),
+                twoFingers: false,
+                start: { x, y },
+                last: { x, y },
+            };
+        })
+        .onUpdate(({ x, y, numberOfPointers }) => {
+            // iOS may keep a pan going under a second finger.
+            touch.twoFingers ||= numberOfPointers > 1;
+            if (touch.twoFingers) return;
+            const { last } = touch;
+            const midway = { x: (x + last.x) / 2, y: (y + last.y) / 2 };
+            panBy(timeDragged(world.view, world.camera, midway, { x: x - last.x, y: y - last.y }));
+            touch.last = { x, y };
+        })
+        .onEnd(({ velocityX, velocityY }, succeeded) => {
+            const { start, last, heading, twoFingers } = touch;
+            if (!succeeded || twoFingers) return;
+            const timePerSecond = timeDragged(world.view, world.camera, last, { x: velocityX, y: velocityY });
+            const travel = Math.hypot(last.x - start.x, last.y - start.y);
+            if (isFlick(travel, Math.hypot(velocityX, velocityY)))
+                stepDays(Math.sign(timePerSecond), heading);
+            else coast(timePerSecond);
+        });
+
+    // On Android these two go on after one finger lifts, with the focal point jumping to the other.
+    const pinch = Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+            if (numberOfPointers < 2 || !(scaleChange > 0)) return;
+            if (touch) touch.twoFingers = true;
+            zoomAt({ x: focalX, y: focalY }, scaleChange);
+        });
+    const twist = Gesture.Rotation()
+        .runOnJS(true)
+        .onChange(({ rotationChange, numberOfPointers }) => {
+            if (numberOfPointers >= 2) turnBy(MathUtils.radToDeg(rotationChange));
+        });
+
+    const hold = Gesture.LongPress()
+        .runOnJS(true)
+        .onStart((point) => {
+            const hit = capsuleAt(point);
+            if (!hit) onHoldTime(timeAt(world.view, floorAt(world.camera, point).x));
+            else if (hit.capsule.overflow) revealCapsule(hit.capsule, hit.touch);
+            else onHoldEvent(hit.capsule.entries[0].event);
+        });
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(TAP_SLOP)
+        .onEnd((point, succeeded) => {
+            const hit = succeeded && !touch?.stoppedGlide && capsuleAt(point);
+            if (hit) revealCapsule(hit.capsule, hit.touch);
+        });
+
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch, twist), hold, tap);
+}

@@ -1,0 +1,31 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { HOUR } from '@/Limits';
+import { isAppActive, onAppActivity } from '@/services/appActivity';
+import { followCalendar } from '@/state/agenda';
+import { useEditorPresence } from '@/state/editorPresence';
+import { runTimeline } from './frame';
+import { closeReveal } from './reveal';
+import { showTime } from './view';
+
+const RETURN_TO_NOW_AFTER = HOUR;
+
+function returnToNowAfterAbsence(): () => void {
+    let leftAt: number | null = null;
+    return onAppActivity((active) => {
+        if (!active) return void (leftAt ??= Date.now());
+        const longGone = leftAt !== null && Date.now() - leftAt >= RETURN_TO_NOW_AFTER;
+        leftAt = null;
+        if (!longGone || useEditorPresence.getState().open) return;
+        closeReveal();
+        showTime(Date.now());
+    });
+}
+
+/** Runs the timeline while it can be seen, and says whether that is now. iOS freezes on GL calls from an inactive app. */
+export function useTimelineRunning(screenFocused: boolean): boolean {
+    const running = useSyncExternalStore(onAppActivity, isAppActive) && screenFocused;
+    useEffect(followCalendar, []);
+    useEffect(returnToNowAfterAbsence, []);
+    useEffect(() => (running ? runTimeline() : undefined), [running]);
+    return running;
+}

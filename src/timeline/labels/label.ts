@@ -1,0 +1,62 @@
+import type { Point } from '../camera';
+
+export interface Box extends Point {
+    width: number;
+    height: number;
+}
+
+/** What React renders for a label. Anything that changes it also changes its key. */
+export interface LabelFace {
+    key: string;
+    kind: 'time' | 'date' | 'now' | 'count' | 'title';
+    text: string;
+    width: number;
+    height: number;
+    align: 'left' | 'center' | 'right';
+    /** A title's second line, and its calendar's colour. */
+    detail?: string;
+    color?: string;
+    /** The line from a title to its capsule, relative to the label. */
+    leader?: Box;
+    struck?: boolean;
+}
+
+/** A label is pinned to a place in the corridor, with its top left corner at an offset from it on screen. */
+export interface Label {
+    face: LabelFace;
+    time: number;
+    y: number;
+    z: number;
+    offset: Point;
+    /** For a title: its capsule, and which of the possible places it took. */
+    owner?: { key: string; placement: number };
+}
+
+export const LABEL_LINE = 16;
+export const DETAIL_LINE = 14;
+
+export const boxesMeet = (a: Box, b: Box, gap = 0): boolean =>
+    a.x < b.x + b.width + gap &&
+    b.x < a.x + a.width + gap &&
+    a.y < b.y + b.height + gap &&
+    b.y < a.y + a.height + gap;
+
+/** Advances of Inter's bold letters in ems, by class, rounded up. Other scripts and emoji are square. */
+function advanceOf(letter: string): number {
+    if (" ijlI.,:;'!|".includes(letter)) return 0.29;
+    if ('frt1()-/'.includes(letter)) return 0.43;
+    if ('mwMW@%&'.includes(letter)) return 0.96;
+    if (letter >= 'a' && letter <= 'z') return 0.61;
+    if (letter >= '0' && letter <= '9') return 0.66;
+    return letter < '\u2200' ? 0.73 : 1.15;
+}
+
+/** A phone can only measure text by laying it out, which is too late for choosing where it goes. */
+export function textWidth(text: string, fontSize: number, limit = Infinity): number {
+    let width = 2;
+    for (const letter of text) {
+        width += advanceOf(letter) * fontSize;
+        if (width >= limit) return limit;
+    }
+    return Math.ceil(width);
+}

@@ -1,0 +1,20 @@
+import type { Formats } from '@/events/formats';
+import type { Camera } from '../camera';
+import type { Tick } from '../ruler';
+import type { Silhouette } from '../silhouettes';
+import type { ViewState } from '../view';
+import type { Box } from './label';
+
+/** All that the placing of labels depends on. */
+export interface LabelScene {
+    view: ViewState;
+    camera: Camera;
+    ticks: Tick[];
+    silhouettes: Silhouette[];
+    now: number;
+    formats: Formats;
+    /** The user's text size, as far as labels follow it. */
+    textScale: number;
+    /** Covered by a banner. */
+    reserved: Box | null;
+}

@@ -1,0 +1,113 @@
+import { MathUtils } from 'three';
+import { MIN_RULER_SPACING } from '@/Limits';
+import { typeSizes } from '@/Tokens';
+import { project, stretchOnScreen, type Point } from '../camera';
+import { RULER_Z } from '../ruler';
+import { FLOOR_HALF_WIDTH } from '../tracks';
+import { xOf } from '../view';
+import { boxesMeet, LABEL_LINE, textWidth, type Box, type Label } from './label';
+import type { LabelScene } from './labelScene';
+
+type RulerKind = 'time' | 'date' | 'now';
+
+interface Placed {
+    label: Label;
+    box: Box;
+    at: Point;
+}
+
+const PADDING: Record<RulerKind, Point> = { time: { x: 0, y: 0 }, date: { x: 7, y: 2 }, now: { x: 8, y: 3 } };
+const EDGE = 4;
+const GAP = 3;
+/** Where a date is in its way, the now label stands further out. */
+const NOW_PUSHES = [0, 30, 62];
+
+/** Dates come first, then now, then times. None ever meets another. */
+export function rulerLabels({
+    view,
+    camera,
+    ticks,
+    now,
+    formats,
+    textScale,
+    reserved,
+}: LabelScene): Placed[] {
+    const { viewport } = camera;
+    const { min, max } = stretchOnScreen(camera, 0, FLOOR_HALF_WIDTH);
+    const inSight = ({ time }: { time: number }) => xOf(view, time) >= min && xOf(view, time) <= max;
+    const placed: Placed[] = [];
+
+    const beside = (kind: RulerKind, time: number, text: string, push = 0): Placed => {
+        const x = xOf(view, time);
+        const [rail, at] = [project(camera, x, 0, FLOOR_HALF_WIDTH), project(camera, x, 0, RULER_Z)];
+        const length = Math.hypot(at.x - rail.x, at.y - rail.y);
+        const [outX, outY] = [(at.x - rail.x) / length, (at.y - rail.y) / length];
+        const width = textWidth(text, typeSizes.caption * textScale) + 2 * PADDING[kind].x;
+        const height = Math.ceil(LABEL_LINE * textScale) + 2 * PADDING[kind].y;
+        const reach = Math.min(width / 2 / Math.abs(outX), height / 2 / Math.abs(outY)) + 2 + push;
+        const left = at.x + outX * reach - width / 2;
+        const box = {
+            // A date or now matters enough to slide over the floor's edge instead of off the screen.
+            x: kind === 'time' ? left : MathUtils.clamp(left, EDGE, viewport.width - EDGE - width),
+            y: at.y + outY * reach - height / 2,
+            width,
+            height,
+        };
+        const face = { key: `${kind}:${time}:${text}`, kind, text, width, height, align: 'center' } as const;
+        return {
+            box,
+            at,
+            label: { face, time, y: 0, z: RULER_Z, offset: { x: box.x - at.x, y: box.y - at.y } },
+        };
+    };
+    const fits = ({ box }: Placed, instead?: Placed) =>
+        box.x >= 0 &&
+        box.x + box.width <= viewport.width &&
+        box.y >= viewport.sceneTop &&
+        box.y + box.height <= viewport.sceneBottom &&
+        !(reserved && boxesMeet(box, reserved)) &&
+        placed.every((other) => other === instead || !boxesMeet(box, other.box, GAP));
+    const placeFirst = (options: Placed[]) => {
+        const chosen = options.find((option) => fits(option));
+        if (chosen) placed.push(chosen);
+        return chosen;
+    };
+
+    const seen = ticks.filter((tick) => (tick.major || tick.date) && inSight(tick));
+    if (camera.yawDeg < 0) seen.reverse();
+
+    // Every day gets its number before any gets its weekday, so that a long label never costs a neighbour its own.
+    const days = [...seen.filter(({ major }) => major), ...seen.filter(({ major }) => !major)].flatMap(
+        ({ time, date }) => {
+            const short = date && placeFirst([beside('date', time, formats.date(date, 'day'))]);
+            return short
+                ? [
+                      {
+                          short,
+                          long: beside(
+                              'date',
+                              time,
+                              `${formats.date(date, 'weekday')} ${short.label.face.text}`,
+                          ),
+                      },
+                  ]
+                : [];
+        },
+    );
+    for (const { short, long } of days) if (fits(long, short)) placed[placed.indexOf(short)] = long;
+
+    if (inSight({ time: now })) {
+        const texts = view.spanDays > 3 ? ['Now'] : [`Now ${formats.time(now)}`, 'Now'];
+        placeFirst(NOW_PUSHES.flatMap((push) => texts.map((text) => beside('now', now, text, push))));
+    }
+
+    for (const { time, date } of seen) {
+        if (date) continue;
+        const option = beside('time', time, formats.time(time));
+        const crowds = ({ at, label }: Placed) =>
+            label.face.kind !== 'now' &&
+            Math.hypot(at.x - option.at.x, at.y - option.at.y) < MIN_RULER_SPACING;
+        if (!placed.some(crowds)) placeFirst([option]);
+    }
+    return placed;
+}

@@ -1,0 +1,56 @@
+import { MathUtils } from 'three';
+import { addDays } from '@/events/plainDate';
+import type { Zone } from '@/events/zone';
+import { DAY, HOUR, viewLimits } from '@/Limits';
+import type { PlainDate } from '@/types/Calendar';
+import { floorAt, project, type Camera, type Point } from './camera';
+import type { Schedule } from './schedule';
+import { timeAt, unitsPerMs, type ViewState } from './view';
+
+/** How much a drag across the corridor counts, so that a horizontal one works however steeply it runs. */
+const ACROSS_WEIGHT = 0.45;
+const FLICK_MAX_TRAVEL = 170;
+const FLICK_MIN_SPEED = 550;
+const MORNING_MINUTES = 7 * 60;
+
+/** The time by which a drag moves the view. Along the corridor, the floor stays under the finger. */
+export function timeDragged(view: ViewState, camera: Camera, finger: Point, drag: Point): number {
+    const { x, z } = floorAt(camera, finger);
+    const [a, b] = [project(camera, x - 0.5, 0, z), project(camera, x + 0.5, 0, z)];
+    const pointsPerUnit = Math.hypot(b.x - a.x, b.y - a.y);
+    const [alongX, alongY] = [(b.x - a.x) / pointsPerUnit, (b.y - a.y) / pointsPerUnit];
+    const along = drag.x * alongX + drag.y * alongY;
+    const across = (drag.x * alongY - drag.y * alongX) * alongY;
+    return -(along + across * ACROSS_WEIGHT) / pointsPerUnit / unitsPerMs(view);
+}
+
+/** Travel is in points and speed in points a second. */
+export const isFlick = (travel: number, speed: number): boolean =>
+    travel <= FLICK_MAX_TRAVEL && speed >= FLICK_MIN_SPEED;
+
+/** Divides the span by a pinch's scale, keeping the time at `x` where it is. */
+export function zoomed(view: ViewState, scale: number, x: number): ViewState {
+    const spanDays = MathUtils.clamp(view.spanDays / scale, viewLimits.minSpanDays, viewLimits.maxSpanDays);
+    return { ...view, spanDays, centerTime: timeAt(view, x) - x / unitsPerMs({ spanDays }) };
+}
+
+export const turned = (view: ViewState, degrees: number): ViewState => ({
+    ...view,
+    yawDeg: MathUtils.clamp(view.yawDeg + degrees, -viewLimits.maxYawDeg, viewLimits.maxYawDeg),
+});
+
+/** A moment just inside the range's start, which names the day in view. */
+export function leadingTime({ centerTime, spanDays }: ViewState): number {
+    const span = spanDays * DAY;
+    return centerTime - span / 2 + Math.min(span / 6, 4 * HOUR);
+}
+
+export const dayAfter = (view: ViewState, days: number, zone: Zone): PlainDate =>
+    addDays(zone.dateOf(leadingTime(view)), days);
+
+/** The centre that puts a day's morning, or its first event if that is earlier, at the start of the range. */
+export function centerForMorning(date: PlainDate, spanDays: number, schedule: Schedule, zone: Zone): number {
+    const midnight = zone.at(date);
+    const firstStart = schedule.timed.find(({ start }) => start >= midnight)?.start ?? Infinity;
+    return Math.min(firstStart, zone.at(date, MORNING_MINUTES)) + (spanDays * DAY) / 2;
+}

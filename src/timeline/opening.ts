@@ -1,0 +1,57 @@
+import { MathUtils } from 'three';
+import type { Capsule } from './capsule';
+import type { Touch } from './silhouettes';
+
+export type RevealForm = 'shatter' | 'scale' | 'fade';
+
+/** A capsule that is opening, open or closing. Everything drawn for it is a function of these values. */
+export interface Opening {
+    capsule: Capsule;
+    /** Decides how it breaks. */
+    seed: number;
+    /** As on the capsule: 0 to 1 along its axis, and -1 to 1 across. */
+    touch: { along: number; across: Touch['across'] };
+    progress: number;
+    /** 'hurrying' closes faster, to make way for another. 'held' is under a finger. */
+    course: 'opening' | 'held' | 'closing' | 'hurrying' | 'scattering';
+    /** 0 to 1, as the fragments of a removed event fly off. */
+    scatter: number;
+}
+
+/** The beats of the break-open are written in milliseconds of this. */
+export const OPEN_MS = 850;
+export const BURST_MS = 280;
+
+const OPEN_DURATION: Record<RevealForm, number> = { shatter: OPEN_MS, scale: 380, fade: 260 };
+const SPEED = { opening: 1, held: 0, closing: -OPEN_MS / 550, hurrying: -2, scattering: 0 };
+const SCATTER_SPEED = 1.25;
+
+/** How much of the card and the dimmed backdrop it calls for. */
+export const presenceOf = ({ progress, scatter }: Opening): number => progress * (1 - scatter);
+
+export const isLeaving = ({ course }: Opening): boolean => course !== 'opening' && course !== 'held';
+
+export const isOver = (opening: Opening): boolean => isLeaving(opening) && presenceOf(opening) === 0;
+
+export const isStill = ({ course, progress }: Opening): boolean =>
+    course === 'held' || (course === 'opening' && progress === 1);
+
+export function advanceOpening(opening: Opening, elapsedMs: number, form: RevealForm): void {
+    const step = elapsedMs / OPEN_DURATION[form];
+    if (opening.course === 'scattering')
+        opening.scatter = Math.min(1, opening.scatter + step * SCATTER_SPEED);
+    else if (opening.course !== 'held')
+        opening.progress = MathUtils.clamp(opening.progress + step * SPEED[opening.course], 0, 1);
+}
+
+/** A released drag closes if, at its speed, it would soon be past the point of no return. */
+export const releaseCloses = (progress: number, progressPerSecond: number): boolean =>
+    progress + progressPerSecond * 0.2 < 0.72;
+
+/** FNV-1a of the capsule's key, so that an event always breaks in the same way. */
+export function seedOf(key: string): number {
+    let hash = 0x811c9dc5;
+    for (let index = 0; index < key.length; index++)
+        hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);
+    return (hash ^ (hash >>> 15)) >>> 0;
+}

@@ -1,0 +1,23 @@
+/** At or below this progress the card is wholly invisible, so its content can be swapped. */
+export const CARD_ENTRY = 0.36;
+
+/** Where a capsule breaks open, in points from the screen's top left. */
+export interface Stage {
+    x: number;
+    y: number;
+    /** The shell's radius. */
+    radius: number;
+    /** Where the halo of fragments ends. */
+    bottom: number;
+}
+
+/** The halo's half-width and half-height, in shell radii. */
+const HALO = { width: 3.3, height: 2.95 };
+
+/** `top` is the safe area's top inset. The halo takes the screen's width or its upper half, whichever is less. */
+export function stageFor({ width, height, top }: { width: number; height: number; top: number }): Stage {
+    const room = height / 2 - top;
+    const radius = Math.min(width / 2 / HALO.width, room / 2 / HALO.height, 100);
+    const y = top + room / 2 + 4;
+    return { x: width / 2, y, radius, bottom: y + radius * HALO.height };
+}
