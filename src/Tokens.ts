@@ -45,6 +45,9 @@ const light: Palette = {
 
 export const palettes = { dark, light };
 
+/** The break-open's heat, which is the same for every calendar. */
+export const heatColors = { ember: '#FF5C29', gold: '#FFC252', white: '#FFFAEB' } as const;
+
 export const OVERFLOW_COLOR = '#CFC9FF';
 /** For a calendar that reports no usable colour. */
 export const UNSET_CALENDAR_COLOR = '#8F9BFF';

@@ -70,3 +70,11 @@ export function liveStatus(event: Timed & Pick<EventRecord, 'status'>, reader: R
     const words = first === last ? 'now' : `day ${day} of ${daysBetween(first, last) + 1}`;
     return { words, stage: 'running' };
 }
+
+/** For a list: only the hours of an event that lies within `day`. */
+export function briefWhenWords(event: Timed, day: PlainDate | null, reader: Reader): string {
+    const phrases = whenWords(event, reader);
+    const { first, last } = daysOf(rangeOf(event, reader.zone), reader.zone);
+    if (first !== day || last !== day) return phrases.join(' ');
+    return phrases[event.allDay ? 0 : 1];
+}
