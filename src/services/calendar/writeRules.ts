@@ -57,7 +57,11 @@ export function editOf(current: EventRecord, changes: Partial<EventFields>, scop
         details,
         from,
         to: moved ? wholeSeconds(spanOf({ ...current, ...real })) : from,
-        rule: recurrence,
+        // Weekdays that the user chose again after moving the start must not follow it.
+        rule:
+            moved && changes.recurrence?.daysOfWeek && !changes.recurrence.foreign
+                ? changes.recurrence
+                : recurrence,
     };
 }
 
