@@ -1,5 +1,6 @@
 import { useTabBarHeight } from '@/components/FloatingTabs/useTabBarHeight';
 import FormPage from '@/components/FormPage/FormPage';
+import CalendarsGroup from '@/components/PreferenceGroups/CalendarsGroup';
 import DisplayGroup from '@/components/PreferenceGroups/DisplayGroup';
 import PlanningGroup from '@/components/PreferenceGroups/PlanningGroup';
 
@@ -8,6 +9,7 @@ export default function PreferencesScreen() {
         <FormPage title="Settings" bottomInset={useTabBarHeight()}>
             <DisplayGroup />
             <PlanningGroup />
+            <CalendarsGroup />
         </FormPage>
     );
 }

@@ -1,5 +1,10 @@
+import { startOf } from '@/events/occurrence';
+import { closeReveal, scatterReveal } from '@/runtime/reveal';
+import { showTime } from '@/runtime/view';
 import { calendarStore } from '@/services/calendar/calendarStore';
 import { setCalendarShown } from '@/state/preferences';
+import { useRegion } from '@/state/region';
+import { duringOwnWrite } from '@/state/selection';
 import type { EventFields, EventRecord } from '@/types/Calendar';
 import type { SavedStart, Scope } from '@/types/CalendarStore';
 import type { EditorTask } from '@/types/EditorTask';
@@ -9,10 +14,17 @@ async function write({ fields, target }: EditorTask, changes: Partial<EventField
     return Object.keys(changes).length ? calendarStore.update(target.event, changes, target.scope) : fields;
 }
 
-export async function saveEvent(task: EditorTask, changes: Partial<EventFields>): Promise<void> {
-    await write(task, changes);
-    setCalendarShown(changes.calendarId ?? task.fields.calendarId, true);
-}
+/** Writes the event, then turns the timeline to it. */
+export const saveEvent = (task: EditorTask, changes: Partial<EventFields>): Promise<void> =>
+    duringOwnWrite(async () => {
+        const saved = await write(task, changes);
+        closeReveal();
+        setCalendarShown(changes.calendarId ?? task.fields.calendarId, true);
+        showTime(startOf(saved, useRegion.getState().zone));
+    });
 
 export const deleteEvent = (event: EventRecord, scope: Scope): Promise<void> =>
-    calendarStore.delete(event, scope);
+    duringOwnWrite(async () => {
+        await calendarStore.delete(event, scope);
+        scatterReveal();
+    });

@@ -1,6 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Platform, Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { chromeOpacity } from '@/runtime/reveal';
 import { usePalette } from '@/state/appearance';
+import { useSelection } from '@/state/selection';
 import { useStyles } from './FloatingTabs.styles';
 import { useTabBarHeight } from './useTabBarHeight';
 
@@ -12,12 +15,14 @@ export default function FloatingTabs({ state, descriptors, navigation, insets }:
     const styles = useStyles();
     const palette = usePalette();
     const size = { height: useTabBarHeight(), paddingBottom: insets.bottom };
+    const away = useSelection(({ phase }) => phase === 'opening' || phase === 'open');
+    const fade = useAnimatedStyle(() => ({ opacity: chromeOpacity.value }));
 
     return (
-        <View
+        <Animated.View
             role="tablist"
-
-            style={[styles.bar, size]}
+            aria-hidden={away}
+            style={[styles.bar, size, away && styles.away, fade]}
         >
             {state.routes.map(({ key, name }, index) => {
                 const focused = index === state.index;
@@ -28,7 +33,7 @@ export default function FloatingTabs({ state, descriptors, navigation, insets }:
                         role={TAB_ROLE}
                         aria-label={name}
                         aria-selected={focused}
-
+                        disabled={away}
                         onPress={() => navigation.navigate(name)}
                         android_ripple={{ color: palette.ripple, borderless: true, radius: 32 }}
                         style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
@@ -39,6 +44,6 @@ export default function FloatingTabs({ state, descriptors, navigation, insets }:
                     </Pressable>
                 );
             })}
-        </View>
+        </Animated.View>
     );
 }
