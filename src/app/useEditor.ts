@@ -48,6 +48,7 @@ export function useEditor(openedWith: EditorTask) {
         if (write.current !== 'none') return;
         write.current = 'running';
         setSaving(true);
+        Keyboard.dismiss();
         clearNotice();
         try {
             await saveEvent(task, changes);

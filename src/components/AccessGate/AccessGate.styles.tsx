@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
         padding: 24,
         gap: 12,
     },
-    emblem: { alignItems: 'center', marginBottom: 12 },
+    emblem: { alignSelf: 'center', width: 104, height: 104, borderRadius: 24, marginBottom: 12 },
     centred: { textAlign: 'center' },
     buttons: { marginTop: 16, gap: 12 },
 });

@@ -1,9 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { Image, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import BodyText from '@/components/BodyText/BodyText';
-import CapsuleIcon from '@/components/FloatingTabs/CapsuleIcon';
 import PillButton from '@/components/PillButton/PillButton';
-import { usePalette } from '@/state/appearance';
 import { styles } from './AccessGate.styles';
 
 interface AccessGateProps {
@@ -13,13 +11,10 @@ interface AccessGateProps {
 }
 
 export default function AccessGate({ denied, onAllow, onOpenSettings }: AccessGateProps) {
-    const palette = usePalette();
     return (
         <SafeAreaView style={styles.screen}>
             <ScrollView contentContainerStyle={styles.content}>
-                <View aria-hidden style={styles.emblem}>
-                    <CapsuleIcon focused color={palette.accent} size={88} />
-                </View>
+                <Image aria-hidden source={require('../../../assets/icons/app.png')} style={styles.emblem} />
                 <BodyText role="heading" size="heading" weight="bold" style={styles.centred}>
                     {denied ? 'Calendar access was denied' : 'See your days as capsules'}
                 </BodyText>

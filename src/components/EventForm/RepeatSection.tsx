@@ -22,7 +22,7 @@ const FREQUENCIES: Choice<DraftRepeat['frequency']>[] = [
 const ENDINGS: Choice<DraftRepeat['ends']>[] = [
     { label: 'Never', value: 'never' },
     { label: 'On a date', value: 'onDate' },
-    { label: 'After a number of times', value: 'afterCount' },
+    { label: 'After a count', value: 'afterCount' },
 ];
 
 const UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' };

@@ -13,7 +13,6 @@ export const useStyles = themed((palette) =>
             gap: 12,
         },
         pressed: { backgroundColor: palette.control },
-        swatch: { width: 20, height: 10, borderRadius: 5 },
         words: { flexGrow: 1, flexShrink: 1 },
     }),
 );

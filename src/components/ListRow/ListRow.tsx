@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import BodyText from '@/components/BodyText/BodyText';
+import Swatch from '@/components/Swatch/Swatch';
 import { usePalette } from '@/state/appearance';
 import { useStyles } from './ListRow.styles';
 
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
+    ref?: Ref<View>;
     label: string;
     detail?: string;
     /** A calendar's colour, drawn as a small capsule. */
@@ -26,7 +28,7 @@ export default function ListRow({ label, detail, color, tone, children, ...press
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}
             {...pressable}
         >
-            {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
+            {color && <Swatch color={color} />}
             <View style={styles.words}>
                 <BodyText tone={pressable.disabled ? 'mutedText' : tone}>{label}</BodyText>
                 {!!detail && (

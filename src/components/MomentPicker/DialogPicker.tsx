@@ -6,13 +6,14 @@ import { showNotice } from '@/state/notice';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { useStyles } from './MomentPicker.styles';
-import { nativePickerProps, wordsFor, type MomentPickerProps } from './pickerProps';
+import { nativePickerProps, type MomentPickerProps } from './pickerProps';
+import { useMomentWords } from './useMomentWords';
 
 /** Android's pickers are dialogs, opened by a call: as components they reopen whenever they are rendered. */
 export default function DialogPicker(props: MomentPickerProps) {
     const styles = useStyles();
     const { zone, formats } = useRegion();
-    const words = wordsFor(props, formats);
+    const words = useMomentWords(props);
 
     const open = () =>
         DateTimePickerAndroid.open({
@@ -31,7 +32,9 @@ export default function DialogPicker(props: MomentPickerProps) {
             android_ripple={{ color: usePalette().ripple, foreground: true }}
             style={styles.chip}
         >
-            <BodyText tone={props.disabled ? 'mutedText' : 'text'}>{words}</BodyText>
+            <BodyText style={styles.digits} tone={props.disabled ? 'mutedText' : 'text'}>
+                {words}
+            </BodyText>
         </Pressable>
     );
 }

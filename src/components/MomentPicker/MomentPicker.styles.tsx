@@ -5,6 +5,7 @@ import { radii } from '@/Tokens';
 
 export const useStyles = themed((palette) =>
     StyleSheet.create({
+        digits: { fontVariant: ['tabular-nums'] },
         chip: {
             minHeight: MIN_TOUCH_TARGET,
             paddingHorizontal: 10,

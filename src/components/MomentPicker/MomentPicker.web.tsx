@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import BodyText from '@/components/BodyText/BodyText';
 import { MINUTE } from '@/Limits';
 import { usePalette } from '@/state/appearance';
-import { useRegion } from '@/state/region';
 import { typefaces, typeSizes } from '@/Tokens';
 import { useStyles } from './MomentPicker.styles';
-import { wordsFor, type MomentPickerProps } from './pickerProps';
+import type { MomentPickerProps } from './pickerProps';
+import { useMomentWords } from './useMomentWords';
 
 const clockText = (minutes: number) => new Date(minutes * MINUTE).toISOString().slice(11, 16);
 
@@ -15,7 +15,7 @@ export default function MomentPicker(props: MomentPickerProps) {
     const { label, mode, value, disabled, onChange } = props;
     const styles = useStyles();
     const palette = usePalette();
-    const formats = useRegion((region) => region.formats);
+    const words = useMomentWords(props);
     const [typing, setTyping] = useState(false);
 
     function take(input: HTMLInputElement) {
@@ -41,8 +41,8 @@ export default function MomentPicker(props: MomentPickerProps) {
 
     return (
         <View style={styles.chip}>
-            <BodyText aria-hidden tone={disabled ? 'mutedText' : 'text'}>
-                {wordsFor(props, formats)}
+            <BodyText aria-hidden style={styles.digits} tone={disabled ? 'mutedText' : 'text'}>
+                {words}
             </BodyText>
             <input
                 type={mode}

@@ -1,5 +1,4 @@
 import type { Moment } from '@/events/editing/draftTimes';
-import type { Formats } from '@/events/formats';
 import type { Zone } from '@/events/zone';
 
 export interface MomentPickerProps {
@@ -10,9 +9,6 @@ export interface MomentPickerProps {
     disabled?: boolean;
     onChange: (value: Moment) => void;
 }
-
-export const wordsFor = ({ mode, value }: MomentPickerProps, formats: Formats): string =>
-    mode === 'date' ? formats.date(value.date, 'dayMonthYear') : formats.clock(value.minutes);
 
 /** What both phones' pickers take. They are told the zone, because Date's own goes stale on Hermes. */
 export const nativePickerProps = ({ mode, value, onChange }: MomentPickerProps, zone: Zone) => ({

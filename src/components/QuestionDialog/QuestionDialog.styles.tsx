@@ -18,7 +18,12 @@ export const useStyles = themed((palette) =>
             overflow: 'hidden',
             backgroundColor: palette.card,
         },
-        heading: { padding: sizes.gutter, paddingBottom: 8, gap: 6, outlineWidth: 0, outlineStyle: 'solid' },
+        heading: { padding: sizes.gutter, paddingBottom: 12, gap: 6, outlineWidth: 0, outlineStyle: 'solid' },
+        rule: {
+            height: StyleSheet.hairlineWidth,
+            marginHorizontal: sizes.gutter,
+            backgroundColor: palette.control,
+        },
         dismiss: { margin: sizes.gutter, marginTop: 8 },
     }),
 );

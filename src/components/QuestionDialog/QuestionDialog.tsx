@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { Fragment, useEffect, useRef } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BodyText from '@/components/BodyText/BodyText';
@@ -40,23 +40,19 @@ export default function QuestionDialog({ question }: QuestionDialogProps) {
                         </BodyText>
                         {message && <BodyText tone="mutedText">{message}</BodyText>}
                     </View>
-                    {choices.map(({ value, destructive, ...row }, index) =>
-                        current === undefined ? (
-                            <ListRow
-                                key={index}
-                                {...row}
-                                tone={destructive ? 'danger' : 'text'}
-                                onPress={() => answer(index)}
-                            />
-                        ) : (
-                            <RadioRow
-                                key={index}
-                                {...row}
-                                checked={value === current}
-                                onPress={() => answer(index)}
-                            />
-                        ),
-                    )}
+                    {choices.map(({ value, destructive, ...choice }, index) => {
+                        const row = { ...choice, onPress: () => answer(index) };
+                        return (
+                            <Fragment key={index}>
+                                <View style={styles.rule} />
+                                {current === undefined ? (
+                                    <ListRow {...row} tone={destructive ? 'danger' : 'text'} />
+                                ) : (
+                                    <RadioRow {...row} checked={value === current} />
+                                )}
+                            </Fragment>
+                        );
+                    })}
                 </ScrollView>
                 <PillButton label={dismissLabel} onPress={dismiss} style={styles.dismiss} />
             </View>

@@ -6,6 +6,11 @@ export const useStyles = themed((palette) =>
     StyleSheet.create({
         group: { gap: 6 },
         aside: { paddingHorizontal: sizes.gutter },
-        rows: { borderRadius: radii.card, overflow: 'hidden', backgroundColor: palette.card },
+        rows: {
+            paddingVertical: 4,
+            borderRadius: radii.card,
+            overflow: 'hidden',
+            backgroundColor: palette.card,
+        },
     }),
 );

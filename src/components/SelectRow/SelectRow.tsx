@@ -1,7 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useRef } from 'react';
+import type { View } from 'react-native';
+import BodyText from '@/components/BodyText/BodyText';
 import ListRow from '@/components/ListRow/ListRow';
+import Swatch from '@/components/Swatch/Swatch';
+import { moveFocusTo } from '@/services/focus';
 import { usePalette } from '@/state/appearance';
 import { ask, type Choice } from '@/state/question';
+import { styles } from './SelectRow.styles';
 
 interface SelectRowProps<Value> {
     label: string;
@@ -20,21 +26,27 @@ export default function SelectRow<Value>({
     onChange,
 }: SelectRowProps<Value>) {
     const palette = usePalette();
+    const row = useRef<View>(null);
     const current = choices.find((choice) => choice.value === value);
 
     async function choose() {
         const chosen = await ask({ title: label, choices, current: value });
         if (chosen !== undefined) onChange(chosen);
+        moveFocusTo(row.current);
     }
 
     return (
         <ListRow
+            ref={row}
             label={label}
-            detail={current?.label}
-            color={current?.color}
+            aria-label={`${label}, ${current?.label}`}
             disabled={disabled}
             onPress={choose}
         >
+            {current?.color && <Swatch color={current.color} />}
+            <BodyText tone="mutedText" numberOfLines={2} style={styles.value}>
+                {current?.label}
+            </BodyText>
             <Ionicons
                 aria-hidden
                 name={disabled ? 'lock-closed-outline' : 'chevron-down'}
