@@ -9,6 +9,7 @@ import FloatingTabs from '@/components/FloatingTabs/FloatingTabs';
 import { suggestPowerSaverOnLowPower } from '@/state/preferences';
 import PreferencesScreen from './PreferencesScreen';
 import type { TabRoutes } from './routes';
+import TimelineScreen from './TimelineScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -28,9 +29,11 @@ export default function MainTabs() {
             screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
             tabBar={(props) => <FloatingTabs {...props} />}
         >
-            <Tabs.Screen name="Timeline" options={{ tabBarIcon: (icon) => <CapsuleIcon {...icon} /> }}>
-                {() => null}
-            </Tabs.Screen>
+            <Tabs.Screen
+                name="Timeline"
+                component={TimelineScreen}
+                options={{ tabBarIcon: (icon) => <CapsuleIcon {...icon} /> }}
+            />
             <Tabs.Screen
                 name="Settings"
                 component={PreferencesScreen}

@@ -1,5 +1,6 @@
 import { DAY } from '@/Limits';
 import { useRegion } from '@/state/region';
+import type { Viewport } from '@/timeline/camera';
 import { centerForMorning, dayAfter } from '@/timeline/motion';
 import { centerLeadingWith, CORRIDOR_LENGTH, unitsPerMs, type ViewState } from '@/timeline/view';
 import { wake } from './frameLoop';
@@ -28,6 +29,11 @@ function startGlide(next: Glide) {
 
 export function setView(view: ViewState): void {
     world.view = view;
+    wake();
+}
+
+export function setViewport(viewport: Viewport): void {
+    world.viewport = viewport;
     wake();
 }
 

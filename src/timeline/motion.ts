@@ -1,11 +1,12 @@
 import { MathUtils } from 'three';
+import { fallsIn } from '@/events/occurrence';
 import { addDays } from '@/events/plainDate';
 import type { Zone } from '@/events/zone';
-import { DAY, HOUR, viewLimits } from '@/Limits';
+import { DAY, HOUR, MINUTE, viewLimits } from '@/Limits';
 import type { PlainDate } from '@/types/Calendar';
 import { floorAt, project, type Camera, type Point } from './camera';
 import type { Schedule } from './schedule';
-import { timeAt, unitsPerMs, type ViewState } from './view';
+import { around, timeAt, unitsPerMs, type ViewState } from './view';
 
 /** How much a drag across the corridor counts, so that a horizontal one works however steeply it runs. */
 const ACROSS_WEIGHT = 0.45;
@@ -53,4 +54,17 @@ export function centerForMorning(date: PlainDate, spanDays: number, schedule: Sc
     const midnight = zone.at(date);
     const firstStart = schedule.timed.find(({ start }) => start >= midnight)?.start ?? Infinity;
     return Math.min(firstStart, zone.at(date, MORNING_MINUTES)) + (spanDays * DAY) / 2;
+}
+
+/** The nearest (or, with `Math.ceil`, the next) multiple of some minutes on the local clock. */
+export function snapped(time: number, minutes: number, zone: Zone, round = Math.round): number {
+    const wall = zone.toWall(time);
+    return time - wall + round(wall / (minutes * MINUTE)) * minutes * MINUTE;
+}
+
+/** Where "+" starts an event: the next half-hour, on the day in view. */
+export function suggestedStart(view: ViewState, now: number, zone: Zone): number {
+    const next = snapped(now + 1, 30, zone, Math.ceil);
+    if (fallsIn({ start: now, end: now }, around(view, 0.5))) return next;
+    return zone.at(dayAfter(view, 0, zone), zone.minutesOf(next));
 }

@@ -13,9 +13,8 @@ export interface LabelFace {
     width: number;
     height: number;
     align: 'left' | 'center' | 'right';
-    /** A title's second line, and its calendar's colour. */
+    /** A title's second line. */
     detail?: string;
-    color?: string;
     /** The line from a title to its capsule, relative to the label. */
     leader?: Box;
     struck?: boolean;

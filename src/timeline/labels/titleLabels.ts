@@ -103,7 +103,6 @@ export function titleLabels(
                 capsule.key,
                 title,
                 twoLines && detail,
-                capsule.color,
                 struck,
                 width,
                 align,
@@ -115,7 +114,7 @@ export function titleLabels(
                     kind: 'title',
                     text: title,
                     detail: twoLines ? detail : undefined,
-                    color: capsule.color,
+
                     width,
                     height,
                     align,

@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BehindCard from '@/components/BehindCard/BehindCard';
+import TimelineBanner from '@/components/TimelineBanner/TimelineBanner';
+import TimelineBar from '@/components/TimelineBar/TimelineBar';
+import TimelineSurface from '@/components/TimelineSurface/TimelineSurface';
+import { useTimelineRunning } from '@/runtime/useTimelineRunning';
+import { restingView } from '@/runtime/view';
+import { usePalette } from '@/state/appearance';
+import { useRegion } from '@/state/region';
+import { snapped, suggestedStart } from '@/timeline/motion';
+import { useEventActions } from './useEventActions';
+
+const SNAP_MINUTES = 15;
+
+export default function TimelineScreen() {
+    useTimelineRunning(useIsFocused());
+    const { create, showMenu } = useEventActions();
+    const zone = useRegion((state) => state.zone);
+    const createNear = useCallback(
+        (time: number) => create(snapped(time, SNAP_MINUTES, zone)),
+        [create, zone],
+    );
+
+    return (
+        <View collapsable={false} style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().sky }]}>
+            <BehindCard>
+                <TimelineSurface onHoldTime={createNear} onHoldEvent={showMenu} />
+                <TimelineBar onAdd={() => create(suggestedStart(restingView(), Date.now(), zone))} />
+                <TimelineBanner />
+            </BehindCard>
+        </View>
+    );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { themed } from '@/state/appearance';
+import { DETAIL_LINE, LABEL_LINE } from '@/timeline/labels/label';
+import { palettes, radii, typefaces, typeSizes } from '@/Tokens';
+
+export const useStyles = themed((palette) => {
+    const caption = { fontSize: typeSizes.caption, lineHeight: LABEL_LINE, fontFamily: typefaces.semibold };
+    const fine = { fontSize: typeSizes.fine, lineHeight: DETAIL_LINE, fontFamily: typefaces.semibold };
+    // Lifts a title off the ribs behind it.
+    const halo = {
+        textShadowColor: palette.sceneChip,
+        textShadowRadius: 4,
+        textShadowOffset: { width: 0, height: 0 },
+    };
+    return StyleSheet.create({
+        layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
+        label: { position: 'absolute', left: 0, top: 0, justifyContent: 'center' },
+        nowPill: { borderRadius: radii.pill, backgroundColor: palette.accent },
+        datePill: { borderRadius: radii.pill, backgroundColor: palette.sceneChip },
+        time: { ...caption, fontFamily: typefaces.regular, color: palette.rulerText },
+        date: { ...caption, fontFamily: typefaces.bold, color: palette.sceneText },
+        now: { ...caption, color: palette.onAccent },
+        count: { ...fine, fontFamily: typefaces.bold, color: palettes.light.sceneText },
+        title: { ...caption, ...halo, color: palette.sceneText },
+        struck: { textDecorationLine: 'line-through', opacity: 0.8 },
+        detail: { ...fine, ...halo, color: palette.rulerText },
+        leader: { position: 'absolute', borderRadius: 1, backgroundColor: palette.sceneText, opacity: 0.6 },
+    });
+});

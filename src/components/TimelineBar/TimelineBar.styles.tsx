@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { themed } from '@/state/appearance';
+import { sizes } from '@/Tokens';
+
+export const useStyles = themed((palette) =>
+    StyleSheet.create({
+        bar: {
+            position: 'absolute',
+            left: sizes.gutter,
+            right: sizes.gutter,
+            minHeight: sizes.topBar,
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: 8,
+        },
+        titles: { flex: 1 },
+        today: { paddingHorizontal: 14, backgroundColor: palette.sceneControl },
+    }),
+);

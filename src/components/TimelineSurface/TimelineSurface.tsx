@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import CapsuleButtons from '@/components/CapsuleButtons/CapsuleButtons';
+import { useTabBarHeight } from '@/components/FloatingTabs/useTabBarHeight';
+import SceneHost from '@/components/SceneHost/SceneHost';
+import SceneLabels from '@/components/SceneLabels/SceneLabels';
+import { timelineGestures, type PressHandlers } from '@/runtime/gestures';
+import { useMouse } from '@/runtime/useMouse';
+import { setViewport } from '@/runtime/view';
+import { sizes } from '@/Tokens';
+
+/** The scene with its labels, under the gestures that move it. */
+export default function TimelineSurface({ onHoldTime, onHoldEvent }: PressHandlers) {
+    const surface = useRef<View>(null);
+    const gestures = useMemo(() => timelineGestures({ onHoldTime, onHoldEvent }), [onHoldTime, onHoldEvent]);
+    useMouse(surface);
+
+    const [{ width, height }, setSize] = useState(useSafeAreaFrame());
+    const safeTop = useSafeAreaInsets().top;
+    const tabBarHeight = useTabBarHeight();
+    useEffect(() => {
+        if (width > 0)
+            setViewport({
+                width,
+                height,
+                safeTop,
+                sceneTop: safeTop + sizes.topBar,
+                sceneBottom: height - tabBarHeight,
+            });
+    }, [width, height, safeTop, tabBarHeight]);
+
+    return (
+        <GestureDetector gesture={gestures}>
+            <View
+                ref={surface}
+                testID="timeline"
+                collapsable={false}
+                style={StyleSheet.absoluteFill}
+                onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+            >
+                <SceneHost />
+                <SceneLabels />
+                <CapsuleButtons />
+            </View>
+        </GestureDetector>
+    );
+}

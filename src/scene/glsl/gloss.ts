@@ -1,0 +1,36 @@
+/** The capsules' lacquer, shared with the shell so that one can replace the other unseen. For fragment shaders. */
+export const GLOSS = /* glsl */ `
+// All vectors are unit length and in view space. The light is a long strip above the capsule's axis.
+vec3 lacquer(vec3 color, vec3 normal, vec3 toEye, vec3 axis) {
+    vec3 up = direction(cross(toEye, axis));
+    float height = dot(normal, up);
+    float facing = unit(dot(normal, toEye));
+    float endward = abs(dot(normal, axis) + 0.06);
+
+    vec3 body = max(color, vec3(0.11, 0.11, 0.17));
+    vec3 shadow = body * body * vec3(0.38, 0.30, 0.52) + vec3(0.04, 0.02, 0.14);
+    vec3 shaded = mix(shadow, body, rise(-0.6, 0.55, 0.85 * height + 0.32 * facing));
+    shaded += (0.45 * body + 0.1) * bell((height + 0.68) * 5.0) * rise(0.1, 0.6, facing) * 0.8;
+
+    float grazing = 1.0 - facing;
+    vec3 rim = mix(vec3(0.52, 0.46, 1.0), vec3(0.93, 0.92, 1.0), rise(-0.4, 0.7, height));
+    shaded = mix(shaded, rim, grazing * grazing * grazing * 0.8);
+
+    float fromStrip = length(vec2(max(endward - 0.16, 0.0) * 0.3, height - 0.56));
+    float strip = fall(0.085, 0.125, fromStrip) * mix(0.45, 0.95, rise(0.44, 0.64, height));
+    return mix(shaded, vec3(1.0), unit(strip + 0.2 * bell(fromStrip * 3.2)));
+}
+
+// An all-day capsule is tinted glass: clear in the middle, solid at its rim and highlight.
+vec4 finished(vec3 shaded, vec3 color, float facing, float glass) {
+    float glint = rise(0.55, 0.9, min(shaded.r, min(shaded.g, shaded.b)));
+    float solidity = unit(0.42 + 0.9 * (1.0 - facing) + glint);
+    return mix(vec4(shaded, 1.0), vec4(max(shaded, color * 0.95), 1.0) * solidity, glass);
+}
+
+// Android has no multisampling, so the outline is smoothed here.
+float outline(float facing) {
+    float inset = facing * facing;
+    return unit((inset - 0.02) / max(fwidth(inset), 1e-4));
+}
+`;

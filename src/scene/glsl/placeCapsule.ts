@@ -1,0 +1,30 @@
+import { MIN_CAPSULE_LENGTH } from '@/Limits';
+import { MAX_OPENINGS } from '@/runtime/reveal';
+import { CUT_OFF, END_GAP, RADIUS_PER_LENGTH } from '@/timeline/capsule';
+import { FLOOR_CLEARANCE } from '@/timeline/tracks';
+import { float } from './float';
+
+/** `shapeOf` for a whole instanced mesh, so that a pan or pinch changes one uniform. For vertex shaders. */
+export const PLACE_CAPSULE = /* glsl */ `
+in vec4 aTime;  // start and length in hours, greatest radius, glass
+in vec2 aTrack; // y (0 rests on the floor), z
+in vec4 aPaint; // colour, opacity
+uniform float uRadiusCap;
+uniform vec3 uTouched[${MAX_OPENINGS + 1}]; // instance, size, opacity
+
+struct Placed { float from; float to; vec2 track; float radius; float size; float opacity; };
+
+Placed placeCapsule() {
+    float extent = max(${float(MIN_CAPSULE_LENGTH)}, aTime.y * uClock.y);
+    float radius = min(min(aTime.z, uRadiusCap), extent * ${float(RADIUS_PER_LENGTH)});
+    float x = xOfHours(aTime.x);
+    float inset = radius + ${float(END_GAP)};
+    vec2 ends = clamp(vec2(x + inset, x + extent - inset), -${float(CUT_OFF)}, ${float(CUT_OFF)});
+    vec2 state = vec2(1.0, ends.y > -${float(CUT_OFF)} && ends.x < ${float(CUT_OFF)} ? aPaint.a : 0.0);
+    for (int i = 0; i <= ${MAX_OPENINGS}; i++) {
+        if (abs(uTouched[i].x - float(gl_InstanceID)) < 0.5) state *= uTouched[i].yz;
+    }
+    float y = aTrack.x > 0.0 ? aTrack.x : radius + ${float(FLOOR_CLEARANCE)};
+    return Placed(ends.x, ends.y, vec2(y, aTrack.y), radius, state.x, state.y);
+}
+`;

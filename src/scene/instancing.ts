@@ -1,0 +1,54 @@
+import {
+    DynamicDrawUsage,
+    InstancedBufferGeometry,
+    InstancedInterleavedBuffer,
+    InterleavedBufferAttribute,
+    type BufferGeometry,
+} from 'three';
+
+/** Copies of a shape that differ only by `gl_InstanceID`, or by the attributes of an InstanceTable. */
+export function instanced(shape: BufferGeometry, count: number): InstancedBufferGeometry {
+    const geometry = new InstancedBufferGeometry()
+        .setIndex(shape.index)
+        .setAttribute('position', shape.getAttribute('position'));
+    geometry.instanceCount = count;
+    return geometry;
+}
+
+/** A fixed buffer with a row of floats for each instance. It is always sent whole: expo-gl mishandles ranges. */
+export class InstanceTable {
+    private readonly buffer: InstancedInterleavedBuffer;
+    private readonly geometries: InstancedBufferGeometry[] = [];
+
+    /** `columns` gives each attribute's name and size. */
+    constructor(
+        private readonly columns: Record<string, number>,
+        capacity: number,
+    ) {
+        const stride = Object.values(columns).reduce((sum, size) => sum + size);
+        this.buffer = new InstancedInterleavedBuffer(new Float32Array(capacity * stride), stride);
+        this.buffer.setUsage(DynamicDrawUsage);
+    }
+
+    /** Draws the shape once for each row. */
+    geometryOf(shape: BufferGeometry): InstancedBufferGeometry {
+        const geometry = instanced(shape, 1);
+        let offset = 0;
+        for (const [name, size] of Object.entries(this.columns)) {
+            geometry.setAttribute(name, new InterleavedBufferAttribute(this.buffer, size, offset));
+            offset += size;
+        }
+        this.geometries.push(geometry);
+        return geometry;
+    }
+
+    /** With no items, one row of zeros stays, which shaders draw as nothing: a driver warms up only on a real draw. */
+    fill<Item>(items: readonly Item[], rowOf: (item: Item) => number[]): void {
+        const { array, stride, count: capacity } = this.buffer;
+        const count = Math.min(items.length, capacity);
+        array.fill(0, 0, stride);
+        for (let index = 0; index < count; index++) array.set(rowOf(items[index]), index * stride);
+        for (const geometry of this.geometries) geometry.instanceCount = Math.max(1, count);
+        this.buffer.needsUpdate = true;
+    }
+}
