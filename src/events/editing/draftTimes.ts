@@ -1,6 +1,7 @@
 import { HOUR } from '@/Limits';
 import type { EventFields, PlainDate, TimeRange } from '@/types/Calendar';
 import { addDays, daysBetween } from '../plainDate';
+import { daysOf } from '../timeWords';
 import type { Zone } from '../zone';
 
 export interface DraftTimes extends Pick<EventFields, 'startDate' | 'endDate' | 'allDay'> {
@@ -28,12 +29,6 @@ const instantsOf = (times: DraftTimes): TimeRange => ({
     end: Date.parse(times.endDate),
 });
 
-/** An event that ends at midnight does not touch the day that begins there. */
-const daysOf = ({ start, end }: TimeRange, zone: Zone) => ({
-    startDate: zone.dateOf(start),
-    endDate: zone.dateOf(Math.max(start, end - 1)),
-});
-
 export function momentOf(times: DraftTimes, edge: 'startDate' | 'endDate', zone: Zone): Moment {
     if (times.allDay) return { date: times[edge], minutes: 0 };
     const time = Date.parse(times[edge]);
@@ -59,16 +54,17 @@ export const withEnd = (times: DraftTimes, { date, minutes }: Moment, zone: Zone
 
 export function withAllDay(times: DraftTimes, allDay: boolean, zone: Zone): DraftTimes {
     if (allDay === times.allDay) return times;
-    if (allDay) return { allDay, ...daysOf(instantsOf(times), zone), setAside: instantsOf(times) };
+    if (allDay) {
+        const { first, last } = daysOf(instantsOf(times), zone);
+        return { allDay, startDate: first, endDate: last, setAside: instantsOf(times) };
+    }
 
     const usualStart = zone.at(times.startDate, USUAL_START_MINUTES);
     const earlier = times.setAside ?? { start: usualStart, end: usualStart + HOUR };
-    const earlierDays = daysOf(earlier, zone);
-    const onDay = (time: number, edge: 'startDate' | 'endDate') => {
-        const days = daysBetween(earlierDays[edge], times[edge]);
-        return days ? zone.at(addDays(zone.dateOf(time), days), zone.minutesOf(time)) : time;
-    };
-    const start = onDay(earlier.start, 'startDate');
-    const end = onDay(earlier.end, 'endDate');
+    const { first, last } = daysOf(earlier, zone);
+    const later = (time: number, days: number) =>
+        days ? zone.at(addDays(zone.dateOf(time), days), zone.minutesOf(time)) : time;
+    const start = later(earlier.start, daysBetween(first, times.startDate));
+    const end = later(earlier.end, daysBetween(last, times.endDate));
     return timed({ start, end: end < start ? start + HOUR : end });
 }
