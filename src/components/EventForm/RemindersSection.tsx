@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import BodyText from '@/components/BodyText/BodyText';
 import FieldRow from '@/components/FieldRow/FieldRow';
 import ListRow from '@/components/ListRow/ListRow';
@@ -9,6 +8,7 @@ import { alarmOf, alarmsOf, isValidLead, leadOf, type DraftReminder } from '@/ev
 import { ALL_DAY_REMINDER_PRESETS, TIMED_REMINDER_PRESETS } from '@/events/reminderPresets';
 import { reminderWords } from '@/events/reminderWords';
 import { editorLimits } from '@/Limits';
+import { useMinute } from '@/state/minute';
 import { ask } from '@/state/question';
 import { useRegion } from '@/state/region';
 import type { Alarm } from '@/types/Calendar';
@@ -17,7 +17,7 @@ import type { SectionProps } from './sectionProps';
 export default function RemindersSection({ editing: { draft }, problems, onChange }: SectionProps) {
     const { reminders, times } = draft;
     const region = useRegion();
-    const [now] = useState(Date.now);
+    const now = useMinute(false);
     const full = reminders.length >= editorLimits.maxReminders;
     const wordsFor = (alarm: Alarm) => reminderWords({ ...times, alarms: [alarm] }, { ...region, now })[0];
 

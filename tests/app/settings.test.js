@@ -1,0 +1,59 @@
+import { HOLIDAYS, launch, press, settle, WORK } from '../support/appShell';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
+import { useAgenda } from '@/state/agenda';
+import { showNotice } from '@/state/notice';
+import { useSelection } from '@/state/selection';
+
+afterEach(async () => {
+    jest.useRealTimers();
+    useSelection.setState(useSelection.getInitialState());
+    await AsyncStorage.clear();
+});
+
+test('each control stores its setting', async () => {
+    useAgenda.setState({ calendars: [WORK, HOLIDAYS] });
+    await launch();
+    await press('Settings');
+    await press(/^Power Saver/, 'radio');
+    await press('Reduce motion', 'switch');
+    await press('First day of week, Monday');
+    await press('Sunday', 'radio');
+    await press('Default reminder, None');
+    await press('At the start', 'radio');
+    await press('Holidays, Local · Read-only', 'switch');
+    expect(JSON.parse(await AsyncStorage.getItem('settings'))).toEqual({
+        version: 1,
+        displayMode: 'powerSaver',
+        reduceMotion: true,
+        weekStart: 0,
+        defaultReminderMinutes: 0,
+        hiddenCalendarIds: ['holidays'],
+    });
+});
+
+test('while a card is open the tab bar is out of reach and the status bar is light', async () => {
+    await launch();
+    const chrome = () => [
+        screen.queryByRole('button', { name: 'Settings' }) !== null,
+        screen.UNSAFE_getByType(StatusBar).props.barStyle,
+    ];
+    expect(chrome()).toEqual([true, 'dark-content']);
+    await settle(() => useSelection.setState({ phase: 'opening' }));
+    expect(chrome()).toEqual([false, 'light-content']);
+    await settle(() => useSelection.setState({ phase: 'closing' }));
+    expect(chrome()).toEqual([true, 'dark-content']);
+});
+
+test('a toast goes away by itself, and a second one gets its own time', async () => {
+    await launch();
+    jest.useFakeTimers();
+    act(() => showNotice('First'));
+    act(() => jest.advanceTimersByTime(3000));
+    act(() => showNotice('Second'));
+    act(() => jest.advanceTimersByTime(3000));
+    expect(screen.getByText('Second')).toBeVisible();
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.queryByText('Second')).toBeNull();
+});
