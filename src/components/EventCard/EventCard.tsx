@@ -60,8 +60,8 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
     const outside = useMemo(() => tapOutsideGesture(), []);
     useEffect(rehearseWording, []);
     useEffect(() => {
-        if (active) outside.noteOpening();
-    }, [active, outside]);
+        if (phase === 'opening') outside.noteOpening();
+    }, [phase, outside]);
     useEffect(() => (active && !editorOpen ? onBackPress(closeReveal) : undefined), [active, editorOpen]);
     useEffect(() => {
         if (phase === 'open' && !editorOpen) moveFocusTo(titleRef.current);
