@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BehindCard from '@/components/BehindCard/BehindCard';
+import EventCard from '@/components/EventCard/EventCard';
 import TimelineBanner from '@/components/TimelineBanner/TimelineBanner';
 import TimelineBar from '@/components/TimelineBar/TimelineBar';
 import TimelineSurface from '@/components/TimelineSurface/TimelineSurface';
@@ -16,7 +17,7 @@ const SNAP_MINUTES = 15;
 
 export default function TimelineScreen() {
     useTimelineRunning(useIsFocused());
-    const { create, showMenu } = useEventActions();
+    const { create, edit, copy, remove, showMenu } = useEventActions();
     const zone = useRegion((state) => state.zone);
     const createNear = useCallback(
         (time: number) => create(snapped(time, SNAP_MINUTES, zone)),
@@ -30,6 +31,7 @@ export default function TimelineScreen() {
                 <TimelineBar onAdd={() => create(suggestedStart(restingView(), Date.now(), zone))} />
                 <TimelineBanner />
             </BehindCard>
+            <EventCard onEdit={edit} onCopy={copy} onDelete={remove} />
         </View>
     );
 }
