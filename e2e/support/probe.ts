@@ -79,7 +79,7 @@ export function installProbe({ limits, paint }: { limits: typeof GL_LIMITS; pain
     const pixelStoreValues = valuesOf(limits.pixelStoreNames);
     const unreadableBindings = valuesOf(
         Object.keys(prototype).filter(
-            (name) => /_BINDING/.test(name) && !limits.readableBindings.includes(name),
+            (name) => /_BINDING(_|$)/.test(name) && !limits.readableBindings.includes(name),
         ),
     );
     const flippableFormats: unknown[] = [RGB, RGBA, ALPHA, LUMINANCE, prototype.LUMINANCE_ALPHA];
