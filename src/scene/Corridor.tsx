@@ -34,7 +34,7 @@ const shader: Shader = {
             float daylight = rise(5.0, 8.0, hour) * fall(19.0, 23.0, hour);
             vec3 byNight = mix(vec3(0.7, 0.69, 0.98), vec3(0.03, 0.03, 0.15), DARK);
             vec3 byDay = mix(vec3(0.93, 0.93, 1.0), vec3(0.075, 0.08, 0.32), DARK);
-            float haze = (0.07 + 0.26 * exp(-point.y * 1.1)) * fall(0.55, 1.0, across);
+            float haze = (0.11 + 0.26 * exp(-point.y * 1.1)) * fall(0.55, 1.0, across);
             vBase = wall ? vec4(vNeon * 0.9, 1.0 - 0.6 * DARK) * haze : vec4(mix(byNight, byDay, daylight), 1.0) * 0.86;
         }
     `,

@@ -31,7 +31,7 @@ const shader: Shader = {
             int kind = int(aTick.y + 0.5);
             bool fine = kind == ${KIND.fine};
             bool now = kind == ${KIND.now};
-            float bold = kind == ${KIND.midnight} ? mix(0.25, 1.0, rise(0.15, 0.4, uClock.y)) : now ? 0.2 : 0.0;
+            float bold = kind == ${KIND.midnight} ? mix(0.1, 1.0, rise(0.15, 0.5, uClock.y)) : now ? 0.2 : 0.0;
             float x = now ? uClock.z : xOfHours(aTick.x);
             float t = position.x + 0.5;
             vec3 tint = now ? vec3(0.66, 0.52, 1.0) : neon(x);
@@ -49,13 +49,15 @@ const shader: Shader = {
                 strength = fine ? 0.75 : 1.0;
                 color = mix(ink, vec3(0.88, 0.9, 1.0), DARK);
             } else if (position.z > 0.5) {
-                t *= fine ? 0.56 : 1.0;
+                t *= fine ? 0.6 : 1.0;
                 point = onArch(x, t);
                 heading = onArch(x, t + 0.01) - point;
-                line = fine ? 0.009 : 0.017 + 0.03 * bold;
-                glow = fine ? 0.0 : RICH * (0.13 + 0.22 * bold);
-                strength = fine ? 0.42 * fall(0.15, 0.56, t) : mix(0.2 + 0.3 * bold, 0.9, max(fall(0.38, 0.75, t), 0.7 * rise(0.9, 1.0, t)));
-                color = mix(now ? ink : vec3(1.0), mix(tint, vec3(1.0), fine ? 0.15 : 0.4 + 0.5 * bold), DARK);
+                line = fine ? 0.011 : 0.02 + 0.034 * bold;
+                // Seen edge on, a wide ribbon would fan out into spikes where the hoop turns back.
+                float faceOn = rise(0.0, 0.4, abs(dot(uView[0].xyz, direction((uView * vec4(point, 1.0)).xyz))));
+                glow = fine ? 0.0 : RICH * (0.16 + 0.3 * bold) * mix(0.15, 1.0, faceOn);
+                strength = fine ? 0.55 * fall(0.25, 0.6, t) : mix(0.22 + 0.3 * bold, 0.74 + 0.26 * bold, max(fall(0.38, 0.75, t), 0.7 * rise(0.9, 1.0, t)));
+                color = mix(now ? ink : vec3(1.0), mix(tint, vec3(1.0), fine ? 0.15 : (0.45 + 0.45 * bold) * strength), DARK);
             }
 
             vec3 seen = (uView * vec4(point, 1.0)).xyz;
@@ -66,8 +68,8 @@ const shader: Shader = {
             bool spared = fine && RICH < 0.5 && abs(position.z - 1.0) < 0.5;
             gl_Position = kind == 0 || spared || abs(x) > ${float(FADE_END)} ? CULLED : clip;
             vPlace = vec3(x, clip.yw);
-            vCore = vec4(color, 1.0);
-            vGlow = glow > 0.0 ? mix(vec4(color, 1.0) * 0.24, vec4(tint * 0.55, 0.0), DARK) : vec4(0.0);
+            vCore = vec4(color, 1.0 - 0.45 * DARK);
+            vGlow = glow > 0.0 ? mix(vec4(color, 1.0) * 0.24, vec4(tint * 0.7, 0.0), DARK) : vec4(0.0);
             vAcross = vec3(position.y * 2.0, line / halfWidth, strength * (1.0 - DIM * 0.93));
         }
     `,

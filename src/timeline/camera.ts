@@ -35,12 +35,12 @@ export interface Projected extends Point {
 
 /** Poses at a yaw of 0°, the opening yaw and the limit. `reach` is the half-length that must fit on screen. */
 const poses = [
-    { yaw: 0, pitch: 52, roll: 0, distance: 22, lookAt: 0, reach: 4.6 },
-    { yaw: OPENING_YAW, pitch: 37, roll: 29, distance: 17, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
-    { yaw: 60, pitch: 31, roll: 24, distance: 15.5, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
+    { yaw: 0, pitch: 54, roll: 0, distance: 22, lookAt: 0, reach: 4.8 },
+    { yaw: OPENING_YAW, pitch: 34, roll: 32.5, distance: 18.5, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
+    { yaw: 60, pitch: 29, roll: 27, distance: 17, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
 ];
 const MARGIN = 8;
-const RULER_LABEL_ROOM = 40;
+const RULER_LABEL_ROOM = 14;
 const UP = new Vector3(0, 1, 0);
 
 function poseAt(yaw: number) {
@@ -73,11 +73,11 @@ function fitLens(view: Matrix4, viewport: Viewport, yawDeg: number, reach: numbe
             project(unitLens, x, 0, FLOOR_HALF_WIDTH),
             project(unitLens, x, 0.4, -1.3),
         ]),
-        project(unitLens, -turn * reach * 0.66, allDayTracks[0].y ?? 0, allDayTracks[0].z),
+        project(unitLens, -turn * reach * 0.56, allDayTracks[0].y ?? 0, allDayTracks[0].z),
     ];
     const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
     const [minX, maxX, minY, maxY] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
-    const left = MARGIN + RULER_LABEL_ROOM * Math.max(0, -turn);
+    const left = MARGIN / 2 + RULER_LABEL_ROOM * Math.max(0, -turn);
     const right = viewport.width - MARGIN - RULER_LABEL_ROOM * Math.max(0, turn);
     const top = viewport.sceneTop + 4 * MARGIN;
     const bottom = viewport.sceneBottom - MARGIN;

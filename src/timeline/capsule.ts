@@ -28,7 +28,7 @@ export const CUT_OFF = FADE_END + 1;
 
 /** Capsules slim down in wide spans, where there are more of them. */
 export const radiusCap = (view: ViewState): number =>
-    MathUtils.lerp(0.31, 0.25, MathUtils.smoothstep(view.spanDays, 2, 4));
+    MathUtils.lerp(0.35, 0.29, MathUtils.smoothstep(view.spanDays, 2, 4));
 
 /** A capsule's axis runs from `from` to `to`; the round ends add a radius to each. */
 export interface Shape {

@@ -30,7 +30,7 @@ export class Occupancy {
     /** Takes a thick line with round ends, as a row of overlapping squares. */
     takeStroke(a: Point, b: Point, radius: number): void {
         const steps = Math.ceil(Math.hypot(b.x - a.x, b.y - a.y) / Math.max(radius, 10)) || 1;
-        const half = radius * 0.82;
+        const half = radius * 0.88;
         for (let step = 0; step <= steps; step++) {
             const x = a.x + ((b.x - a.x) * step) / steps;
             const y = a.y + ((b.y - a.y) * step) / steps;

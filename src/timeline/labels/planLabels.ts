@@ -43,13 +43,13 @@ export function planLabels(scene: LabelScene, before: readonly Label[] = []): La
     const [taken, text] = [new Occupancy(camera.viewport), new Occupancy(camera.viewport)];
     const takeBoth = (box: Box) => [taken, text].forEach((occupancy) => occupancy.take(box));
 
-    const ruler = rulerLabels(scene);
+    for (const { a, b, shape } of scene.silhouettes)
+        taken.takeStroke(a, b, (shape.radius * (a.scale + b.scale)) / 2);
+    const ruler = rulerLabels(scene, taken);
     for (const { box } of ruler) takeBoth(box);
     if (reserved) takeBoth(reserved);
     const counts = countLabels(scene, text);
 
-    for (const { a, b, shape } of scene.silhouettes)
-        taken.takeStroke(a, b, (shape.radius * (a.scale + b.scale)) / 2);
     const rail = stretchOnScreen(camera, 0, RAIL_Z);
     if (rail.min < rail.max)
         taken.takeStroke(project(camera, rail.min, 0, RAIL_Z), project(camera, rail.max, 0, RAIL_Z), 4);

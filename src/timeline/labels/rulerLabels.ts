@@ -7,6 +7,7 @@ import { FLOOR_HALF_WIDTH } from '../tracks';
 import { xOf } from '../view';
 import { boxesMeet, LABEL_LINE, textWidth, type Box, type Label } from './label';
 import type { LabelScene } from './labelScene';
+import type { Occupancy } from './occupancy';
 
 type RulerKind = 'time' | 'date' | 'now';
 
@@ -19,27 +20,31 @@ interface Placed {
 const PADDING: Record<RulerKind, Point> = { time: { x: 0, y: 0 }, date: { x: 7, y: 2 }, now: { x: 8, y: 3 } };
 const EDGE = 4;
 const GAP = 3;
-/** Where a date is in its way, the now label stands further out. */
-const NOW_PUSHES = [0, 30, 62];
+/** Where a date or a capsule is in its way, the now label stands further out, or across the floor. */
+const NOW_PLACES = [
+    { side: 1, push: 0 },
+    { side: 1, push: 30 },
+    { side: 1, push: 62 },
+    { side: -1, push: 0 },
+    { side: -1, push: 40 },
+];
 
-/** Dates come first, then now, then times. None ever meets another. */
-export function rulerLabels({
-    view,
-    camera,
-    ticks,
-    now,
-    formats,
-    textScale,
-    reserved,
-}: LabelScene): Placed[] {
+/** Dates come first, then now, then times. None meets another, or what is `taken` if it has any other place. */
+export function rulerLabels(
+    { view, camera, ticks, now, formats, textScale, reserved }: LabelScene,
+    taken: Occupancy,
+): Placed[] {
     const { viewport } = camera;
     const { min, max } = stretchOnScreen(camera, 0, FLOOR_HALF_WIDTH);
     const inSight = ({ time }: { time: number }) => xOf(view, time) >= min && xOf(view, time) <= max;
     const placed: Placed[] = [];
 
-    const beside = (kind: RulerKind, time: number, text: string, push = 0): Placed => {
+    const beside = (kind: RulerKind, time: number, text: string, { side, push } = NOW_PLACES[0]): Placed => {
         const x = xOf(view, time);
-        const [rail, at] = [project(camera, x, 0, FLOOR_HALF_WIDTH), project(camera, x, 0, RULER_Z)];
+        const [rail, at] = [
+            project(camera, x, 0, side * FLOOR_HALF_WIDTH),
+            project(camera, x, 0, side * RULER_Z),
+        ];
         const length = Math.hypot(at.x - rail.x, at.y - rail.y);
         const [outX, outY] = [(at.x - rail.x) / length, (at.y - rail.y) / length];
         const width = textWidth(text, typeSizes.caption * textScale) + 2 * PADDING[kind].x;
@@ -57,7 +62,7 @@ export function rulerLabels({
         return {
             box,
             at,
-            label: { face, time, y: 0, z: RULER_Z, offset: { x: box.x - at.x, y: box.y - at.y } },
+            label: { face, time, y: 0, z: side * RULER_Z, offset: { x: box.x - at.x, y: box.y - at.y } },
         };
     };
     const fits = ({ box }: Placed, instead?: Placed) =>
@@ -68,7 +73,8 @@ export function rulerLabels({
         !(reserved && boxesMeet(box, reserved)) &&
         placed.every((other) => other === instead || !boxesMeet(box, other.box, GAP));
     const placeFirst = (options: Placed[]) => {
-        const chosen = options.find((option) => fits(option));
+        const possible = options.filter((option) => fits(option));
+        const chosen = possible.find(({ box }) => taken.isFree(box)) ?? possible[0];
         if (chosen) placed.push(chosen);
         return chosen;
     };
@@ -94,11 +100,12 @@ export function rulerLabels({
                 : [];
         },
     );
-    for (const { short, long } of days) if (fits(long, short)) placed[placed.indexOf(short)] = long;
+    for (const { short, long } of days)
+        if (fits(long, short) && taken.isFree(long.box)) placed[placed.indexOf(short)] = long;
 
     if (inSight({ time: now })) {
         const texts = view.spanDays > 3 ? ['Now'] : [`Now ${formats.time(now)}`, 'Now'];
-        placeFirst(NOW_PUSHES.flatMap((push) => texts.map((text) => beside('now', now, text, push))));
+        placeFirst(NOW_PLACES.flatMap((place) => texts.map((text) => beside('now', now, text, place))));
     }
 
     for (const { time, date } of seen) {

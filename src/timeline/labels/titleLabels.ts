@@ -22,7 +22,7 @@ const MAX_TITLES = 20;
 /** In a dense view most capsules have no room for a title, and finding that out takes the longest. */
 const MAX_TRIED = 28;
 const LEADER_FROM_GAP = 22;
-const LEADER_WIDTH = 1.5;
+const LEADER_WIDTH = 1;
 const LONGEST_TEXT = 48;
 
 const combine = (gaps: number[], alongs: number[], twoLines: boolean, maxWidth: number): Placement[] =>
@@ -32,12 +32,12 @@ const combine = (gaps: number[], alongs: number[], twoLines: boolean, maxWidth: 
 
 /** From best to worst. Every capsule tries the close places before any takes a far one. */
 const CLOSE = [
-    ...combine([5, 13], [0.5, 0.15, 0.85], true, 140),
-    ...combine([5, 13], [0.5, 0, 1], false, 110),
+    ...combine([7, 15], [0.5, 0.15, 0.85], true, 140),
+    ...combine([7, 15], [0.5, 0, 1], false, 110),
 ];
 const FAR = [
-    ...combine([30, 52], [0.5, 0.1], true, 140),
-    ...combine([30, 54, 82, 114], [0.5, 0, 1], false, 100),
+    ...combine([26, 40, 56], [0.5, 1], true, 140),
+    ...combine([26, 40, 60, 86, 116], [0.5, 0, 1], false, 100),
 ];
 const PLACEMENTS = [...CLOSE, ...FAR];
 
@@ -85,7 +85,8 @@ export function titleLabels(
 
             let leader: Box | undefined;
             if (gap >= LEADER_FROM_GAP) {
-                const [start, length] = [side < 0 ? 4 - reach : 0, reach - 4];
+                const length = Math.round(gap - 4 + shape.radius * at.scale * 0.4);
+                const start = side < 0 ? 4 - reach : reach - 4 - length;
                 const line = steep
                     ? { x: at.x + start, y: at.y - LEADER_WIDTH / 2, width: length, height: LEADER_WIDTH }
                     : { x: at.x - LEADER_WIDTH / 2, y: at.y + start, width: LEADER_WIDTH, height: length };
@@ -106,7 +107,7 @@ export function titleLabels(
                 struck,
                 width,
                 align,
-                leader && side * reach,
+                leader && side * (leader.width + leader.height),
             ].join();
             labels.push({
                 face: {
