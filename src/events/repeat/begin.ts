@@ -2,10 +2,9 @@ import { DAY } from '@/Limits';
 import type { RecurrenceRule } from '@/types/Calendar';
 import { wallOfDate } from '../plainDate';
 import { UserError } from '../UserError';
-import type { Zone } from '../zone';
 import { dayOf, daysAhead, ruleTextOf, shiftedRule } from './rule';
 import type { Series } from './series';
-import { clockOf, movedTo, type Span } from './span';
+import { clockOf, movedTo, type Clock, type Span } from './span';
 import { daysUntilWeekday } from './weekdays';
 
 export const weekdayOfDay = (day: number): number => new Date(day * DAY).getUTCDay();
@@ -17,7 +16,7 @@ export function refuseEndBeforeStart(rule: RecurrenceRule, firstDay: number): vo
 }
 
 /** Both phones would add a start that is on none of the chosen weekdays as an extra occurrence. */
-function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Zone): Span {
+function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Clock): Span {
     if (frequency !== 'weekly' || !daysOfWeek?.length) return span;
     const weekday = weekdayOfDay(dayOf(span, zone));
     const wait = daysUntilWeekday(weekday, daysOfWeek);
@@ -26,7 +25,7 @@ function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Zo
 }
 
 /** The series for a rule that the user chose in their own zone. The event may be kept in another. */
-export function beginSeries(span: Span, rule: RecurrenceRule, userZone: Zone, zone = userZone): Series {
+export function beginSeries(span: Span, rule: RecurrenceRule, userZone: Clock, zone = userZone): Series {
     if (rule.foreign !== undefined) throw new UserError('This custom repeat cannot be saved here.');
     const first = aligned(span, rule, userZone);
     refuseEndBeforeStart(rule, dayOf(first, userZone));

@@ -1,10 +1,9 @@
 import { DAY, editorLimits } from '@/Limits';
 import type { Frequency, PlainDate, RecurrenceRule } from '@/types/Calendar';
 import { addDays, dateOfWall, wallOfDate } from '../plainDate';
-import type { Zone } from '../zone';
 import { partsOf, stampOf, textOf, untilOf, type RuleParts } from './ruleParts';
 import type { Series } from './series';
-import { clockOf, type Span } from './span';
+import { clockOf, type Clock, type Span } from './span';
 
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const FREQUENCIES: Frequency[] = ['daily', 'weekly', 'monthly', 'yearly'];
@@ -23,10 +22,10 @@ export const weekdaysText = (days: number[]): string =>
     WEEKDAY_CODES.filter((_, day) => days.includes(day)).join(',');
 
 /** An UNTIL that lets an occurrence start on the date, and on none after it. */
-export const untilText = (date: PlainDate, allDay: boolean, zone: Zone): string =>
+export const untilText = (date: PlainDate, allDay: boolean, zone: Clock): string =>
     stampOf(clockOf({ allDay }, zone).fromWall(wallOfDate(date) + DAY) - 1000, allDay);
 
-export function ruleTextOf(rule: RecurrenceRule, first: Span, zone: Zone): string {
+export function ruleTextOf(rule: RecurrenceRule, first: Span, zone: Clock): string {
     const { frequency, interval, daysOfWeek, endDate, occurrence } = rule;
     return textOf({
         FREQ: frequency.toUpperCase(),
@@ -92,9 +91,9 @@ export function shiftedRule(rule: RecurrenceRule, days: number): RecurrenceRule 
 }
 
 /** Days since 1970 on the clock of the zone. */
-export const dayOf = (span: Pick<Span, 'start' | 'allDay'>, zone: Zone): number =>
+export const dayOf = (span: Pick<Span, 'start' | 'allDay'>, zone: Clock): number =>
     Math.floor(clockOf(span, zone).toWall(span.start) / DAY);
 
 /** How far the user's date is ahead of the date in the series' own zone when the span starts. */
-export const daysAhead = (span: Span, seriesZone: Zone, userZone: Zone): number =>
-    seriesZone === userZone ? 0 : dayOf(span, userZone) - dayOf(span, seriesZone);
+export const daysAhead = (span: Span, seriesZone: Clock, userZone: Clock): number =>
+    seriesZone.name === userZone.name ? 0 : dayOf(span, userZone) - dayOf(span, seriesZone);

@@ -1,5 +1,5 @@
 import { DAY } from '@/Limits';
-import type { Zone } from '../zone';
+import type { Clock } from './span';
 
 /** The parts of an RRULE value by name, in their stored order. */
 export type RuleParts = Record<string, string | undefined>;
@@ -30,7 +30,7 @@ export function stampOf(time: number, allDay: boolean): string {
 }
 
 /** A stamp without a Z is a clock reading in the zone, and a bare date is its first second. NaN if malformed. */
-export function timeOfStamp(stamp: string, zone: Zone): number {
+export function timeOfStamp(stamp: string, zone: Clock): number {
     const match = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d)(\d\d)(Z)?)?$/.exec(stamp);
     if (!match) return NaN;
     const [year, month, day, hour, minute, second] = match.slice(1, 7).map((digits) => Number(digits ?? 0));
@@ -39,7 +39,7 @@ export function timeOfStamp(stamp: string, zone: Zone): number {
 }
 
 /** The last moment at which an occurrence may start. */
-export function untilOf({ UNTIL }: RuleParts, zone: Zone): number {
+export function untilOf({ UNTIL }: RuleParts, zone: Clock): number {
     if (!UNTIL) return Infinity;
     const time = timeOfStamp(UNTIL, zone);
     return UNTIL.includes('T') || Number.isNaN(time) ? time : zone.fromWall(zone.toWall(time) + DAY) - 1000;

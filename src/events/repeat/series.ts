@@ -1,15 +1,14 @@
 import { RRule } from 'rrule';
 import { DAY } from '@/Limits';
-import type { Zone } from '../zone';
 import { partsOf, stampOf, textOf, untilOf, withParts } from './ruleParts';
-import { clockOf, type Span } from './span';
+import { clockOf, type Clock, type Span } from './span';
 
 export interface Series {
     first: Span;
     /** An RRULE value. */
     rule: string;
     /** A timed series keeps its clock time in this zone. */
-    zone: Zone;
+    zone: Clock;
 }
 
 /** The starts that the rule gives from one time up to and including another. The first always counts. */
@@ -21,19 +20,15 @@ export function startsBetween({ first, rule, zone }: Series, from: number, to: n
 
     if (last > first.start && last >= from) {
         // rrule is given clock readings only: its own zone support depends on the zone of the device.
-        const pattern = new RRule(
-            {
-                ...RRule.parseString(textOf({ ...parts, UNTIL: undefined })),
-                dtstart: new Date(clock.toWall(first.start)),
-            },
-            true,
-        );
-        for (const wall of pattern.between(new Date(from - DAY), new Date(last + DAY), true)) {
+        const options = RRule.parseString(textOf({ ...parts, UNTIL: undefined }));
+        const pattern = new RRule({ ...options, dtstart: new Date(clock.toWall(first.start)) }, true);
+        const countFrom = parts.COUNT ? first.start : from;
+        for (const wall of pattern.between(new Date(countFrom - DAY), new Date(last + DAY), true)) {
             const start = clock.fromWall(wall.getTime());
             if (start > first.start && start <= last) starts.push(start);
         }
     }
-    return starts.filter((start) => start >= from && start <= to);
+    return starts.slice(0, Number(parts.COUNT ?? Infinity)).filter((start) => start >= from && start <= to);
 }
 
 export const startsAt = (series: Series, time: number): boolean =>

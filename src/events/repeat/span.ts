@@ -2,7 +2,7 @@ import { DAY } from '@/Limits';
 import type { EventFields, TimeRange } from '@/types/Calendar';
 import { fallsIn } from '../occurrence';
 import { dateOfWall } from '../plainDate';
-import { createZone, type Zone } from '../zone';
+import type { Zone } from '../zone';
 
 export type Dates = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
 
@@ -11,10 +11,19 @@ export interface Span extends TimeRange {
     allDay: boolean;
 }
 
-export const utc: Zone = { ...createZone('UTC'), toWall: (time) => time, fromWall: (wall) => wall };
+/** What a series needs of a time zone. */
+export type Clock = Pick<Zone, 'name' | 'toWall' | 'fromWall'>;
+
+export const fixedClock = (name: string, offset: number): Clock => ({
+    name,
+    toWall: (time) => time + offset,
+    fromWall: (wall) => wall - offset,
+});
+
+export const utc = fixedClock('UTC', 0);
 
 /** The zone in which a span's numbers give its date and clock time. */
-export const clockOf = (span: Pick<Span, 'allDay'>, zone: Zone): Zone => (span.allDay ? utc : zone);
+export const clockOf = (span: Pick<Span, 'allDay'>, zone: Clock): Clock => (span.allDay ? utc : zone);
 
 export const startDateOf = (start: number, allDay: boolean): string =>
     allDay ? dateOfWall(start) : new Date(start).toISOString();

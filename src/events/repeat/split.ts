@@ -1,13 +1,15 @@
 import { DAY } from '@/Limits';
 import type { RecurrenceRule } from '@/types/Calendar';
 import { UserError } from '../UserError';
-import type { Zone } from '../zone';
 import { beginSeries, refuseEndBeforeStart, weekdayOfDay } from './begin';
 import { dayOf, ruleOf, untilText, weekdaysText } from './rule';
 import { withParts, type RuleParts } from './ruleParts';
 import { ruleFrom, startsAt, type Series } from './series';
-import { clockOf, movedTo, sameSpan, type Span } from './span';
+import { clockOf, movedTo, sameSpan, type Clock, type Span } from './span';
 import { weekdaysAfterMove } from './weekdays';
+
+export const CUSTOM_REPEAT_MOVED =
+    'A custom repeat cannot be moved like this. Move only this event, or use your calendar app.';
 
 /** An edit of "This and following". */
 export interface FollowingEdit {
@@ -18,7 +20,7 @@ export interface FollowingEdit {
     to: Span;
     /** The rule that the user chose, if they changed it. */
     rule?: RecurrenceRule;
-    userZone: Zone;
+    userZone: Clock;
 }
 
 /** Dates that the user left alone stay the series' own, even if this one occurrence had others. */
@@ -33,9 +35,7 @@ function partsAfterMove(series: Series, cut: number, first: Span): RuleParts {
     const newDay = dayOf(first, series.zone);
     const namesTimes = /HOUR|MINUTE|SECOND/.test(rule.foreign ?? '');
     if (rule.foreign !== undefined && (newDay !== oldDay || (namesTimes && first.start !== cut))) {
-        throw new UserError(
-            'A custom repeat cannot be moved like this. Move only this event, or use your calendar app.',
-        );
+        throw new UserError(CUSTOM_REPEAT_MOVED);
     }
     refuseEndBeforeStart(rule, newDay);
 

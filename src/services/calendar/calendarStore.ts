@@ -1,6 +1,16 @@
+import { Platform } from 'react-native';
 import type { CalendarStore } from '@/types/CalendarStore';
-import { createMemoryStore } from './memory/createMemoryStore';
+import { createAndroidPhone } from './android/androidPhone';
+import { libraryOnlyPhone } from './android/libraryOnlyPhone';
+import { iosPhone } from './ios/iosPhone';
+import { bridge } from './system/bridge';
+import { createSystemStore } from './system/createSystemStore';
+
+const android = bridge ? createAndroidPhone(bridge) : libraryOnlyPhone;
 
 export const isSampleCalendar: boolean = false;
 
-export const calendarStore: CalendarStore = createMemoryStore({ permission: 'denied' });
+export const calendarStore: CalendarStore = createSystemStore(
+    Platform.OS === 'ios' ? iosPhone : android,
+    bridge,
+);

@@ -1,4 +1,4 @@
-import { spanOf, type Span } from '@/events/repeat/span';
+import { sameSpan, spanOf, type Span } from '@/events/repeat/span';
 import { UserError } from '@/events/UserError';
 import type { CalendarRef, EventFields, EventRecord } from '@/types/Calendar';
 import type { Refusals, Scope } from '@/types/CalendarStore';
@@ -22,10 +22,11 @@ export function wholeSeconds({ start, end, allDay }: Span): Span {
     return { start: Math.floor(start / 1000) * 1000, end: Math.floor(end / 1000) * 1000, allDay };
 }
 
+export const isWritable = (calendars: CalendarRef[], id: string): boolean =>
+    calendars.some((calendar) => calendar.id === id && calendar.writable);
+
 export function requireWritable(calendars: CalendarRef[], id: string): void {
-    if (!calendars.some((calendar) => calendar.id === id && calendar.writable)) {
-        throw new UserError(messages.noCalendar);
-    }
+    if (!isWritable(calendars, id)) throw new UserError(messages.noCalendar);
 }
 
 export function refuse(reason: string | null): void {
@@ -64,6 +65,11 @@ export function editOf(current: EventRecord, changes: Partial<EventFields>, scop
                 : recurrence,
     };
 }
+
+export const changesTiming = ({ from, to, rule }: Edit): boolean => !sameSpan(from, to) || rule !== undefined;
+
+export const changesNothing = (edit: Edit): boolean =>
+    !changesTiming(edit) && Object.keys(edit.details).length === 0;
 
 /** The start that the series' rule gives an occurrence, in the form of a Span. */
 export const slotOf = (event: EventRecord): number => Date.parse(event.originalStart ?? event.startDate);

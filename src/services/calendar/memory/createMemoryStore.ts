@@ -1,17 +1,40 @@
 import { startsAt } from '@/events/repeat/series';
-import { datesOf, spanOf } from '@/events/repeat/span';
+import { spanOf } from '@/events/repeat/span';
 import { UserError } from '@/events/UserError';
 import type { Zone } from '@/events/zone';
 import type { CalendarRef, EventRecord } from '@/types/Calendar';
 import type { CalendarStore, Permission, SavedStart } from '@/types/CalendarStore';
 import { messages } from '../messages';
 import { nearestOccurrence, reachAround } from '../nearestOccurrence';
-import { editOf, refusalsOf, refuse, requireWritable, slotOf, wholeSeconds } from '../writeRules';
+import { savedStartOf } from '../records';
+import {
+    changesNothing,
+    editOf,
+    isWritable,
+    refusalsOf,
+    refuse,
+    requireWritable,
+    slotOf,
+    wholeSeconds,
+} from '../writeRules';
 import { deviceZone } from '../zones';
-import { entryOf, occurrenceAt, occurrencesIn, seriesOf, singleRecordOf } from './entry';
-import type { Entry, GivenEvent } from './entry';
-import { editFollowing, editOccurrence, editSingle, headOf, withException } from './entryWrites';
-import type { Rewrite } from './entryWrites';
+import {
+    entryOf,
+    occurrenceAt,
+    occurrencesIn,
+    seriesOf,
+    singleRecordOf,
+    type Entry,
+    type GivenEvent,
+} from './entry';
+import {
+    editFollowing,
+    editOccurrence,
+    editSingle,
+    headOf,
+    withException,
+    type Rewrite,
+} from './entryWrites';
 
 export interface MemoryOptions {
     permission?: Permission;
@@ -67,8 +90,7 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
 
     function commit(id: string, rewrite: Rewrite): SavedStart {
         replace(id, rewrite.entries);
-        const { startDate, allDay } = datesOf(rewrite.saved);
-        return { startDate, allDay };
+        return savedStartOf(rewrite.saved);
     }
 
     async function answer<Result>(compute: () => Result): Promise<Result> {
@@ -96,7 +118,7 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
     }
 
     function refusals(event: EventRecord) {
-        const writable = calendars.some(({ id, writable }) => id === event.calendarId && writable);
+        const writable = isWritable(calendars, event.calendarId);
         const unreadable = event.recurring && entryWith(event.id)?.unreadable;
         return refusalsOf(writable ? null : messages.readOnly, unreadable ? messages.customRepeat : null);
     }
@@ -147,13 +169,13 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
                 refuse(refusals(current).edit[scope]);
                 const edit = editOf(current, changes, scope);
                 if (edit.details.calendarId) requireWritable(calendars, edit.details.calendarId);
+                if (changesNothing(edit)) return savedStartOf(edit.to);
                 if (!series) return commit(entry.id, editSingle(entry, edit, zone()));
                 if (scope === 'this') return commit(entry.id, editOccurrence(entry, slot, edit));
                 return commit(entry.id, editFollowing(entry, series, slot, edit, zone(), newId));
             }),
         delete: (event, scope) =>
             write(() => {
-                if (!find(event)) return;
                 const { entry, current, series, slot } = target(event);
                 refuse(refusals(current).delete[scope]);
                 if (!series) replace(entry.id, []);

@@ -1,14 +1,14 @@
 import { ruleOf, ruleTextOf, daysAhead, shiftedRule, unreadableRule } from '@/events/repeat/rule';
 import { startsBetween, type Series } from '@/events/repeat/series';
-import { datesOf, movedTo, spanOf, startDateOf, within, type Span } from '@/events/repeat/span';
+import { movedTo, spanOf, startDateOf, within, type Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/zone';
 import { DAY } from '@/Limits';
 import type { EventFields, EventRecord, TimeRange } from '@/types/Calendar';
-import type { Details } from '../writeRules';
-import { zoneNamed } from '../zones';
+import { noRepeat, recordOf, type StoredDetails } from '../records';
+import { clockNamed } from '../zones';
 
 export interface Content {
-    details: Details & Pick<EventRecord, 'url' | 'status'>;
+    details: StoredDetails;
     span: Span;
 }
 
@@ -43,26 +43,13 @@ export function entryOf(event: GivenEvent, zone: Zone): Entry {
 }
 
 export const seriesOf = ({ span, rule, zoneName }: Entry): Series | null =>
-    rule === null ? null : { first: span, rule, zone: zoneNamed(zoneName) };
-
-function recordOf(id: string, { details, span }: Content, repeat: Partial<EventRecord>): EventRecord {
-    const dates = datesOf(span);
-    return {
-        id,
-        ...details,
-        ...dates,
-        instanceStart: dates.startDate,
-        recurrence: null,
-        recurring: false,
-        ...repeat,
-    };
-}
+    rule === null ? null : { first: span, rule, zone: clockNamed(zoneName) };
 
 const singleRecords = new WeakMap<Entry, EventRecord>();
 
 export function singleRecordOf(entry: Entry): EventRecord {
     let record = singleRecords.get(entry);
-    if (!record) singleRecords.set(entry, (record = recordOf(entry.id, entry, {})));
+    if (!record) singleRecords.set(entry, (record = recordOf(entry.id, entry.details, entry.span, noRepeat)));
     return record;
 }
 
@@ -72,12 +59,16 @@ export function occurrenceAt(entry: Entry, series: Series, slot: number, zone: Z
     if (exception === null) return null;
     if (exception) {
         const originalStart = startDateOf(slot, entry.span.allDay);
-        return recordOf(entry.id, exception, { recurring: true, originalStart });
+        return recordOf(entry.id, exception.details, exception.span, {
+            recurrence: null,
+            recurring: true,
+            originalStart,
+        });
     }
     const span = movedTo(entry.span, slot);
     const rule = entry.unreadable ? unreadableRule : ruleOf(series);
     const recurrence = shiftedRule(rule, daysAhead(span, series.zone, zone));
-    return recordOf(entry.id, { details: entry.details, span }, { recurring: true, recurrence });
+    return recordOf(entry.id, entry.details, span, { recurring: true, recurrence });
 }
 
 export function occurrencesIn(entries: Entry[], range: TimeRange, zone: Zone): EventRecord[] {

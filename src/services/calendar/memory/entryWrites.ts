@@ -1,6 +1,6 @@
 import { beginSeries } from '@/events/repeat/begin';
 import { ruleBefore, type Series } from '@/events/repeat/series';
-import { movedTo, sameSpan, type Span } from '@/events/repeat/span';
+import { movedTo, type Span } from '@/events/repeat/span';
 import { carryOver, tailOf } from '@/events/repeat/split';
 import type { Zone } from '@/events/zone';
 import type { Edit } from '../writeRules';
@@ -78,8 +78,8 @@ export function editFollowing(
     for (const slot of slots.filter((slot) => slot >= cut)) {
         let content = entry.exceptions[slot];
         if (content && slot === cut) {
-            if (!edit.rule || sameSpan(edit.from, edit.to)) saved = edit.to;
-            content = { ...edited(content, edit), span: saved };
+            saved = edit.to;
+            content = edited(content, edit);
         }
         const start = carried.get(slot);
         if (start !== undefined) exceptions[start] = content;

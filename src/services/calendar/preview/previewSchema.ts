@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { FREQUENCIES } from '@/events/repeat/rule';
 import type { Zone } from '@/events/zone';
 import type { MemoryOptions } from '../memory/createMemoryStore';
+import { calendarOf } from '../records';
 
 const date = v.pipe(
     v.string(),
@@ -23,13 +24,16 @@ export const alarmsSchema = v.array(
 );
 export const statusSchema = v.picklist(['confirmed', 'tentative', 'cancelled']);
 
-const calendarSchema = v.object({
-    id: v.string(),
-    title: v.nullish(v.string(), ''),
-    color: v.fallback(v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)), '#8E8CFF'),
-    writable: v.boolean(),
-    source: v.nullish(v.string(), ''),
-});
+const calendarSchema = v.pipe(
+    v.object({
+        id: v.string(),
+        title: optionalText,
+        color: optionalText,
+        writable: v.boolean(),
+        source: optionalText,
+    }),
+    v.transform((calendar) => calendarOf(calendar)),
+);
 
 const ruleSchema = (zone: Zone) =>
     v.object({

@@ -1,0 +1,48 @@
+import type { Bridge } from '../system/bridge';
+
+/** The provider converts text to each column's own type. */
+export type Values = Record<string, string | null>;
+export type Row<Column extends string> = Record<Column, string | null>;
+
+export interface Operation {
+    kind: 'insert' | 'update' | 'delete';
+    path: string;
+    values?: Values;
+    where?: string;
+    args?: string[];
+    /** Fills a column with the id that an earlier operation of the batch inserted. */
+    valueFrom?: { column: string; operation: number };
+    /** The same, for the first of the args. */
+    firstArgFrom?: number;
+    /** The whole batch is undone unless this many rows match. */
+    expectedCount?: number;
+}
+
+/** Android's calendar provider, by way of the bridge. Paths and columns are those of CalendarContract. */
+export interface Provider {
+    query<Column extends string>(
+        path: string,
+        columns: readonly Column[],
+        where: string,
+        args?: string[],
+    ): Promise<Row<Column>[]>;
+    /** All or nothing. Gives the id that each operation inserted, if it did. */
+    apply(operations: Operation[]): Promise<(string | null)[]>;
+}
+
+export function providerOver(bridge: Bridge): Provider {
+    return {
+        async query(path, columns, where, args = []) {
+            const answer = await bridge.query(JSON.stringify({ path, columns, where, args }));
+            return (JSON.parse(answer) as (string | null)[][]).map((cells) => {
+                const row = {} as Row<(typeof columns)[number]>;
+                columns.forEach((column, index) => (row[column] = cells[index]));
+                return row;
+            });
+        },
+        apply: async (operations) => JSON.parse(await bridge.applyBatch(JSON.stringify(operations))),
+    };
+}
+
+/** Ids go in the text, because older versions of SQLite take only 999 arguments. */
+export const oneOf = (column: string, ids: string[]): string => `${column} IN (${ids.map(Number).join(',')})`;

@@ -1,0 +1,42 @@
+import { datesOf, type Span } from '@/events/repeat/span';
+import type { CalendarRef, EventRecord } from '@/types/Calendar';
+import type { SavedStart } from '@/types/CalendarStore';
+import type { Details } from './writeRules';
+
+const DEFAULT_COLOR = '#8E8CFF';
+
+type Missing = null | undefined;
+
+export type StoredDetails = Details & Pick<EventRecord, 'url' | 'status'>;
+export type Repeat = Pick<EventRecord, 'recurrence' | 'recurring' | 'originalStart'>;
+
+export const noRepeat: Repeat = { recurrence: null, recurring: false };
+
+export function recordOf(id: string, details: StoredDetails, span: Span, repeat: Repeat): EventRecord {
+    const dates = datesOf(span);
+    return { id, ...details, ...dates, instanceStart: dates.startDate, ...repeat };
+}
+
+export function savedStartOf(span: Span): SavedStart {
+    const { startDate, allDay } = datesOf(span);
+    return { startDate, allDay };
+}
+
+/** A phone may leave out a calendar's title, colour or account, and iOS can give a colour out of range. */
+export function calendarOf(
+    given: Pick<CalendarRef, 'id' | 'writable'> & Record<'title' | 'color' | 'source', string | Missing>,
+): CalendarRef {
+    return {
+        id: given.id,
+        title: given.title || given.source || 'Calendar',
+        color: given.color && /^#[0-9a-f]{6}$/i.test(given.color) ? given.color : DEFAULT_COLOR,
+        writable: given.writable,
+        source: given.source ?? '',
+    };
+}
+
+/** The two phones spell "cancelled" differently. */
+export function statusOf(status: string | Missing): EventRecord['status'] {
+    if (status === 'tentative') return status;
+    return status?.startsWith('cancel') ? 'cancelled' : 'confirmed';
+}
