@@ -5,3 +5,8 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('../../node_modules/expo-calendar/src/ExpoCalendar', () => require('./phones/nativeModules').next);
+jest.mock(
+    '../../node_modules/expo-calendar/src/legacy/ExpoCalendar',
+    () => require('./phones/nativeModules').legacy,
+);
