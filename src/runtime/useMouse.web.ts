@@ -34,6 +34,8 @@ export function useMouse(surface: RefObject<View | null>): void {
         };
 
         element.addEventListener('wheel', zoom, options);
+        // A browser makes a click of a lifted finger, which would land on whatever the press has just opened.
+        element.addEventListener('touchend', (event) => event.preventDefault(), options);
         window.addEventListener('pointerdown', startTurn, options);
         window.addEventListener('pointermove', turn, options);
         window.addEventListener('pointerup', () => (turningFrom = null), options);
