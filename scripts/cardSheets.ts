@@ -9,6 +9,7 @@ import { openApp, type App, type AppOptions } from '../e2e/support/app';
 import { enlargeText, openCard, settle } from '../e2e/support/card';
 import { GALLERY_NAMES, GALLERY_NOW, openingOf, type GalleryName } from '../e2e/support/cardGallery';
 import { launchChromium } from '../e2e/support/chromium';
+import { FRAME_MS } from '../e2e/support/clock';
 import { exportSite, serveSite } from '../e2e/support/site';
 import { ROOT } from './lib/project';
 
@@ -20,9 +21,10 @@ const GAP = 12;
 
 type Launch = (options: AppOptions) => Promise<App>;
 
-async function photograph(app: App): Promise<Buffer> {
+/** Painting is slow, so it is on only for the last `ms`. */
+async function photograph(app: App, ms: number): Promise<Buffer> {
     await app.setPaint(true);
-    await app.clock.step(16);
+    await app.clock.step(ms);
     const picture = await app.page.screenshot();
     await app.setPaint(false);
     return picture;
@@ -38,7 +40,7 @@ async function cardPicture(launch: Launch, name: GalleryName, options: AppOption
     await app.setActive(false);
     await app.setActive(true);
     await settle(app, 100);
-    const picture = await photograph(app);
+    const picture = await photograph(app, 2 * FRAME_MS);
     await app.close();
     return picture;
 }
@@ -56,8 +58,8 @@ async function motionPictures(launch: Launch) {
     const pictures = [];
     let elapsed = 0;
     for (const ms of MOTION_MS) {
-        await settle(app, ms - elapsed - 16);
-        pictures.push(await photograph(app));
+        await settle(app, ms - elapsed - FRAME_MS);
+        pictures.push(await photograph(app, FRAME_MS));
         elapsed = ms;
     }
     await app.close();
@@ -99,7 +101,12 @@ async function main(names: string[]) {
     const [browser, site] = await Promise.all([launchChromium(), serveSite()]);
     try {
         for (const name of names.length ? names : Object.keys(SHEETS))
-            await writeSheet(name, await SHEETS[name]((options) => openApp(browser, site.url, options)));
+            await writeSheet(
+                name,
+                await SHEETS[name]((options) =>
+                    openApp(browser, site.url, { deviceScaleFactor: 2, ...options }),
+                ),
+            );
     } finally {
         await browser.close();
         site.close();

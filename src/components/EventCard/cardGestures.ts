@@ -9,42 +9,48 @@ const SLOP = 8;
 /** From here on the unrolling card looks settled, so a finger can take it over. */
 const GRIP_PROGRESS = 0.93;
 
+// The worklets plugin rewrites a gesture's callbacks to hold copies of outer variables, so state lives in objects.
+
+interface Grip {
+    y: number;
+    progress: number;
+    geometry: CardGeometry;
+}
+
 /** A drag down takes the card. Any other drag is left to scrolling and to selecting text. */
 export function dragDownGesture({ geometry, dragged }: CardMotionValues) {
-    let grip: { y: number; progress: number; geometry: CardGeometry } | null = null;
+    const finger: { grip?: Grip } = {};
     return Gesture.Pan()
-        .withTestId('card-drag')
         .runOnJS(true)
         .activeOffsetY(SLOP)
         .failOffsetY(-SLOP)
         .failOffsetX([-3 * SLOP, 3 * SLOP])
         .onUpdate(({ absoluteY }) => {
-            if (!grip) {
-                const progress = cardProgress.get();
-                if (progress < GRIP_PROGRESS && !dragged.get()) return;
-                grip = { y: absoluteY, progress, geometry: geometry.get() };
-            }
+            if (!finger.grip && cardProgress.get() < GRIP_PROGRESS && !dragged.get()) return;
+            const grip = (finger.grip ??= {
+                y: absoluteY,
+                progress: cardProgress.get(),
+                geometry: geometry.get(),
+            });
             const progress = grip.progress + progressOfSlide(absoluteY - grip.y, grip.geometry);
             if (progress < 1) dragged.set(true);
             scrubReveal(Math.max(CARD_ENTRY, progress));
         })
         .onFinalize(({ velocityY }, finished) => {
-            if (grip) releaseReveal(finished ? progressOfSlide(velocityY, grip.geometry) : 0);
-            grip = null;
+            if (finger.grip) releaseReveal(finished ? progressOfSlide(velocityY, finger.grip.geometry) : 0);
+            finger.grip = undefined;
         });
 }
 
 /** The second half of a double tap on the capsule lands outside the card, and must not close it again. */
 export function tapOutsideGesture() {
-    let openedAt = 0;
-    let deliberate = false;
+    const times = { opened: 0, touched: 0 };
     return {
-        noteOpening: () => void (openedAt = performance.now()),
+        noteOpening: () => void (times.opened = performance.now()),
         gesture: Gesture.Tap()
-            .withTestId('card-outside')
             .runOnJS(true)
             .maxDistance(3 * SLOP)
-            .onBegin(() => (deliberate = performance.now() - openedAt > DOUBLE_TAP_MS))
-            .onStart(() => deliberate && closeReveal()),
+            .onBegin(() => (times.touched = performance.now()))
+            .onStart(() => times.touched - times.opened > DOUBLE_TAP_MS && closeReveal()),
     };
 }

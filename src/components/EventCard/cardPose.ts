@@ -60,7 +60,7 @@ function shatterPose(ms: number, { width, height, headingHeight, toCore }: CardG
         narrowed: Math.max(0, (width - PILL.width) / 2) * (1 - beat(ms, 325, 388)),
         rolledUp: (height - pillHeight) * (1 - beat(ms, 400, 560) * 0.55 - brake(ms, 480, 790) * 0.45),
         roundness: 1 - beat(ms, 410, 620),
-        heat: 1 - beat(ms, 348, 394),
+        heat: 1 - beat(ms, 340, 398),
         outline: 1 - beat(ms, 560, 830),
         ms,
     };

@@ -66,7 +66,8 @@ function withLinks(run: Run, shown: number): Run[] {
 
 /** How much of the text fits the budget, ending on a word where one is near. */
 function fittingLength(text: string, budget: Budget): number {
-    const lines = text.split('\n', budget.lines).join('\n').length;
+    // Blank lines go with the line after them, and are not counted.
+    const lines = text.split(/(?<!\n)\n/, budget.lines).join('\n').length;
     if (lines <= budget.characters) return lines;
     const head = headOf(text, budget.characters);
     const wordEnd = Math.max(head.lastIndexOf(' '), head.lastIndexOf('\n'));

@@ -11,7 +11,7 @@ interface CardActionsProps {
     readOnly: boolean;
 }
 
-const EDIT = { label: 'Edit', icon: 'pencil-outline', command: { kind: 'edit' } } as const;
+const EDIT = { label: 'Edit', icon: 'create-outline', command: { kind: 'edit' } } as const;
 const COPY = { label: 'Copy', icon: 'copy-outline', command: { kind: 'copy' } } as const;
 const DELETE = { label: 'Delete', icon: 'trash-outline', command: { kind: 'delete' } } as const;
 

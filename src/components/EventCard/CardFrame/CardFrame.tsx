@@ -40,7 +40,7 @@ export default memo(function CardFrame({ subject, maxHeight }: CardFrameProps) {
             onLayout={motion.onCardLayout}
             style={[styles.card, { width, maxHeight }, placed]}
         >
-            <CardSurface color={color} />
+            <CardSurface calendarColor={color} />
             <Animated.View style={[styles.clip, clipped]}>
                 <Animated.View style={[styles.content, held]}>
                     {subject?.kind === 'overflow' && !event ? (

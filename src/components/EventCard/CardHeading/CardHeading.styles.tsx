@@ -12,7 +12,8 @@ export const useStyles = themed((palette) =>
             gap: 2,
             justifyContent: 'center',
         },
-        focusable: { outlineWidth: 0 },
+        // It takes focus to be read out, but it is no control, so it gets no focus ring.
+        focusable: { outlineStyle: 'solid', outlineWidth: 0 },
         title: { letterSpacing: -0.3 },
         struck: { textDecorationLine: 'line-through' },
         byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 4 },

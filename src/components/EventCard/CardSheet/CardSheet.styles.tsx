@@ -8,7 +8,7 @@ const scrollsOnlyOnwards = { flexShrink: 0, touchAction: 'pan-down' };
 export const useStyles = themed((palette) =>
     StyleSheet.create({
         sheet: { flexShrink: 1 },
-        scroller: { flexGrow: 0, outlineWidth: 0 },
+        scroller: { flexGrow: 0 },
         content: { paddingHorizontal: CARD_PADDING, paddingBottom: 6 },
         contentAtTop: scrollsOnlyOnwards,
         grabber: {

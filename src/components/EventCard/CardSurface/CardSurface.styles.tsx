@@ -13,7 +13,6 @@ export const useStyles = themed((palette) =>
         },
         outline: { borderWidth: 1.5 },
         heat: {
-            backgroundColor: heatColors.white,
             boxShadow: `0 0 12px 3px ${heatColors.gold}, 0 0 40px 10px ${heatColors.ember}`,
         },
     }),

@@ -1,33 +1,43 @@
 import { memo } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolateColor, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '@/state/appearance';
-import { radii } from '@/Tokens';
+import { heatColors, radii } from '@/Tokens';
 import { useCard } from '../cardContext';
+import { edgeColor } from '../edgeColor';
 import { useStyles } from './CardSurface.styles';
 
 interface CardSurfaceProps {
-    color: string;
+    calendarColor: string;
 }
 
 const PILL_RADIUS = 36;
 const LIT_HEIGHT = 110;
 const RIM = 1.5;
+const COOLING = [heatColors.ember, heatColors.gold, heatColors.white];
 
 /** Empty layers behind the content, so that their shape can change without any text being laid out again. */
-export default memo(function CardSurface({ color }: CardSurfaceProps) {
+export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
     const styles = useStyles();
     const { motion, width } = useCard();
     const { pose } = motion;
+    const palette = usePalette();
+    const color = edgeColor(calendarColor, palette);
     // Faint enough that text keeps its contrast over white, black and everything between.
-    const wash = usePalette().isDark ? 0.12 : 0.09;
+    const wash = palette.isDark ? 0.12 : 0.09;
 
     const shape = useAnimatedStyle(() => {
         const { narrowed, rolledUp, roundness } = pose.get();
         const borderRadius = radii.card + (PILL_RADIUS - radii.card) * roundness;
         return { left: narrowed, right: narrowed, bottom: rolledUp, borderRadius };
     });
-    const hot = useAnimatedStyle(() => ({ opacity: pose.get().heat }));
+    const hot = useAnimatedStyle(() => {
+        const { heat } = pose.get();
+        return {
+            opacity: Math.min(1, 1.7 * heat),
+            backgroundColor: interpolateColor(heat, [0.2, 0.6, 0.95], COOLING),
+        };
+    });
     const outlined = useAnimatedStyle(() => ({ opacity: pose.get().outline }));
     const lit = useAnimatedStyle(() => ({ opacity: Math.min(1, 1.6 * (1 - pose.get().outline)) }));
 

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
-import { useStyles } from './ColorMark.styles';
+import { usePalette } from '@/state/appearance';
+import { edgeColor } from '../edgeColor';
+import { styles } from './ColorMark.styles';
 
 interface ColorMarkProps {
     color: string;
@@ -7,5 +9,9 @@ interface ColorMarkProps {
 
 /** A small capsule in a calendar's colour. */
 export default function ColorMark({ color }: ColorMarkProps) {
-    return <View style={[useStyles().mark, { backgroundColor: color }]} />;
+    return (
+        <View
+            style={[styles.mark, { backgroundColor: color, borderColor: edgeColor(color, usePalette()) }]}
+        />
+    );
 }

@@ -7,15 +7,14 @@ import { usePalette } from '@/state/appearance';
 import { typeSizes } from '@/Tokens';
 import { textWidth } from '../textWidth';
 import { BELL_SIZE, LABEL_BOX, styles } from './MiniRuler.styles';
-import RulerDrawing from './RulerDrawing';
+import RulerDrawing, { type ShellState } from './RulerDrawing';
 import { HALF_SHELL, ROWS } from './shellPaths';
 
 interface MiniRulerProps {
     facts: RulerFacts;
     color: string;
     width: number;
-    /** Ended or cancelled. */
-    spent: boolean;
+    state: ShellState;
 }
 
 /** The drawing cannot grow, so its labels follow the phone's text size only this far. */
@@ -23,7 +22,7 @@ const MAX_TEXT_SCALE = 1.35;
 const GAP_PADDING = 13;
 const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
 
-export default function MiniRuler({ facts, color, width, spent }: MiniRulerProps) {
+export default function MiniRuler({ facts, color, width, state }: MiniRulerProps) {
     const { range, now, reminders, duration, labels } = facts;
     const palette = usePalette();
     const fontSize = typeSizes.caption * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
@@ -53,7 +52,7 @@ export default function MiniRuler({ facts, color, width, spent }: MiniRulerProps
             aria-label={`Lasts ${duration}`}
             style={{ height: ROWS.labels + lineHeight }}
         >
-            <RulerDrawing layout={layout} gap={gap} color={color} width={width} spent={spent} />
+            <RulerDrawing layout={layout} gap={gap} color={color} width={width} state={state} />
             {layout.bells.map((x, index) => (
                 <Ionicons
                     key={index}

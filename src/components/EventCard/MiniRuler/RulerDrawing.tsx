@@ -2,8 +2,12 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { MiniRulerLayout } from '@/events/miniRuler';
 import { usePalette } from '@/state/appearance';
 import { heatColors } from '@/Tokens';
+import { edgeColor } from '../edgeColor';
 import { styles } from './MiniRuler.styles';
 import { ROWS, shellPaths } from './shellPaths';
+
+/** An event that has ended has cooled, and a cancelled one is hollow. */
+export type ShellState = 'hot' | 'cooled' | 'cancelled';
 
 interface RulerDrawingProps {
     layout: MiniRulerLayout;
@@ -11,7 +15,7 @@ interface RulerDrawingProps {
     gap: number;
     color: string;
     width: number;
-    spent: boolean;
+    state: ShellState;
 }
 
 const { axis } = ROWS;
@@ -47,7 +51,7 @@ function nowPath({ now, capsule }: MiniRulerLayout): string {
     return `${stem}m-3 0a3 3 0 0 1 6 0a3 3 0 0 1 -6 0`;
 }
 
-export default function RulerDrawing({ layout, gap, color, width, spent }: RulerDrawingProps) {
+export default function RulerDrawing({ layout, gap, color, width, state }: RulerDrawingProps) {
     const palette = usePalette();
     const { from, to } = layout.capsule;
     const shell = shellPaths(from, to, gap);
@@ -65,28 +69,27 @@ export default function RulerDrawing({ layout, gap, color, width, spent }: Ruler
                 strokeWidth={1.2}
             />
             <Path {...line} d={ends} stroke={palette.mutedText} strokeWidth={1.5} />
-            <Path d={shell.body} fill={color} opacity={spent ? 0.45 : 1} />
             <Path
+                {...line}
                 d={shell.body}
-                fill="url(#shellShade)"
-                stroke={palette.text}
-                strokeOpacity={0.16}
-                opacity={spent ? 0.6 : 1}
+                fill={state === 'cancelled' ? 'none' : color}
+                stroke={edgeColor(color, palette)}
+                strokeWidth={1.2}
             />
-            <Path
-                {...line}
-                d={shell.gloss}
-                stroke="#FFFFFF"
-                strokeOpacity={spent ? 0.3 : 0.8}
-                strokeWidth={2.5}
-            />
-            <Path
-                {...line}
-                d={shell.edges}
-                stroke={heatColors.gold}
-                strokeOpacity={spent ? 0 : 1}
-                strokeWidth={1.75}
-            />
+            {state !== 'cancelled' && (
+                <>
+                    <Path d={shell.body} fill="url(#shellShade)" />
+                    <Path {...line} d={shell.gloss} stroke="#FFFFFF" strokeOpacity={0.8} strokeWidth={2.5} />
+                </>
+            )}
+            {state === 'hot' && (
+                <Path
+                    {...line}
+                    d={shell.edges}
+                    stroke={palette.isDark ? heatColors.gold : heatColors.ember}
+                    strokeWidth={1.75}
+                />
+            )}
             <Path
                 {...line}
                 d={nowPath(layout)}

@@ -15,6 +15,7 @@ interface TimePanelProps {
 }
 
 const CHIP_TONES = { ahead: 'text', running: 'accentText', over: 'mutedText' } as const;
+const SHELL_STATES = { ahead: 'hot', running: 'hot', over: 'cooled' } as const;
 const CHIP_ROOM = 36;
 
 export default function TimePanel({ facts: { when, live, ruler, color } }: TimePanelProps) {
@@ -44,7 +45,12 @@ export default function TimePanel({ facts: { when, live, ruler, color } }: TimeP
                     </View>
                 )}
             </View>
-            <MiniRuler facts={ruler} color={color} width={width} spent={!live || live.stage === 'over'} />
+            <MiniRuler
+                facts={ruler}
+                color={color}
+                width={width}
+                state={live ? SHELL_STATES[live.stage] : 'cancelled'}
+            />
         </Arrival>
     );
 }

@@ -1,0 +1,229 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/fixtures';
+import { cardOf, enlargeText, openCard, settle } from './support/card';
+import { openingOf } from './support/cardGallery';
+
+const SMALL = { width: 320, height: 568 };
+const ABOVE_CARD = { x: 195, y: 120 };
+
+async function show(open, name, { textScale, ms, ...options } = {}) {
+    const { capsule, ...opening } = openingOf(name);
+    const app = await open({ ...opening, ...options });
+    if (textScale) await enlargeText(app.page, textScale);
+    await openCard(app, capsule, ms);
+    const card = cardOf(app.page);
+    const button = (label) => card.getByRole('button', { name: label, exact: typeof label === 'string' });
+    return { ...app, card, button, title: card.getByRole('heading'), first: opening.calendar.events[0] };
+}
+
+const topOf = async (locator) => (await locator.boundingBox()).y;
+
+test.describe('closing', () => {
+    const ways = {
+        'the Close button': ({ touch, button }) => touch.tap(button('Close')),
+        Escape: ({ page }) => page.keyboard.press('Escape'),
+        'a tap outside': ({ touch }) => touch.tap(ABOVE_CARD),
+        'a long drag down': ({ touch, title }) => touch.drag(title, { y: 280 }),
+        'a flick down': ({ touch, title }) => touch.flick(title, { y: 120 }),
+    };
+    for (const [way, close] of Object.entries(ways))
+        test(`${way} closes the card, and focus returns to the capsule`, async ({ open }) => {
+            const app = await show(open, 'everyday');
+            const capsule = app.page.getByRole('button', { name: /^Design review/ });
+            await expect(app.title).toBeFocused();
+            await expect(app.page.getByRole('button', { name: 'Add event' })).toHaveCount(0);
+            await close(app);
+            await settle(app);
+            await expect(app.card).toBeHidden();
+            await expect(capsule).toBeFocused();
+        });
+
+    test('the card stays under the finger without a render, and springs back from a short drag', async ({
+        open,
+    }) => {
+        const { card, touch, clock, measure } = await show(open, 'everyday');
+        const top = await topOf(card);
+        const moveTo = async (down) => {
+            await touch.move({ x: 150, y: top + 30 + down });
+            await clock.step(160);
+            return topOf(card);
+        };
+        await touch.down({ x: 150, y: top + 30 });
+        await moveTo(20);
+        const gripped = await moveTo(30);
+        const { commits } = await measure(async () => {
+            expect(await moveTo(230)).toBeCloseTo(gripped + 200, 0);
+            expect(await moveTo(90)).toBeCloseTo(gripped + 60, 0);
+        });
+        expect(commits).toBe(0);
+        await moveTo(89);
+        await touch.up();
+        await clock.step(600);
+        expect(await topOf(card)).toBeCloseTo(top, 0);
+    });
+
+    test('a mouse that drags the card by a button does not press it', async ({ open }) => {
+        const app = await show(open, 'everyday');
+        const { page, clock, button } = app;
+        const { x, y } = await button(/open in maps/).boundingBox();
+        await page.mouse.move(x + 60, y + 20);
+        await page.mouse.down();
+        for (const down of [20, 40, 60, 61]) {
+            await page.mouse.move(x + 60, y + 20 + down);
+            await settle(app, 100);
+        }
+        await page.mouse.up();
+        await clock.step(600);
+        expect(await app.openedLinks()).toEqual([]);
+        await button(/open in maps/).click();
+        expect(await app.openedLinks()).toEqual(['geo:0,0?q=North%20room%2C%203rd%20floor']);
+    });
+
+    test('a double tap on a capsule leaves its card open', async ({ open }) => {
+        const { capsule, ...opening } = openingOf('everyday');
+        const app = await open(opening);
+        const button = app.page.getByRole('button', { name: capsule });
+        await button.waitFor();
+        const { x, y } = await button.boundingBox();
+        for (const pause of [150, 1000]) {
+            await app.clock.pause();
+            await app.touch.tap({ x: x + 22, y: y + 22 });
+            await settle(app, pause);
+        }
+        await expect(cardOf(app.page).getByRole('heading')).toBeFocused();
+        expect(await app.openedLinks()).toEqual([]);
+    });
+});
+
+test('the title is readable by 400 ms', async ({ open }) => {
+    const { title } = await show(open, 'everyday', { ms: 400 });
+    const opacity = await title.evaluate((element) => {
+        let product = 1;
+        for (let at = element; at; at = at.parentElement) product *= getComputedStyle(at).opacity;
+        return product;
+    });
+    expect(opacity).toBeGreaterThan(0.95);
+    expect((await title.boundingBox()).height).toBeGreaterThan(26 * 0.8);
+});
+
+test('long content scrolls, and drags the card only from its top', async ({ open }) => {
+    const app = await show(open, 'endless', { viewport: SMALL });
+    const { card, touch } = app;
+    const content = card.getByTestId('event-card-content');
+    const offset = () => content.evaluate(({ scrollTop }) => scrollTop);
+    const top = await topOf(card);
+
+    await touch.drag({ x: 120, y: 400 }, { y: -200 });
+    const scrolled = await offset();
+    expect(scrolled).toBeGreaterThan(100);
+    await settle(app, 200);
+    await touch.drag({ x: 120, y: 200 }, { y: 60 });
+    expect(await offset()).toBeLessThan(scrolled);
+    expect(await topOf(card)).toBe(top);
+
+    await content.evaluate((element) => (element.scrollTop = 0));
+    await settle(app, 200);
+    await touch.drag({ x: 120, y: 120 }, { y: 400 });
+    await settle(app);
+    await expect(card).toBeHidden();
+});
+
+test('an invitation has Join, clean notes and working links, and loads nothing', async ({ open }) => {
+    const app = await show(open, 'invitation');
+    await app.button('Join').click();
+    await app.card.getByRole('link', { name: 'plan for the quarter' }).click();
+    expect(await app.openedLinks()).toEqual([
+        'https://teams.microsoft.com/l/meetup-join/19%3ameeting_x%40thread.v2/0',
+        'https://example.com/plan',
+    ]);
+    await app.button('Show more').click();
+    await expect(app.card.getByRole('link', { name: '+1 202-555-0143,,123456#' })).toBeVisible();
+    await expect(app.card).not.toContainText(/[<>_]|margin/);
+});
+
+test('an overlap opens its own card', async ({ open }) => {
+    const app = await show(open, 'clash');
+    await app.touch.tap(app.button('Lunch with Sam, 12:30 – 13:30'));
+    await settle(app, 1500);
+    await expect(app.title).toHaveText('Lunch with Sam');
+    await expect(app.title).toBeFocused();
+    await expect(app.button(/^Dentist/)).toBeVisible();
+    await expect(app.button(/^Print check/)).toHaveCount(0);
+});
+
+test('a "+N" capsule lists its events, and a picked one has a way back', async ({ open }) => {
+    const { title, button } = await show(open, 'crowd');
+    await expect(title).toHaveText('4 more events');
+    await expect(button(/ – 13:00$/)).toHaveCount(4);
+    await button(/^Poster session/).click();
+    await expect(title).toHaveText('Poster session');
+    await expect(button('Edit')).toBeVisible();
+    await button('Back to the list').click();
+    await expect(title).toHaveText('4 more events');
+    await expect(title).toBeFocused();
+});
+
+test('the open card follows outside changes, and closes only when the event is gone', async ({ open }) => {
+    const app = await show(open, 'clash');
+    const { page, card, title, first } = app;
+    const change = async (method, value) => {
+        await page.evaluate(([name, given]) => globalThis.previewStore[name](given), [method, value]);
+        await settle(app);
+    };
+    const times = { startDate: '2027-05-11T15:00:00.000Z', endDate: '2027-05-11T15:30:00.000Z' };
+    await change('putEvent', { ...first, ...times, title: 'Hygienist' });
+    await expect(title).toHaveText('Hygienist');
+    await expect(card).toContainText('Today, 16:00 – 16:30');
+    await expect(card).not.toContainText('Overlaps');
+
+    await change('failCalendars', [first.calendarId]);
+    await change('notify');
+    await expect(title).toHaveText('Hygienist');
+
+    await change('failCalendars', []);
+    await change('removeEvent', first.id);
+    await expect(card).toBeHidden();
+    await expect(page.getByText('Event was removed')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'])
+    test(`the open card passes axe in the ${colorScheme} theme`, async ({ open }) => {
+        for (const name of ['running', 'invitation', 'cancelled', 'trip', 'clash', 'endless', 'crowd']) {
+            const { page, clock } = await show(open, name, { colorScheme, viewport: SMALL });
+            await clock.resume();
+            const { violations } = await new AxeBuilder({ page })
+                .include('[data-testid=event-card]')
+                .analyze();
+            expect(violations.map(({ id, nodes }) => [name, id, nodes[0].html])).toEqual([]);
+            await clock.pause();
+        }
+    });
+
+for (const textScale of [undefined, 2])
+    test(`at 320 pt and text size ${textScale ?? 1}, nothing is clipped and every button is in reach`, async ({
+        open,
+    }) => {
+        for (const name of ['invitation', 'overnight', 'clash', 'endless']) {
+            const { card, button } = await show(open, name, { viewport: SMALL, locale: 'en-US', textScale });
+            const actions = name === 'endless' ? ['Copy', 'Close'] : ['Edit', 'Copy', 'Delete', 'Close'];
+            for (const label of actions) await expect(button(label)).toBeInViewport({ ratio: 1 });
+            for (const target of await card.getByRole('button').all()) {
+                const { width, height } = await target.boundingBox();
+                expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+            }
+            const stickingOut = await card.evaluate((element) => {
+                const { left, right } = element.getBoundingClientRect();
+                const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+                const range = document.createRange();
+                const found = [];
+                while (texts.nextNode()) {
+                    range.selectNode(texts.currentNode);
+                    const box = range.getBoundingClientRect();
+                    if (box.width && (box.left < left || box.right > right))
+                        found.push(texts.currentNode.data);
+                }
+                return found;
+            });
+            expect(stickingOut).toEqual([]);
+        }
+    });
