@@ -4,7 +4,7 @@ import { floorAt, type Point } from '@/timeline/camera';
 import type { Capsule } from '@/timeline/capsule';
 import { isFlick, timeDragged, turned, zoomed } from '@/timeline/motion';
 import { pick, silhouettesOf, type Touch } from '@/timeline/silhouettes';
-import { timeAt, type ViewState } from '@/timeline/view';
+import { timeAt } from '@/timeline/view';
 import type { EventRecord } from '@/types/Calendar';
 import { capsuleTitledAt } from './labels';
 import { revealCapsule } from './reveal';
@@ -17,6 +17,14 @@ export interface PressHandlers {
 }
 
 const TAP_SLOP = 10;
+
+const newTouch = (at: Point) => ({
+    heading: restingView(),
+    stoppedGlide: false,
+    twoFingers: false,
+    start: at,
+    last: at,
+});
 
 function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
     const capsule = capsuleTitledAt(point);
@@ -31,20 +39,16 @@ export const turnBy = (clockwiseDegrees: number): void => setView(turned(world.v
 
 /** Every callback runs on the JS thread, where the scene lives; as worklets they would change copies. */
 export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
-    let touch: { stoppedGlide: boolean; twoFingers: boolean; heading: ViewState; start: Point; last: Point };
+    // One object, not a variable: Babel gives each gesture callback its own copy of the variables around it.
+    const touch = newTouch({ x: 0, y: 0 });
 
     const pan = Gesture.Pan()
         .runOnJS(true)
         .maxPointers(1)
         .minDistance(TAP_SLOP)
         .onBegin(({ x, y }) => {
-            touch = {
-                heading: restingView(),
-                stoppedGlide: stopGlide(),
-                twoFingers: false,
-                start: { x, y },
-                last: { x, y },
-            };
+            Object.assign(touch, newTouch({ x, y }));
+            touch.stoppedGlide = stopGlide();
         })
         .onUpdate(({ x, y, numberOfPointers }) => {
             // iOS may keep a pan going under a second finger.
@@ -70,7 +74,7 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
         .runOnJS(true)
         .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
             if (numberOfPointers < 2 || !(scaleChange > 0)) return;
-            if (touch) touch.twoFingers = true;
+            touch.twoFingers = true;
             zoomAt({ x: focalX, y: focalY }, scaleChange);
         });
     const twist = Gesture.Rotation()
@@ -91,7 +95,7 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
         .runOnJS(true)
         .maxDistance(TAP_SLOP)
         .onEnd((point, succeeded) => {
-            const hit = succeeded && !touch?.stoppedGlide && capsuleAt(point);
+            const hit = succeeded && !touch.stoppedGlide && capsuleAt(point);
             if (hit) revealCapsule(hit.capsule, hit.touch);
         });
 
