@@ -1,8 +1,7 @@
-import { HOLIDAYS, launch, press, settle, WORK } from '../support/appShell';
+import { launch, press, resume, settle, WORK } from '../support/appShell';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
-import { useAgenda } from '@/state/agenda';
 import { showNotice } from '@/state/notice';
 import { useSelection } from '@/state/selection';
 
@@ -13,7 +12,6 @@ afterEach(async () => {
 });
 
 test('each control stores its setting', async () => {
-    useAgenda.setState({ calendars: [WORK, HOLIDAYS] });
     await launch();
     await press('Settings');
     await press(/^Power Saver/, 'radio');
@@ -31,6 +29,17 @@ test('each control stores its setting', async () => {
         defaultReminderMinutes: 0,
         hiddenCalendarIds: ['holidays'],
     });
+});
+
+test('the calendar list says why it is empty, and follows the phone', async () => {
+    const { store } = await launch({ calendars: [] });
+    jest.spyOn(store, 'listCalendars').mockRejectedValueOnce(new Error('busy'));
+    await press('Settings');
+    expect(screen.getByText(/could not be read/)).toBeVisible();
+    await resume();
+    expect(screen.getByText(/has no calendars/)).toBeVisible();
+    await settle(() => store.setCalendars([WORK]));
+    expect(screen.getByRole('switch', { name: 'Work, Local' })).toBeChecked();
 });
 
 test('while a card is open the tab bar is out of reach and the status bar is light', async () => {

@@ -19,7 +19,7 @@ export default function TitleSection({ editing: { task, draft }, problems, onCha
                 label="Calendar"
                 choices={task.calendars.map(({ id, title, source, color }) => ({
                     label: title,
-                    detail: source,
+                    detail: source === title ? undefined : source,
                     color,
                     value: id,
                 }))}

@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
         alignContent: 'center',
         gap: 6,
     },
-    label: { flexGrow: 1 },
+    label: { flexGrow: 1, flexShrink: 1 },
     controls: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

@@ -7,7 +7,7 @@ import { styles } from './FieldRow.styles';
 interface FieldRowProps {
     label: string;
     problem?: string;
-    children: ReactNode;
+    children?: ReactNode;
 }
 
 /** A label with its controls beside it, or under it where they do not fit. */

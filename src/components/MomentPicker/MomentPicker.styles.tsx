@@ -6,6 +6,7 @@ import { radii } from '@/Tokens';
 export const useStyles = themed((palette) =>
     StyleSheet.create({
         digits: { fontVariant: ['tabular-nums'] },
+        typing: { minWidth: 116 },
         chip: {
             minHeight: MIN_TOUCH_TARGET,
             paddingHorizontal: 10,

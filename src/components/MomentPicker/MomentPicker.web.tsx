@@ -40,7 +40,7 @@ export default function MomentPicker(props: MomentPickerProps) {
     };
 
     return (
-        <View style={styles.chip}>
+        <View style={[styles.chip, typing && styles.typing]}>
             <BodyText aria-hidden style={styles.digits} tone={disabled ? 'mutedText' : 'text'}>
                 {words}
             </BodyText>

@@ -44,7 +44,7 @@ export default function SelectRow<Value>({
             onPress={choose}
         >
             {current?.color && <Swatch color={current.color} />}
-            <BodyText tone="mutedText" numberOfLines={2} style={styles.value}>
+            <BodyText tone="mutedText" numberOfLines={current?.color ? 1 : 2} style={styles.value}>
                 {current?.label}
             </BodyText>
             <Ionicons
