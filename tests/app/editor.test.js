@@ -230,6 +230,17 @@ describe('a repeating event', () => {
         expect(update.mock.calls).toEqual([[expect.anything(), { title: 'Band' }, 'following']]);
     });
 
+    test('whose occurrence was changed by itself is not shown as having no repeat', async () => {
+        const { store, stored, begin } = await launch({ events: [SERIES] });
+        await store.update((await stored())[1], { location: 'Hall' }, 'this');
+        await begin('edit', (await stored())[1]);
+        await press('This and following');
+        expect(screen.getByRole('button', { name: 'Repeat, Part of a series' })).toBeDisabled();
+        type('Title', 'Band');
+        await press('Save');
+        expect((await stored()).map(({ title }) => title)).toEqual(['Choir', 'Band', 'Band', 'Band']);
+    });
+
     test('is copied as a single event', async () => {
         const { stored } = await launchOn(SERIES, 'copy', 1);
         await press('Save');

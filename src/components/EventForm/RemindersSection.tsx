@@ -1,9 +1,9 @@
 import BodyText from '@/components/BodyText/BodyText';
 import FieldRow from '@/components/FieldRow/FieldRow';
 import ListRow from '@/components/ListRow/ListRow';
+import NumberRow from '@/components/NumberRow/NumberRow';
 import RoundButton from '@/components/RoundButton/RoundButton';
 import RowGroup from '@/components/RowGroup/RowGroup';
-import TextBox from '@/components/TextBox/TextBox';
 import { alarmOf, alarmsOf, isValidLead, leadOf, type DraftReminder } from '@/events/editing/draftReminders';
 import { ALL_DAY_REMINDER_PRESETS, TIMED_REMINDER_PRESETS } from '@/events/reminderPresets';
 import { reminderWords } from '@/events/reminderWords';
@@ -64,21 +64,18 @@ export default function RemindersSection({ editing: { draft }, problems, onChang
                         </FieldRow>
                     );
                 }
-                const problem = isValidLead(entry.typed) ? undefined : problems.reminders;
                 return (
-                    <FieldRow key={index} label="Minutes before" problem={problem}>
-                        <TextBox
-                            numeric
-                            autoFocus={!entry.typed}
-                            label={`Reminder ${index + 1}, minutes before`}
-                            value={entry.typed}
-                            invalid={!!problem}
-                            onChangeText={(typed) =>
-                                onChange({ reminders: reminders.with(index, { typed }) })
-                            }
-                        />
+                    <NumberRow
+                        key={index}
+                        label="Minutes before"
+                        name={`Reminder ${index + 1}, minutes before`}
+                        autoFocus={!entry.typed}
+                        value={entry.typed}
+                        problem={isValidLead(entry.typed) ? undefined : problems.reminders}
+                        onChangeText={(typed) => onChange({ reminders: reminders.with(index, { typed }) })}
+                    >
                         {removeButton(index)}
-                    </FieldRow>
+                    </NumberRow>
                 );
             })}
             {!full && <ListRow label="Add reminder" tone="accentText" onPress={add} />}

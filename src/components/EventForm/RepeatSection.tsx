@@ -2,9 +2,9 @@ import BodyText from '@/components/BodyText/BodyText';
 import FieldProblem from '@/components/FieldProblem/FieldProblem';
 import FieldRow from '@/components/FieldRow/FieldRow';
 import MomentPicker from '@/components/MomentPicker/MomentPicker';
+import NumberRow from '@/components/NumberRow/NumberRow';
 import RowGroup from '@/components/RowGroup/RowGroup';
 import SelectRow from '@/components/SelectRow/SelectRow';
-import TextBox from '@/components/TextBox/TextBox';
 import WeekdayChips from '@/components/WeekdayChips/WeekdayChips';
 import { anchorOf, changesOf, repeatLockOf, type Editing } from '@/events/editing/draft';
 import { repeatEndOf, weekdaysOf, type DraftRepeat } from '@/events/editing/draftRepeat';
@@ -29,6 +29,7 @@ const UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' }
 
 const LOCK_NOTES = {
     oneOccurrence: 'You are editing only this event. To change the repeat, choose “This and following”.',
+    detached: 'This event was changed by itself. To change the repeat, open another of its series.',
     custom: 'This repeat stays as it is. Your calendar app can change it.',
 };
 
@@ -62,16 +63,15 @@ export default function RepeatSection({ editing, problems, onChange }: SectionPr
             />
             {frequency && !lock && (
                 <>
-                    <FieldRow label="Every" problem={problems.interval}>
-                        <TextBox
-                            numeric
-                            label="Interval"
-                            value={repeat.interval}
-                            invalid={!!problems.interval}
-                            onChangeText={(interval) => change({ interval })}
-                        />
+                    <NumberRow
+                        label="Every"
+                        name="Interval"
+                        value={repeat.interval}
+                        problem={problems.interval}
+                        onChangeText={(interval) => change({ interval })}
+                    >
                         <BodyText>{UNITS[frequency] + (repeat.interval === '1' ? '' : 's')}</BodyText>
-                    </FieldRow>
+                    </NumberRow>
                     {frequency === 'weekly' && (
                         <WeekdayChips
                             chosen={weekdaysOf(repeat, anchor)}
@@ -96,15 +96,12 @@ export default function RepeatSection({ editing, problems, onChange }: SectionPr
                         </FieldRow>
                     )}
                     {ends === 'afterCount' && (
-                        <FieldRow label="Number of times" problem={problems.count}>
-                            <TextBox
-                                numeric
-                                label="Number of times"
-                                value={repeat.count}
-                                invalid={!!problems.count}
-                                onChangeText={(count) => change({ count })}
-                            />
-                        </FieldRow>
+                        <NumberRow
+                            label="Number of times"
+                            value={repeat.count}
+                            problem={problems.count}
+                            onChangeText={(count) => change({ count })}
+                        />
                     )}
                 </>
             )}

@@ -41,11 +41,12 @@ export const anchorOf = ({ task, opened, draft, zone }: Editing): RepeatAnchor =
     startsOn: momentOf(draft.times, 'startDate', zone).date,
 });
 
-/** Why the repeat cannot be changed: only one occurrence is edited, or the editor cannot express the rule. */
-export function repeatLockOf({ target }: EditorTask): 'oneOccurrence' | 'custom' | null {
+/** Why the repeat cannot be changed. A detached occurrence was changed by itself, and comes without its rule. */
+export function repeatLockOf({ target }: EditorTask): 'oneOccurrence' | 'detached' | 'custom' | null {
     if (!target?.event.recurring) return null;
     if (target.scope === 'this') return 'oneOccurrence';
-    return target.event.recurrence?.foreign === undefined ? null : 'custom';
+    if (!target.event.recurrence) return 'detached';
+    return target.event.recurrence.foreign === undefined ? null : 'custom';
 }
 
 /** Each field in a form that can be compared, whichever way it was written. */
