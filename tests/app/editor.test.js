@@ -241,11 +241,12 @@ describe('a repeating event', () => {
         expect((await stored()).map(({ title }) => title)).toEqual(['Choir', 'Band', 'Band', 'Band']);
     });
 
-    test('is copied as a single event', async () => {
-        const { stored } = await launchOn(SERIES, 'copy', 1);
+    test('is copied as a single event, with the reminders that a copy can have', async () => {
+        const alarms = [{ relativeOffsetMinutes: -5 }, { relativeOffsetMinutes: 0, trigger: 'location' }];
+        const { stored } = await launchOn({ ...SERIES, alarms }, 'copy', 1);
         await press('Save');
         expect((await stored()).filter(({ title }) => title === 'Choir (copy)')).toMatchObject([
-            { startDate: '2027-05-11T16:00:00.000Z', recurring: false },
+            { startDate: '2027-05-11T16:00:00.000Z', recurring: false, alarms: [alarms[0]] },
         ]);
     });
 });

@@ -16,7 +16,9 @@ export const blankFields = (start: number, calendarId: string, reminder: number 
 });
 
 export function copiedFields(event: EventRecord, calendarId: string): EventFields {
-    const { startDate, endDate, allDay, location, notes, alarms } = event;
+    const { startDate, endDate, allDay, location, notes } = event;
+    // The place of a location reminder cannot be copied, so the form must not promise it.
+    const alarms = event.alarms.filter(({ trigger }) => trigger !== 'location');
     const title = `${titleOf(event)} (copy)`;
     return { calendarId, title, startDate, endDate, allDay, location, notes, recurrence: null, alarms };
 }
