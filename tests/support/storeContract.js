@@ -350,6 +350,22 @@ export const contract = {
         expect(await starts()).toEqual(at('17:00', '05-03', '05-05', '05-10', '05-12'));
     },
 
+    async "keeps the user's weekdays when a later hour is past midnight where the series is kept"(setUp) {
+        const { create, edit, dates, starts } = setUp({ zoneName: 'Asia/Tokyo' });
+        await create('05-03 23:00', weekly({ daysOfWeek: [1, 2, 3], occurrence: 5 }));
+        setZone('America/Los_Angeles');
+        await edit('05-04', dates('05-04 09:00'), 'following');
+        expect(await starts()).toEqual(['05-03 07:00', ...at('09:00', '05-04', '05-05', '05-10', '05-11')]);
+    },
+
+    async 'keeps the count of a moved series whose zone changes its clocks on another date'(setUp) {
+        const { create, edit, dates, starts } = setUp({ zoneName: 'Europe/Berlin' });
+        await create('03-02 18:00', weekly({ daysOfWeek: [2, 4], occurrence: 7 }));
+        setZone('America/New_York');
+        await edit('03-16', dates('03-17 13:00'), 'following');
+        expect(await starts('03-14')).toEqual(at('13:00', '03-17', '03-18', '03-24'));
+    },
+
     async 'locates an event that moved, and gives null for one that is gone'(setUp) {
         const { store, create, edit, remove, dates, on } = setUp();
         await create('05-04 10:00');

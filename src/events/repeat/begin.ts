@@ -1,5 +1,5 @@
 import { DAY } from '@/Limits';
-import type { RecurrenceRule } from '@/types/Calendar';
+import type { PlainDate, RecurrenceRule } from '@/types/Calendar';
 import { wallOfDate } from '../plainDate';
 import { UserError } from '../UserError';
 import { dayOf, daysAhead, ruleTextOf, shiftedRule } from './rule';
@@ -9,8 +9,8 @@ import { daysUntilWeekday } from './weekdays';
 
 export const weekdayOfDay = (day: number): number => new Date(day * DAY).getUTCDay();
 
-export function refuseEndBeforeStart(rule: RecurrenceRule, firstDay: number): void {
-    if (rule.endDate && wallOfDate(rule.endDate) < firstDay * DAY) {
+export function refuseEndBeforeStart(endDate: PlainDate | null, firstDay: number): void {
+    if (endDate && wallOfDate(endDate) < firstDay * DAY) {
         throw new UserError('The repeat would end before its first event. Choose a later end date.');
     }
 }
@@ -28,7 +28,7 @@ function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Cl
 export function beginSeries(span: Span, rule: RecurrenceRule, userZone: Clock, zone = userZone): Series {
     if (rule.foreign !== undefined) throw new UserError('This custom repeat cannot be saved here.');
     const first = aligned(span, rule, userZone);
-    refuseEndBeforeStart(rule, dayOf(first, userZone));
+    refuseEndBeforeStart(rule.endDate, dayOf(first, userZone));
     const ruleThere = shiftedRule(rule, -daysAhead(first, zone, userZone));
     return { first, rule: ruleTextOf(ruleThere, first, zone), zone };
 }

@@ -2,7 +2,7 @@ import { DAY } from '@/Limits';
 import type { RecurrenceRule } from '@/types/Calendar';
 import { UserError } from '../UserError';
 import { beginSeries, refuseEndBeforeStart, weekdayOfDay } from './begin';
-import { dayOf, ruleOf, untilText, weekdaysText } from './rule';
+import { dayOf, daysAhead, ruleOf, shiftedRule, untilText, weekdaysText } from './rule';
 import { withParts, type RuleParts } from './ruleParts';
 import { ruleFrom, startsAt, type Series } from './series';
 import { clockOf, movedTo, sameSpan, type Clock, type Span } from './span';
@@ -29,28 +29,30 @@ function firstOfTail({ first }: Series, { cut, from, to }: FollowingEdit): Span 
     return to.start === from.start && to.allDay === first.allDay ? movedTo(to, cut) : to;
 }
 
-function partsAfterMove(series: Series, cut: number, first: Span): RuleParts {
+/** The user moves an event by the days of their own zone, while the rule counts them in the series' zone. */
+function partsAfterMove(series: Series, { cut, userZone }: FollowingEdit, first: Span): RuleParts {
+    const old = movedTo(series.first, cut);
     const rule = ruleOf(series);
-    const oldDay = dayOf(movedTo(series.first, cut), series.zone);
     const newDay = dayOf(first, series.zone);
+    const sameDay = newDay === dayOf(old, series.zone);
     const namesTimes = /HOUR|MINUTE|SECOND/.test(rule.foreign ?? '');
-    if (rule.foreign !== undefined && (newDay !== oldDay || (namesTimes && first.start !== cut))) {
+    if (rule.foreign !== undefined && (!sameDay || (namesTimes && first.start !== cut))) {
         throw new UserError(CUSTOM_REPEAT_MOVED);
     }
-    refuseEndBeforeStart(rule, newDay);
+    if (first.start === cut && first.allDay === old.allDay) return {};
 
-    const parts: RuleParts = {};
-    if (rule.endDate && (first.start !== cut || first.allDay !== series.first.allDay)) {
+    const seen = shiftedRule(rule, daysAhead(old, series.zone, userZone));
+    const [from, to] = [old, first].map((span) => weekdayOfDay(dayOf(span, userZone)));
+    const moved = { ...seen, daysOfWeek: seen.daysOfWeek && weekdaysAfterMove(seen.daysOfWeek, from, to) };
+    const { daysOfWeek, endDate } = shiftedRule(moved, -daysAhead(first, series.zone, userZone));
+    const weekdays = weekdaysText(daysOfWeek ?? []);
+    refuseEndBeforeStart(endDate, newDay);
+    return {
         // An UNTIL is often the very start of the last occurrence, which a later clock time would lose.
-        parts.UNTIL = untilText(rule.endDate, first.allDay, series.zone);
-    }
-    if (newDay === oldDay) return parts;
-
-    const [oldWeekday, newWeekday] = [oldDay, newDay].map(weekdayOfDay);
-    if (rule.daysOfWeek && !rule.daysOfWeek.includes(newWeekday)) {
-        parts.BYDAY = weekdaysText(weekdaysAfterMove(rule.daysOfWeek, oldWeekday, newWeekday));
-    }
-    return { ...parts, BYMONTH: undefined, BYMONTHDAY: undefined };
+        ...(endDate && { UNTIL: untilText(endDate, first.allDay, series.zone) }),
+        ...(weekdays !== weekdaysText(rule.daysOfWeek ?? []) && { BYDAY: weekdays }),
+        ...(!sameDay && { BYMONTH: undefined, BYMONTHDAY: undefined }),
+    };
 }
 
 /** The series that takes over from the cut. */
@@ -58,7 +60,7 @@ export function tailOf(series: Series, edit: FollowingEdit): Series {
     const first = firstOfTail(series, edit);
     if (edit.rule) return beginSeries(first, edit.rule, edit.userZone, series.zone);
     const rest = ruleFrom(series, edit.cut);
-    const parts = partsAfterMove(series, edit.cut, first);
+    const parts = partsAfterMove(series, edit, first);
     return { first, rule: Object.keys(parts).length ? withParts(rest, parts) : rest, zone: series.zone };
 }
 
@@ -68,21 +70,21 @@ export function tailOf(series: Series, edit: FollowingEdit): Series {
  */
 export function carryOver(
     series: Series,
-    cut: number,
+    { cut, userZone }: FollowingEdit,
     tail: Series,
     originals: number[],
 ): Map<number, number> {
     const carried = new Map<number, number>([[cut, tail.first.start]]);
     const later = originals.filter((original) => original > cut);
-    const dayInSeries = (start: number) => dayOf(movedTo(series.first, start), series.zone);
+    const daysAfterCut = (start: number) =>
+        dayOf(movedTo(series.first, start), series.zone) - dayOf(movedTo(series.first, cut), series.zone);
+    const daysMoved = dayOf(tail.first, userZone) - dayOf(movedTo(series.first, cut), userZone);
     const clock = clockOf(tail.first, tail.zone);
-    const firstDay = dayOf(tail.first, tail.zone);
-    const tailStartOn = (day: number) =>
-        clock.fromWall(clock.toWall(tail.first.start) + (day - firstDay) * DAY);
+    const tailStartAfter = (days: number) => clock.fromWall(clock.toWall(tail.first.start) + days * DAY);
     const candidates = [
         (original: number) => original,
-        (original: number) => tailStartOn(dayInSeries(original)),
-        (original: number) => tailStartOn(dayInSeries(original) + firstDay - dayInSeries(cut)),
+        (original: number) => tailStartAfter(daysAfterCut(original) - daysMoved),
+        (original: number) => tailStartAfter(daysAfterCut(original)),
     ];
 
     for (const candidate of candidates) {

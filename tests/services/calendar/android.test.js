@@ -138,9 +138,13 @@ describe('writing through the bridge', () => {
 
     test('a cut ends the stored rule before the occurrence, and changes no other part of it', async () => {
         const { put, remove, row } = android(SYNCED);
-        const id = put({ rrule: 'FREQ=WEEKLY;COUNT=9;WKST=SU;BYDAY=TU' });
+        const exdate = 'Europe/Berlin;20270511T180000';
+        const id = put({ rrule: 'FREQ=WEEKLY;COUNT=9;WKST=SU;BYDAY=TU', exdate });
         await remove('05-18', 'following');
-        expect(row(id).rrule).toBe('FREQ=WEEKLY;WKST=SU;BYDAY=TU;UNTIL=20270518T155959Z');
+        expect(row(id)).toMatchObject({
+            rrule: 'FREQ=WEEKLY;WKST=SU;BYDAY=TU;UNTIL=20270518T155959Z',
+            exdate,
+        });
     });
 
     test('a series that never synced keeps its other occurrences, as it gets no exception row', async () => {

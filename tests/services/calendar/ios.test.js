@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { HOUR } from '@/Limits';
-import { calendars, HOLIDAYS, HOME, remind, rule, setUp, setZone, WORK } from '../../support/phones';
+import { calendars, HOLIDAYS, HOME, remind, setUp, setZone, WORK } from '../../support/phones';
 
 /** A phone with items as other apps write them. `put` adds an hour from Tuesday 4 May at 18:00. */
 function ios(options) {

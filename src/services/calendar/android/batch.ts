@@ -104,9 +104,17 @@ export class Batch {
         const { original_sync_id, originalInstanceTime } = row.columns;
         // Only with these does the provider go on treating the row as an exception.
         const origin: Values = original_sync_id ? { original_sync_id, originalInstanceTime } : {};
+        // Other apps write EXDATE in other forms, so it is rewritten only when its dates change.
+        const exdate: Values =
+            String(timing?.skipped) === String(row.timing.skipped) ? { exdate: row.columns.exdate } : {};
         const values = {
             ...detailValues(details),
-            ...(timing && { ...timingValues(timing), ...endZoneValues(row, timing.span), ...origin }),
+            ...(timing && {
+                ...timingValues(timing),
+                ...exdate,
+                ...endZoneValues(row, timing.span),
+                ...origin,
+            }),
             ...more,
         };
         if (Object.keys(values).length)

@@ -41,7 +41,7 @@ async function commit<Result>(provider: Provider, fill: (batch: Batch) => Result
 function singleTarget(provider: Provider, row: EventRow, guests: boolean, zone: Zone): Target {
     return {
         record: occurrenceOf(row, row.timing.span, zone),
-        refusals: refusalsOf(null),
+        refusals: refusalsOf(null, row.slot === null ? null : messages.changedByItself),
         async update(edit) {
             if (guests && edit.details.calendarId) refuse(messages.guests);
             return (await commit(provider, (batch) => editSingle(batch, row, edit, zone))).result;

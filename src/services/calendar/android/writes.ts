@@ -89,8 +89,7 @@ export function deleteFollowing(batch: Batch, at: InSeries): void {
     const { master, series, slot } = at;
     const rule = ruleBefore(series, slot);
     (rule ? exceptionsFrom(at) : at.exceptions).forEach((row) => batch.delete(row));
-    const skipped = master.timing.skipped.filter((start) => start < slot);
-    if (rule) batch.update(master, {}, { ...master.timing, rule, skipped });
+    if (rule) batch.update(master, {}, { ...master.timing, rule });
     else batch.delete(master);
 }
 
@@ -109,11 +108,12 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
     }
 
     const series = { ...at.series, zone: clockNamed(zoneAfter(master, zone.name)) };
-    const tail = tailOf(series, { ...edit, rule: edit.rule, cut, userZone: zone });
+    const following = { ...edit, rule: edit.rule, cut, userZone: zone };
+    const tail = tailOf(series, following);
     const later = exceptionsFrom(at);
     const laterSlots = later.map((row) => Number(row.slot));
     const laterSkipped = master.timing.skipped.filter((start) => start > cut);
-    const carried = carryOver(series, cut, tail, [...laterSkipped, ...laterSlots]);
+    const carried = carryOver(series, following, tail, [...laterSkipped, ...laterSlots]);
     const inTail = (starts: number[]) => starts.flatMap((start) => carried.get(start) ?? []);
     const exceptionsStillFit =
         laterSlots.every((start) => carried.get(start) === start) &&

@@ -31,13 +31,14 @@ export async function findOccurrence(event: EventRecord, zone: Zone): Promise<Fo
     const stored = await firstOccurrence(event.id);
     if (!stored) return null;
 
-    const isSeries = Boolean(stored.recurrenceRule) && !stored.isDetached;
-    const near = isSeries ? Date.parse(event.startDate) : timeOf(stored.startDate);
-    for (const handle of await listLibraryEvents(stored.calendarId, reachAround(near))) {
-        if (handle.id !== event.id) continue;
-        const record = occurrenceOf(handle, stored.calendarId, zone);
-        const isSame = event.recurring ? slotOf(record) === slotOf(event) : !record.recurring;
-        if (isSame) return { handle, record, first: spanOfLibrary(stored, zone) };
+    // Where it was last seen, and else where the item with its id is now.
+    for (const near of new Set([Date.parse(event.startDate), timeOf(stored.startDate)])) {
+        for (const handle of await listLibraryEvents(stored.calendarId, reachAround(near))) {
+            if (handle.id !== event.id) continue;
+            const record = occurrenceOf(handle, stored.calendarId, zone);
+            const isSame = event.recurring ? slotOf(record) === slotOf(event) : !record.recurring;
+            if (isSame) return { handle, record, first: spanOfLibrary(stored, zone) };
+        }
     }
     return null;
 }

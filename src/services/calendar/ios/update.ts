@@ -8,6 +8,7 @@ import { CUSTOM_REPEAT_MOVED, tailOf } from '@/events/repeat/split';
 import { UserError } from '@/events/UserError';
 import type { Zone } from '@/events/zone';
 import { DAY } from '@/Limits';
+import type { RecurrenceRule } from '@/types/Calendar';
 import type { Scope } from '@/types/CalendarStore';
 import { messages } from '../messages';
 import { timeOf } from '../system/library';
@@ -44,7 +45,8 @@ function seriesToSend({ handle, record, first }: Found, edit: Edit, zone: Zone):
         rule: ruleTextOfLibrary(stored, from.allDay, zone),
         zone,
     };
-    const rest = { ...series, first: to, rule: ruleFrom(series, from.start) };
+    // Counted to half a day before, as the series may keep its clock time in another zone than this one.
+    const rest = { ...series, first: to, rule: ruleFrom(series, from.start - DAY / 2) };
     const tail = tailOf({ ...rest, first: from }, { cut: from.start, from, to, userZone: zone });
     const pattern = ({ rule }: Series) => withParts(rule, { UNTIL: undefined });
     const sameEnd =
@@ -55,10 +57,13 @@ function seriesToSend({ handle, record, first }: Found, edit: Edit, zone: Zone):
 }
 
 /** Weekdays count in the zone that the event is kept in, which cannot be read. */
-async function missesWeekdays(handle: ExpoCalendarEvent, series: Series, zone: Zone): Promise<boolean> {
-    const { daysOfWeek, interval } = ruleOf(series);
-    if (series.first.allDay || !daysOfWeek || daysOfWeek.length < 2) return false;
-    const { start } = series.first;
+async function missesWeekdays(
+    handle: ExpoCalendarEvent,
+    { daysOfWeek, interval, foreign }: RecurrenceRule,
+    { start, allDay }: Span,
+    zone: Zone,
+): Promise<boolean> {
+    if (allDay || !daysOfWeek || foreign !== undefined) return false;
     const cycle = await listLibraryEvents(handle.calendarId, {
         start,
         end: start + (interval * 7 + 1) * DAY,
@@ -110,7 +115,9 @@ export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone)
         // The library sets the dates before the all-day flag, so EventKit may have rounded them to whole days.
         if (allDayChanged && !sameSpan(spanOfLibrary(handle, zone), span)) await send(handle, dates);
         if (edit.rule === null) await clearRule(handle, span, zone);
-        if (series && (await missesWeekdays(handle, series, zone))) {
+        const moved = wholeRest && edit.rule !== null && !sameSpan(span, edit.from);
+        const expected = series ? ruleOf(series) : moved && record.recurrence;
+        if (expected && (await missesWeekdays(handle, expected, span, zone))) {
             await send(handle, { ...dates, timeZone: zone.name });
         }
     } catch (cause) {

@@ -70,9 +70,10 @@ export function editFollowing(
         return { entries: [...entries, single(edited(contentAt(entry, cut), edit), id)], saved: edit.to };
     }
 
-    const tail = tailOf(series, { ...edit, rule: edit.rule, cut, userZone });
+    const following = { ...edit, rule: edit.rule, cut, userZone };
+    const tail = tailOf(series, following);
     const slots = Object.keys(entry.exceptions).map(Number);
-    const carried = carryOver(series, cut, tail, slots);
+    const carried = carryOver(series, following, tail, slots);
     const exceptions: Entry['exceptions'] = {};
     let saved = tail.first;
     for (const slot of slots.filter((slot) => slot >= cut)) {
