@@ -12,7 +12,7 @@ export const CUSTOM_REPEAT_MOVED =
     'A custom repeat cannot be moved like this. Move only this event, or use your calendar app.';
 
 /** An edit of "This and following". */
-export interface FollowingEdit {
+interface FollowingEdit {
     /** The start that the rule gives the edited occurrence. */
     cut: number;
     /** The occurrence's dates before the edit. They differ from the rule's if it was changed by itself. */

@@ -101,9 +101,6 @@ export class Batch {
 
     /** Without a timing, the row's dates and rule are not touched. */
     update(row: EventRow, details: Partial<Details>, timing?: Timing, more: Values = {}): void {
-        const { original_sync_id, originalInstanceTime } = row.columns;
-        // Only with these does the provider go on treating the row as an exception.
-        const origin: Values = original_sync_id ? { original_sync_id, originalInstanceTime } : {};
         // Other apps write EXDATE in other forms, so it is rewritten only when its dates change.
         const exdate: Values =
             String(timing?.skipped) === String(row.timing.skipped) ? { exdate: row.columns.exdate } : {};
@@ -113,7 +110,6 @@ export class Batch {
                 ...timingValues(timing),
                 ...exdate,
                 ...endZoneValues(row, timing.span),
-                ...origin,
             }),
             ...more,
         };
@@ -139,8 +135,6 @@ export class Batch {
             ...detailValues(edit.details),
             ...timingValues(timing),
             ...endZoneValues(series, timing.span),
-            original_sync_id: series.columns._sync_id,
-            originalInstanceTime: String(slot),
         };
         this.add({ kind: 'update', path: 'events', values, ...selecting('_id', ref), expectedCount: 1 });
         this.changeReminders(ref, series, edit.details);

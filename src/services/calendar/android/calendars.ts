@@ -1,6 +1,6 @@
 import type { CalendarRef } from '@/types/Calendar';
 
-export interface AndroidCalendar {
+interface AndroidCalendar {
     calendar: CalendarRef;
     visible: boolean;
     synced: boolean;

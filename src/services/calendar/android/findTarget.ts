@@ -98,8 +98,7 @@ function seriesTarget(
             return (await commit(provider, (batch) => editFollowing(batch, at, edit, zone))).result;
         },
         async delete(scope) {
-            if (scope === 'this')
-                await commitThis(messages.notDeleted, (batch) => deleteThis(batch, at, zone));
+            if (scope === 'this') await commitThis(messages.notDeleted, (batch) => deleteThis(batch, at));
             else await commit(provider, (batch) => deleteFollowing(batch, at));
         },
     };

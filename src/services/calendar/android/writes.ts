@@ -68,7 +68,7 @@ export function editThis(batch: Batch, at: InSeries, edit: Edit, zone: Zone): Sp
     return edit.to;
 }
 
-export function deleteThis(batch: Batch, at: InSeries, zone: Zone): void {
+export function deleteThis(batch: Batch, at: InSeries): void {
     const { master, own, slot } = at;
     const cancelled = { eventStatus: STATUS_CANCELLED };
     if (!takesExceptions(master)) {
@@ -76,7 +76,7 @@ export function deleteThis(batch: Batch, at: InSeries, zone: Zone): void {
         skip(batch, at);
     } else if (own) {
         // Deleting the exception would bring the original occurrence back.
-        batch.update(own, {}, once(own, own.timing.span, zone), cancelled);
+        batch.update(own, {}, undefined, cancelled);
     } else {
         batch.insertException(master, slot, cancelled);
     }

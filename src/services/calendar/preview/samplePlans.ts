@@ -1,6 +1,6 @@
 import type { GivenEvent } from '../memory/entry';
 
-export type Extras = Partial<Pick<GivenEvent, 'location' | 'notes' | 'alarms' | 'url' | 'status'>>;
+type Extras = Partial<Pick<GivenEvent, 'location' | 'notes' | 'alarms' | 'url' | 'status'>>;
 export type Plan = [start: string, minutes: number, title: string, calendarId: string, extras?: Extras];
 
 const remind = (...minutes: number[]) => minutes.map((before) => ({ relativeOffsetMinutes: -before }));
