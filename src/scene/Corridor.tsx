@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { PlaneGeometry } from 'three';
-import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import { FLOOR_HALF_WIDTH, LANE_WIDTH } from '@/timeline/tracks';
 import { FADE_END } from '@/timeline/view';
 import { DRAW_ORDER } from './drawOrder';
 import { ARCH } from './glsl/arch';
 import { float } from './glsl/float';
+import { joined } from './instancing';
 import ShaderMesh, { type Shader } from './ShaderMesh';
 
 const HALF_WIDTH = float(FLOOR_HALF_WIDTH);
@@ -22,7 +22,7 @@ const shader: Shader = {
         void main() {
             float x = position.x * ${float(2 * FADE_END)};
             float across = position.y + 0.5;
-            bool wall = position.z > 0.5;
+            bool wall = position.z < 0.5;
             vec3 point = wall ? onArch(x, across * 0.55) : vec3(x, 0.0, position.y * 2.0 * (${HALF_WIDTH} + mix(0.06, 0.6, RICH)));
             vec4 clip = uProjection * uView * vec4(point, 1.0);
             gl_Position = wall && RICH < 0.5 ? CULLED : clip;
@@ -66,14 +66,10 @@ const shader: Shader = {
     `,
 };
 
-/** The floor with its rails and lanes, and the glass wall behind it, which is marked by z = 1. */
+/** The glass wall at the back (z = 0), and the floor with its rails and lanes (z = 1). */
 export default function Corridor() {
     const geometry = useMemo(
-        () =>
-            mergeGeometries([
-                new PlaneGeometry(1, 1, 16, 12).translate(0, 0, 1),
-                new PlaneGeometry(1, 1, 240, 1),
-            ]),
+        () => joined(new PlaneGeometry(1, 1, 16, 12), new PlaneGeometry(1, 1, 240, 1)),
         [],
     );
     return <ShaderMesh shader={shader} geometry={geometry} order={DRAW_ORDER.corridor} />;

@@ -1,7 +1,6 @@
 import { useFrame } from '@react-three/fiber/native';
 import { useMemo, useRef } from 'react';
 import { PlaneGeometry } from 'three';
-import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import { world } from '@/runtime/world';
 import { RULER_Z, type Tick } from '@/timeline/ruler';
 import { FLOOR_HALF_WIDTH } from '@/timeline/tracks';
@@ -9,7 +8,7 @@ import { FADE_END } from '@/timeline/view';
 import { DRAW_ORDER } from './drawOrder';
 import { ARCH } from './glsl/arch';
 import { float } from './glsl/float';
-import { InstanceTable } from './instancing';
+import { InstanceTable, joined } from './instancing';
 import ShaderMesh, { type Shader } from './ShaderMesh';
 import { hoursOf } from './uniforms';
 
@@ -90,10 +89,7 @@ const shader: Shader = {
 };
 
 /** Three strips, told apart by z: the line across the floor (0), the arch (1) and the ruler's tick (2). */
-const ribShape = () =>
-    mergeGeometries(
-        [1, 40, 1].map((segments, part) => new PlaneGeometry(1, 1, segments, 1).translate(0, 0, part)),
-    );
+const ribShape = () => joined(...[1, 40, 1].map((segments) => new PlaneGeometry(1, 1, segments, 1)));
 
 const rowOf = (tick: Tick | null) =>
     tick

@@ -1,5 +1,6 @@
 import { Canvas } from '@react-three/fiber/native';
 import { memo } from 'react';
+import BreakOpen from './breakOpen/BreakOpen';
 import Capsules from './Capsules';
 import Corridor from './Corridor';
 import FrameDriver from './FrameDriver';
@@ -22,6 +23,7 @@ function TimelineScene({ onFailure }: TimelineSceneProps) {
             <Corridor />
             <Ribs />
             <Capsules />
+            <BreakOpen />
         </Canvas>
     );
 }

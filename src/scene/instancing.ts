@@ -5,6 +5,11 @@ import {
     InterleavedBufferAttribute,
     type BufferGeometry,
 } from 'three';
+import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
+
+/** Flat shapes as one geometry, for one draw call. A shader tells them apart by z, which is each one's index. */
+export const joined = (...parts: BufferGeometry[]): BufferGeometry =>
+    mergeGeometries(parts.map((part, index) => part.translate(0, 0, index)));
 
 /** Copies of a shape that differ only by `gl_InstanceID`, or by the attributes of an InstanceTable. */
 export function instanced(shape: BufferGeometry, count: number): InstancedBufferGeometry {

@@ -27,6 +27,7 @@ const NOW_PLACES = [
     { side: 1, push: 62 },
     { side: -1, push: 0 },
     { side: -1, push: 40 },
+    { side: -1, push: 80 },
 ];
 
 /** Dates come first, then now, then times. None meets another, or what is `taken` if it has any other place. */

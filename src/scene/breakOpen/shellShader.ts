@@ -1,0 +1,113 @@
+import { SHELL } from '@/timeline/shellFormat';
+import { float } from '../glsl/float';
+import { GLOSS } from '../glsl/gloss';
+import type { Shader } from '../ShaderMesh';
+import { BEATS } from './beats.glsl';
+import { FRAGMENTS } from './fragments.glsl';
+
+/** One instance is one wedge of a piece, from its centre to one straight bit of its edge. */
+export const shellShader: Shader = {
+    depth: 'solid',
+    vertex: /* glsl */ `
+        ${BEATS}
+        ${FRAGMENTS}
+        out vec3 vSeen;
+        out vec3 vNormal;
+        out vec3 vLocal;
+        out vec3 vPlace;
+        out vec4 vEdge;  // distance to the edge (or depth into the wall), crack, embers, distance from the impact
+        out vec3 vPiece; // face, flight, chance
+
+        void main() {
+            vec4 from = baked(gl_InstanceID);
+            vec4 to = baked(gl_InstanceID + 1);
+            vec4 corner = position.x < 0.5 ? from : to;
+            float face = position.z;
+            bool wall = face > 1.5;
+            float outwards = wall ? 1.0 : position.y;
+            float depth = wall ? 1.0 - position.y : face;
+            Piece piece = pieceOf(from);
+
+            vec3 onFan = outwards > 0.999 ? pointOf(corner) : mix(piece.center, pointOf(corner), outwards);
+            vec3 point = wrung(onFan);
+            vec3 surface = normalAt(point);
+            point = axisPointOf(point) + surface * (1.0 - depth * ${float(SHELL.THICKNESS)});
+
+            // A small piece is nearly flat. Bending its normals keeps the lacquer's highlight on it.
+            vec3 normal = direction(surface + (point - piece.pivot) * rise(0.0, 0.3, piece.flight) * 0.75 * (1.0 - piece.dome));
+            if (wall) normal = direction(cross(wrung(pointOf(to)) - wrung(pointOf(from)), surface));
+            else if (face > 0.5) normal = -normal;
+
+            vLocal = carried(piece, point);
+            vSeen = (uPose * vec4(vLocal, 1.0)).xyz;
+            vNormal = mat3(uPose) * rotated(piece.turn, normal);
+            vec4 clip = uProjection * vec4(vSeen, 1.0);
+            // Walls would show through the closed seams as hairlines.
+            gl_Position = from.w <= 0.0 || MS < 0.0 || (face > 0.5 && MS < 150.0) ? CULLED : clip;
+            vPlace = vec3(uStretch.z + vLocal.x * uStretch.w, clip.yw);
+            vEdge = vec4(wall ? depth : (1.0 - outwards) * insetOf(corner), crackFront() - crackDelay(point), embersAt(point), distance(point, vec3(0.0, 0.0, 1.0)));
+            vPiece = vec3(face, piece.flight, piece.chance);
+        }
+    `,
+    fragment: /* glsl */ `
+        ${BEATS}
+        ${GLOSS}
+        in vec3 vSeen;
+        in vec3 vNormal;
+        in vec3 vLocal;
+        in vec3 vPlace;
+        in vec4 vEdge;
+        in vec3 vPiece;
+
+        void main() {
+            // While it is whole, the normal is exact: a stretched triangle would smear the highlight.
+            float whole = fall(110.0, 150.0, MS);
+            vec3 exact = mat3(uPose) * vec3(vLocal.x - clamp(vLocal.x, -uStretch.x, uStretch.y), vLocal.yz);
+            vec3 normal = direction(mix(direction(vNormal), direction(exact), whole));
+            vec3 toEye = direction(-vSeen);
+            vec3 fromCore = (vSeen - uPose[3].xyz) / shellRadius();
+            float facing = unit(dot(normal, toEye));
+            float smoothed = mix(1.0, outline(facing), whole);
+            float edge = max(vEdge.x, 0.0);
+            float grain = max(fwidth(edge), 1e-4);
+            float embers = vEdge.z;
+
+            float burst = rise(BURST, BURST + 90.0, MS);
+            float hot = fall(0.0, 0.7, vPiece.y) + SCATTER;
+            float coreLight = unit(dot(normal, -direction(fromCore)));
+            vec3 color = vec3(0.0);
+            if (vPiece.x < 0.5) {
+                float cracked = unit(vEdge.y * 1.5) * rise(0.0, 24.0, MS);
+                // A warm or pale shell chars more, or the glowing cracks would not stand out from it.
+                float pale = rise(0.3, 0.8, dot(uPaint.rgb, vec3(0.55, 0.45, -0.25)));
+                vec3 body = mix(uPaint.rgb, uPaint.rgb * uPaint.rgb * (0.95 - 0.3 * pale * (1.0 - burst)), rise(40.0, 240.0, MS) * mix(0.55, 0.45 * vPiece.z, burst));
+                color = lacquer(body, normal, toEye, direction(uPose[0].xyz));
+                float glint = unit(dot(normal, direction(toEye + vec3(-0.7, 0.4, 0.5))));
+                color += burst * (0.6 * pow(glint + 1e-4, 90.0) + 0.3 * coreLight * heat(0.7));
+
+                float scorch = cracked * exp(-edge / mix(0.075 + 0.05 * pale, 0.035 + 0.03 * pale, burst));
+                color = mix(color, color * color * vec3(0.26, 0.2, 0.42) + vec3(0.04, 0.0, 0.06), scorch * 0.92);
+                float width = cracked * mix(0.009 + 0.012 * embers, 0.003, burst);
+                color = mix(color, heat(0.05), cracked * exp(-edge / mix(0.03, 0.013, burst)) * mix(0.3, 0.95, unit(hot)));
+                color = mix(color, heat(0.45 + 0.5 * hot), unit(0.5 + (width - edge) / grain) * rise(0.0, 0.2, cracked));
+                color += heat(0.85) * bell(vEdge.w * 5.5) * rise(0.0, 30.0, MS) * (1.0 - burst);
+            } else if (vPiece.x < 1.5) {
+                vec3 lining = aura() * aura() * vec3(0.1, 0.11, 0.22) + vec3(0.05, 0.02, 0.15);
+                color = lining + mix(aura(), heat(0.4), 0.3) * coreLight * coreLight * coreLight * 0.55;
+                color += heat(0.7) * pow(unit(dot(normal, direction(toEye - direction(fromCore)))) + 1e-4, 36.0) * 0.6;
+                color = mix(color, heat(-0.1), exp(-edge / 0.05) * (0.25 + 0.6 * embers));
+                color = mix(color, heat(0.45 + 0.5 * coreLight), fall(BURST + 15.0, BURST + 75.0, MS));
+            } else {
+                color = heat(1.05 * embers - 0.38 + 0.75 * hot * hot + 0.3 * coreLight + 0.3 * sin(edge * PI));
+            }
+
+            // Pieces behind the core sink into the dark, which gives the halo its depth.
+            float behind = rise(0.0, 1.0, -dot(fromCore, toEye)) * unit(1.0 - hot);
+            color = mix(color, color * vec3(0.5, 0.45, 0.72) + vec3(0.03, 0.02, 0.12), behind * (vPiece.x > 1.5 ? 0.3 : 0.6));
+
+            float inLane = 1.0 - rise(0.0, 0.5, LIFT);
+            float opacity = mix(1.0, uPaint.a * inSight(vPlace), inLane) * fall(0.55, 1.0, SCATTER);
+            pixel = finished(color, uPaint.rgb, facing, uTraits.z * inLane) * smoothed * opacity;
+        }
+    `,
+};
