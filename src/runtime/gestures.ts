@@ -17,6 +17,8 @@ export interface PressHandlers {
 }
 
 const TAP_SLOP = 10;
+/** A finger that has been still this long has no speed. On web, its last speed would still be reported. */
+const RESTED_MS = 120;
 
 const newTouch = (at: Point) => ({
     heading: restingView(),
@@ -24,6 +26,7 @@ const newTouch = (at: Point) => ({
     twoFingers: false,
     start: at,
     last: at,
+    movedAt: 0,
 });
 
 function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
@@ -58,10 +61,11 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
             const midway = { x: (x + last.x) / 2, y: (y + last.y) / 2 };
             panBy(timeDragged(world.view, world.camera, midway, { x: x - last.x, y: y - last.y }));
             touch.last = { x, y };
+            touch.movedAt = performance.now();
         })
         .onEnd(({ velocityX, velocityY }, succeeded) => {
-            const { start, last, heading, twoFingers } = touch;
-            if (!succeeded || twoFingers) return;
+            const { start, last, heading, twoFingers, movedAt } = touch;
+            if (!succeeded || twoFingers || performance.now() - movedAt > RESTED_MS) return;
             const timePerSecond = timeDragged(world.view, world.camera, last, { x: velocityX, y: velocityY });
             const travel = Math.hypot(last.x - start.x, last.y - start.y);
             if (isFlick(travel, Math.hypot(velocityX, velocityY)))
