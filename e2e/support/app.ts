@@ -1,6 +1,6 @@
 import type { Browser, BrowserContextOptions } from '@playwright/test';
 import type { Settings } from '../../src/types/Settings';
-import { controlClock, realClock } from './clock';
+import { controlClock, realClock, startDateAt } from './clock';
 import { GL_LIMITS } from './glLimits';
 import { guard } from './guards';
 import { installProbe, type Counts } from './probe';
@@ -11,8 +11,10 @@ export interface AppOptions extends BrowserContextOptions {
     calendar?: object;
     /** Stored before the first load. Later changes survive a reload. */
     settings?: Partial<Settings>;
-    /** Where the test clock starts. Null keeps the real clock. */
-    now?: string | number | null;
+    /** Where the clock starts. */
+    now?: string | number;
+    /** For timing the app: the clock is the browser's own, and GL calls are neither watched nor counted. */
+    realTime?: boolean;
     /** Whether GL draws reach the screen. Needed for screenshots, and many times slower. */
     paint?: boolean;
 }
@@ -30,7 +32,7 @@ const PHONE: BrowserContextOptions = {
 
 /** Opens the app in a guarded browser context of its own. */
 export async function openApp(browser: Browser, url: string, options: AppOptions = {}) {
-    const { calendar, settings, now = '2027-06-09T08:00:00Z', paint = false, ...device } = options;
+    const { calendar, settings, now = '2027-06-09T08:00:00Z', paint = false, realTime, ...device } = options;
     const stored = settings
         ? [{ name: SETTINGS_KEY, value: JSON.stringify({ version: 1, ...settings }) }]
         : [];
@@ -42,12 +44,13 @@ export async function openApp(browser: Browser, url: string, options: AppOptions
     // tsx wraps named functions in this helper, also those that are sent to the page.
     await context.addInitScript('globalThis.__name = (named) => named');
     const violations = await guard(context, url);
-    await context.addInitScript(installProbe, { limits: GL_LIMITS, paint });
+    await context.addInitScript(installProbe, { limits: GL_LIMITS, paint, watchGl: !realTime });
     if (calendar) await context.addInitScript(`globalThis.previewCalendar = ${JSON.stringify(calendar)}`);
-    if (now !== null) await context.clock.install({ time: now });
+    if (realTime) await context.addInitScript(startDateAt, new Date(now).getTime());
+    else await context.clock.install({ time: now });
 
     const page = await context.newPage();
-    const clock = now === null ? realClock(page) : controlClock(page);
+    const clock = realTime ? realClock(page) : controlClock(page);
     const touch = await createTouch(page, clock);
     await page.goto(url);
 

@@ -11,6 +11,8 @@ export interface Clock {
     step(ms: number): Promise<void>;
     /** Holds time still around `action`, so that only its own steps pass. */
     held(action: () => Promise<void>): Promise<void>;
+    /** Chromium holds a touch move until its next frame, and no time may pass before the page has it. */
+    deliverMoves(): Promise<unknown>;
 }
 
 export function controlClock(page: Page): Clock {
@@ -36,6 +38,7 @@ export function controlClock(page: Page): Clock {
             await action();
             if (wasRunning) await clock.resume();
         },
+        deliverMoves: () => page.evaluate(() => probe.realFrame()),
     };
     return clock;
 }
@@ -46,4 +49,10 @@ export const realClock = (page: Page): Clock => ({
     async resume() {},
     step: (ms) => page.waitForTimeout(ms),
     held: (action) => action(),
+    async deliverMoves() {},
 });
+
+/** Runs in the page. It moves the date and leaves timers and frames alone. */
+export function startDateAt(time: number): void {
+    Date.now = () => Math.floor(time + performance.now());
+}

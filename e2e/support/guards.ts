@@ -9,7 +9,9 @@ export async function guard(context: BrowserContext, siteUrl: string): Promise<s
     const report = (message: string) => void (violations.includes(message) || violations.push(message));
     const isForeign = (url: URL) => url.host !== new URL(siteUrl).host;
 
-    context.on('weberror', (problem) => report(`page error: ${problem.error().stack}`));
+    context.on('weberror', (problem) =>
+        report(`page error: ${problem.error().stack?.split('\n', 3).join('\n')}`),
+    );
     context.on('console', (message) => {
         // The test clock catches what a timer throws, and logs it.
         const thrown = message.type() === 'error' && /^\w*Error: /.test(message.text());

@@ -33,8 +33,7 @@ export async function createTouch(page: Page, clock: Clock) {
     const down = (...fingers: Point[]) => send('touchStart', fingers);
     const move = async (...fingers: Point[]) => {
         await send('touchMove', fingers);
-        // Chromium holds a move until its next frame, and time must not pass before the page has it.
-        await page.evaluate(() => probe.realFrame());
+        await clock.deliverMoves();
     };
     const up = () => send('touchEnd', []);
 

@@ -1,0 +1,149 @@
+import sharp from 'sharp';
+import { calendarOf, conferenceCalendar } from './support/calendars';
+import { settle } from './support/card';
+import { expect, test } from './support/fixtures';
+import { openEverything } from './support/reach';
+import {
+    capsulesOf,
+    drawnView,
+    labelsOf,
+    labelTexts,
+    MIDDLE,
+    overlappingLabels,
+    ready,
+    steer,
+} from './support/timeline';
+
+const HINT = 'No events here — long-press to add';
+const SKY = { left: 10, top: 150, width: 60, height: 40 };
+
+const lightnessOf = ([red, green, blue]) => (0.2126 * red + 0.7152 * green + 0.0722 * blue) / 255;
+
+/** Paints one frame, which is all that a look at the pixels needs. */
+async function picture({ page, clock, setPaint }) {
+    await setPaint(true);
+    await clock.step(32);
+    await setPaint(false);
+    return page.screenshot();
+}
+
+async function statsOf(image, region) {
+    const { channels } = await sharp(await sharp(image).extract(region).toBuffer()).stats();
+    const of = (measure) => lightnessOf(channels.map((channel) => channel[measure]));
+    return { lightness: of('mean'), spread: of('stdev') };
+}
+
+test('acceptance check 2: an empty calendar shows the corridor, the ruler and the hint', async ({ open }) => {
+    const app = await ready(await open({ calendar: calendarOf([]), colorScheme: 'dark' }));
+    await expect(app.page.getByText(HINT)).toBeVisible();
+    await expect(capsulesOf(app.page)).toHaveCount(0);
+    expect(await labelTexts(app.page, 'time', 'date', 'now')).toEqual(
+        expect.arrayContaining(['Now 09:00', '12:00', '18:00', 'Thu 10']),
+    );
+
+    // The sky is smooth, and the corridor's rails and ribs are not.
+    const image = await picture(app);
+    const corridor = await statsOf(image, { left: 60, top: 380, width: 170, height: 120 });
+    expect(corridor.spread).toBeGreaterThan(3 * (await statsOf(image, SKY)).spread);
+});
+
+test('the hint shows only while no event is in sight', async ({ open }) => {
+    const calendar = calendarOf([{ startDate: '2027-06-09T10:00Z', endDate: '2027-06-09T11:00Z' }]);
+    const app = await ready(await open({ calendar }));
+    await expect(capsulesOf(app.page, 'Event 0, 11:00')).toBeAttached();
+    await expect(app.page.getByText(HINT)).toBeHidden();
+    await app.touch.flick(MIDDLE, { x: -120 });
+    await settle(app);
+    await expect(app.page.getByText(HINT)).toBeVisible();
+});
+
+test('acceptance check 8: at seven days the ruler steps by days, and labels never overlap', async ({
+    open,
+}) => {
+    const app = await ready(await open({ calendar: conferenceCalendar() }));
+    const { page, touch, clock } = app;
+    expect((await drawnView(page)).spanDays).toBeCloseTo(1);
+    expect(await labelTexts(page, 'time')).toContain('12:00');
+
+    const fingers = (gap) => [-gap / 2, gap / 2].map((arm) => ({ x: MIDDLE.x + arm, y: MIDDLE.y }));
+    await touch.down(...fingers(380));
+    for (let gap = 380; (await drawnView(page)).spanDays < 7; gap *= 0.95) {
+        await touch.move(...fingers(gap));
+        await settle(app, 48);
+        expect(await overlappingLabels(page)).toEqual([]);
+    }
+    await touch.up();
+    await clock.step(500);
+
+    expect((await drawnView(page)).spanDays).toBeLessThan(7.5);
+    await expect.poll(() => labelTexts(page, 'time')).toEqual([]);
+    expect((await labelTexts(page, 'date')).length).toBeGreaterThanOrEqual(7);
+    expect(await overlappingLabels(page)).toEqual([]);
+});
+
+for (const [device, options] of Object.entries({
+    'a phone': {},
+    'a small phone with a 12-hour clock': { viewport: { width: 320, height: 568 }, locale: 'en-US' },
+})) {
+    test(`labels neither overlap nor lose letters at any span or yaw, on ${device}`, async ({ open }) => {
+        const app = await ready(await open({ calendar: conferenceCalendar(), ...options }));
+        for (const spanDays of [0.25, 1, 2.5, 6, 14]) {
+            for (const yawDeg of [60, 25, 0, -35, -60]) {
+                await steer(app, { spanDays, yawDeg });
+                const where = `${spanDays} days at ${yawDeg}°`;
+                const ruler = await labelsOf(app.page, 'time', 'date', 'now');
+                expect(await drawnView(app.page), where).toMatchObject({
+                    spanDays: expect.closeTo(spanDays, 1),
+                    yawDeg: expect.closeTo(yawDeg, 0),
+                });
+                expect(ruler, where).not.toEqual([]);
+                expect(
+                    ruler.filter(({ clipped }) => clipped),
+                    where,
+                ).toEqual([]);
+                expect(await overlappingLabels(app.page), where).toEqual([]);
+            }
+        }
+    });
+}
+
+test('acceptance check 9: a twist past 90° stops at 60°, either way', async ({ open }) => {
+    const { page, touch } = await ready(await open({ calendar: calendarOf([]) }));
+    const yaw = async () => (await drawnView(page)).yawDeg;
+    expect(await yaw()).toBeCloseTo(50);
+    await touch.twist(MIDDLE, -100);
+    expect(await yaw()).toBeCloseTo(60);
+    await touch.twist(MIDDLE, 170);
+    expect(await yaw()).toBeCloseTo(-60);
+
+    // What was turned past the limit is not owed back.
+    await touch.twist(MIDDLE, -30);
+    expect(await yaw()).toBeGreaterThan(-40);
+});
+
+test('acceptance check 11: in dark mode the sky darkens and the ruler turns light, live', async ({
+    open,
+}) => {
+    const app = await ready(await open({ calendar: calendarOf([]) }));
+    const noon = app.page.getByTestId('time-label').getByText('12:00');
+    const rulerLightness = async () =>
+        lightnessOf((await noon.evaluate((text) => getComputedStyle(text).color)).match(/\d+/g));
+    const skyLightness = async () => (await statsOf(await picture(app), SKY)).lightness;
+    expect(await rulerLightness()).toBeLessThan(0.3);
+    expect(await skyLightness()).toBeGreaterThan(0.55);
+
+    await app.page.emulateMedia({ colorScheme: 'dark' });
+    await expect.poll(rulerLightness).toBeGreaterThan(0.7);
+    await expect.poll(skyLightness).toBeLessThan(0.3);
+    expect((await app.counts()).contexts).toBe(1);
+});
+
+test('every event of a conference day can be opened by touch', async ({ open }) => {
+    test.slow();
+    const calendar = conferenceCalendar();
+    const app = await ready(await open({ calendar, settings: { displayMode: 'powerSaver' } }));
+    await expect(capsulesOf(app.page, /more event/).first()).toBeAttached();
+    expect(new Set(await openEverything(app))).toEqual(
+        new Set(calendar.events.map(({ title }) => title ?? '(No title)')),
+    );
+});

@@ -1,0 +1,189 @@
+import { HOUR, MINUTE } from '../src/Limits';
+import { calendarOf } from './support/calendars';
+import { cardOf, settle } from './support/card';
+import { expect, test } from './support/fixtures';
+import { capsulesOf, drawnView, headingOf, MIDDLE, ready } from './support/timeline';
+import { pointOf } from './support/touch';
+
+const calendar = calendarOf([
+    { title: 'Lunch', startDate: '2027-06-09T11:00Z', endDate: '2027-06-09T12:00Z' },
+    { title: 'Tea', startDate: '2027-06-09T15:00Z', endDate: '2027-06-09T16:00Z' },
+    { title: 'Early train', startDate: '2027-06-11T04:00Z', endDate: '2027-06-11T05:00Z' },
+]);
+
+const centerOf = async (page) => (await drawnView(page)).centerTime;
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** Where a one-day range starts, to the minute. */
+const rangeStartOf = async (page) =>
+    new Date(Math.round((await centerOf(page)) / MINUTE) * MINUTE - 12 * HOUR).toISOString().slice(0, 16);
+
+test('a drag to the left moves to later times, and stays where the finger stopped', async ({ open }) => {
+    const { page, touch, clock } = await ready(await open({ calendar }));
+    const start = await centerOf(page);
+    await touch.drag({ x: 300, y: 420 }, { x: -200 });
+    const lifted = await centerOf(page);
+    expect(lifted - start).toBeGreaterThan(2 * HOUR);
+    await clock.step(1000);
+    expect(Math.abs((await centerOf(page)) - lifted)).toBeLessThan(5 * MINUTE);
+
+    await touch.drag({ x: 100, y: 420 }, { x: 200 });
+    expect(Math.abs((await centerOf(page)) - start)).toBeLessThan(30 * MINUTE);
+});
+
+test('a capsule follows a finger that drags along the corridor', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    const [lunch, tea] = [await pointOf(capsulesOf(app.page, /^Lunch/)), capsulesOf(app.page, /^Tea/)];
+    const from = await pointOf(tea);
+    await app.touch.drag(from, { x: lunch.x - from.x, y: lunch.y - from.y });
+    await settle(app, 300);
+    await expect.poll(async () => distance(await pointOf(tea), lunch)).toBeLessThan(12);
+    await expect(cardOf(app.page)).toBeHidden();
+});
+
+test('a long swipe coasts, slows down and stops', async ({ open }) => {
+    const { page, touch, clock } = await ready(await open({ calendar }));
+    await touch.drag({ x: 340, y: 420 }, { x: -280 }, { ms: 240, restMs: 0 });
+    const travels = [];
+    for (const ms of [200, 200, 3000, 200]) {
+        const before = await centerOf(page);
+        await clock.step(ms);
+        travels.push((await centerOf(page)) - before);
+    }
+    expect(travels[0]).toBeGreaterThan(HOUR);
+    expect(travels[1]).toBeGreaterThan(0);
+    expect(travels[1]).toBeLessThan(travels[0]);
+    expect(travels[3]).toBeCloseTo(0, -3);
+});
+
+test('a tap stops a coast, and opens nothing', async ({ open }) => {
+    const week = { startDate: '2027-06-06T00:00Z', endDate: '2027-06-13T00:00Z' };
+    const app = await ready(await open({ calendar: calendarOf([week]) }));
+    const onCapsule = await pointOf(capsulesOf(app.page));
+    await app.touch.drag({ x: 340, y: 420 }, { x: -280 }, { ms: 240, restMs: 0 });
+    await app.clock.step(64);
+    await app.touch.tap(onCapsule);
+    const stopped = await centerOf(app.page);
+    await settle(app);
+    expect(await centerOf(app.page)).toBeCloseTo(stopped, -3);
+    await expect(cardOf(app.page)).toBeHidden();
+
+    await app.touch.tap(onCapsule);
+    await settle(app);
+    await expect(cardOf(app.page)).toBeVisible();
+});
+
+test('a flick goes to the next or previous morning, or to an earlier first event', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    const flick = async (x) => {
+        await app.touch.flick(MIDDLE, { x });
+        await settle(app);
+        return rangeStartOf(app.page);
+    };
+    expect(await flick(-120)).toBe('2027-06-10T06:00');
+    await expect(headingOf(app.page)).toHaveText(/^Thu\s10/);
+    expect(await flick(-120)).toBe('2027-06-11T04:00');
+    await expect(capsulesOf(app.page, 'Early train, 05:00')).toBeAttached();
+    expect(await flick(120)).toBe('2027-06-10T06:00');
+});
+
+test('quick flicks add up, a day each', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    for (let flick = 0; flick < 3; flick++) {
+        await app.touch.flick(MIDDLE, { x: 120 });
+        await app.clock.step(48);
+    }
+    await settle(app);
+    expect(await rangeStartOf(app.page)).toBe('2027-06-06T06:00');
+});
+
+test('a pinch keeps the time between the fingers, from six hours to fourteen days', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    const { page, touch } = app;
+    const tea = capsulesOf(page, /^Tea/);
+    const before = await pointOf(tea);
+    await touch.pinch(before, 60, 200);
+    await settle(app, 300);
+    expect((await drawnView(page)).spanDays).toBeLessThan(0.6);
+    expect(distance(await pointOf(tea), before)).toBeLessThan(22);
+
+    await touch.pinch(MIDDLE, 40, 380);
+    expect((await drawnView(page)).spanDays).toBeCloseTo(0.25);
+    for (let pinch = 0; pinch < 3; pinch++) await touch.pinch(MIDDLE, 380, 40);
+    expect(await drawnView(page)).toMatchObject({ spanDays: expect.closeTo(14), yawDeg: expect.closeTo(50) });
+});
+
+test('Today brings now a sixth of the way in, and keeps the span and yaw', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    const { page, touch } = app;
+    await touch.pinch(MIDDLE, 300, 150);
+    await touch.twist(MIDDLE, 40);
+    await touch.drag({ x: 340, y: 420 }, { x: -300 });
+    const { spanDays, yawDeg } = await drawnView(page);
+    await touch.tap(page.getByRole('button', { name: 'Today' }));
+    await settle(app);
+
+    const view = await drawnView(page);
+    const nowAt = 0.5 + (Date.parse('2027-06-09T08:00Z') - view.centerTime) / (spanDays * 24 * HOUR);
+    expect(nowAt).toBeCloseTo(1 / 6);
+    expect(view).toMatchObject({ spanDays, yawDeg });
+});
+
+test('after an hour in the background the view returns to now, and not before', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    const stayAway = async (ms) => {
+        await app.setActive(false);
+        await app.page.clock.fastForward(ms);
+        await app.setActive(true);
+        await settle(app);
+    };
+    await app.touch.flick(MIDDLE, { x: -120 });
+    await settle(app);
+    await stayAway(50 * MINUTE);
+    await expect(headingOf(app.page)).toHaveText(/^Thu\s10/);
+    await stayAway(61 * MINUTE);
+    await expect(headingOf(app.page)).toHaveText(/^Wed\s9/);
+});
+
+test('a mouse pans, zooms, turns, opens and holds', async ({ open }) => {
+    const app = await ready(
+        await open({ calendar, hasTouch: false, viewport: { width: 1280, height: 900 } }),
+    );
+    const { page } = app;
+    const { mouse, keyboard } = page;
+    const pointAt = async (target) => {
+        const { x, y } = await pointOf(target);
+        await mouse.move(x, y);
+        return { x, y };
+    };
+    const changeBy = async (action) => {
+        const before = await drawnView(page);
+        await action();
+        await settle(app, 300);
+        const after = Object.entries(await drawnView(page));
+        return after.filter(([part, value]) => value !== before[part]).map(([part]) => part);
+    };
+    const drag = async () => {
+        const { x, y } = await pointAt(page.getByTestId('timeline'));
+        await mouse.down();
+        await mouse.move(x + 60, y, { steps: 4 });
+        await settle(app, 200);
+        await mouse.up();
+    };
+
+    expect(await changeBy(drag)).toEqual(['centerTime']);
+    expect(await changeBy(() => mouse.wheel(0, 200))).toEqual(['centerTime', 'spanDays']);
+    await keyboard.down('Shift');
+    expect(await changeBy(drag)).toEqual(['yawDeg']);
+    await keyboard.up('Shift');
+
+    await pointAt(capsulesOf(page, /^Lunch/));
+    await mouse.down();
+    await settle(app, 700);
+    await mouse.up();
+    await page.getByRole('dialog', { name: 'Lunch' }).getByRole('button', { name: 'Cancel' }).press('Enter');
+    await mouse.down();
+    await mouse.up();
+    await settle(app);
+    await expect(cardOf(page).getByRole('heading')).toHaveText('Lunch');
+});
