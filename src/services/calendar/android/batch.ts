@@ -19,7 +19,6 @@ export function detailValues(details: Partial<Details>): Values {
     const values: Values = {};
     for (const [name, column] of Object.entries(DETAIL_COLUMNS)) {
         const value = details[name as keyof typeof DETAIL_COLUMNS];
-        // Sync adapters take an empty text, and not a null, as one that was cleared.
         if (value !== undefined) values[column] = value ?? '';
     }
     return values;
