@@ -11,18 +11,18 @@ export interface Landing {
     angle: number;
 }
 
-const RING = { x: 2.7, y: 2.3 };
-const DOME = { x: 2.12, radius: 1.0 };
+const RING = { x: 2.7, y: 2.2 };
+const DOME = { x: 2.2, radius: 1.08 };
 const RELAXATIONS = 300;
 
 /** The ends stay whole, as two broken domes that turn their insides a little towards the eye. They say "shell". */
 function domeLanding(end: number, random: Random): Landing {
-    const axis = new Vector3(random(-0.5, 0.5), end, random(-0.45, 0.45)).normalize();
+    const axis = new Vector3(random(-0.9, 0.9), end, random(-0.8, 0.8)).normalize();
     return {
         place: new Vector3(end * DOME.x, random(-0.15, 0.15), -0.1),
         size: 1,
         axis,
-        angle: random(0.42, 0.72),
+        angle: random(0.1, 0.34),
     };
 }
 
@@ -54,13 +54,13 @@ export function landingsOf(pieces: Piece[], random: Random): Landing[] {
             .sort((a, b) => bearingOf(a) - bearingOf(b))
             .map((piece, rank) => {
                 const chip = piece.radius < 0.2 || random() < 0.4;
-                const size = chip ? Math.min(0.7, random(0.06, 0.14) / piece.radius) : random(0.7, 0.94);
+                const size = chip ? Math.min(0.7, random(0.06, 0.14) / piece.radius) : random(0.72, 0.95);
                 const orbit = chip ? random(0.56, 1.16) : random(0.72, 0.92);
                 const bearing = side * MathUtils.lerp(0.5, Math.PI - 0.5, (rank + 0.5) / half.length);
                 const place = new Vector3(
                     Math.cos(bearing) * RING.x * orbit,
                     Math.sin(bearing) * RING.y * orbit,
-                    piece.center.z * 0.7,
+                    piece.center.z * 0.6 + 0.1,
                 );
                 return { piece, size, orbit, place, room: piece.radius * size * 1.16 + 0.05 };
             });

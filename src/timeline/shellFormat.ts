@@ -12,7 +12,7 @@
  */
 export const SHELL = {
     HALF_LENGTH: 1.25,
-    THICKNESS: 0.085,
+    THICKNESS: 0.1,
     DOME_X: 1.65,
     PATTERNS: 10,
     PIECES: 68,

@@ -21,11 +21,11 @@ export const coreShader: Shader = {
                 float age = beat(BURST, 620.0);
                 float left = 1.0 - age;
                 float bearing = PI * position.x;
-                float away = (5.4 - 4.0 * left * left * left) * (1.0 + 0.11 * position.y);
+                float away = (5.4 - 4.0 * left * left * left) * (0.9 + 0.17 * position.y);
                 vec2 around = vec2(cos(bearing), sin(bearing));
                 vAt = vec2(blotches(around * 7.0 + 20.0 + 30.0 * uTraits.xy), position.y);
                 seen = (uPose * vec4(vec3(around.x, -0.3 * around.y, 0.42 * around.y) * away, 1.0)).xyz;
-                strength = rise(0.0, 0.03, age) * left * left * (0.75 + 0.25 * around.y) * (1.0 - SCATTER);
+                strength = rise(0.0, 0.03, age) * left * (0.3 + 0.7 * left) * (0.75 + 0.25 * around.y) * (1.0 - SCATTER);
             } else {
                 vAt = position.xy * vec2(5.0, 2.6);
                 seen = besideCore(vec3(vAt * 0.88, 1.8));
@@ -43,7 +43,7 @@ export const coreShader: Shader = {
         vec4 core() {
             float away = length(vAt);
             float fresh = exp(-7.0 * beat(BURST, SETTLED));
-            float radius = (0.43 + 0.24 * fresh + 0.008 * sin(PHASE * 80.0)) * (1.0 - SCATTER * 0.99);
+            float radius = (0.48 + 0.2 * fresh + 0.008 * sin(PHASE * 80.0)) * (1.0 - SCATTER * 0.99);
             float beyond = max(away - radius, 0.0);
             vec2 churn = 2.0 * vec2(cos(PHASE * 9.0), sin(PHASE * 9.0)) + 20.0;
 
@@ -54,22 +54,22 @@ export const coreShader: Shader = {
                 float bulge = sqrt(unit(1.0 - away * away / (radius * radius)));
                 vec2 onBall = vAt / radius / (1.0 + bulge);
                 float granules = blotches(onBall * 4.5 + churn + 1.4 * blotches(onBall * 6.0 - churn + 50.0));
-                vec3 plasma = heat(0.5 + 0.62 * bulge * bulge + 0.42 * (granules - 0.5) + 0.5 * fresh);
+                vec3 plasma = heat(0.36 + 0.68 * bulge * bulge + 0.5 * (granules - 0.5) + 0.5 * fresh);
                 color = mix(color, vec4(mix(heat(0.85), plasma, rise(0.0, 0.45, bulge)), 1.0), fall(radius - 0.02, radius + 0.02, away));
             }
 
             vec2 along = direction(vec3(uPose[0].xy, 0.0)).xy;
             vec2 star = abs(vec2(dot(vAt, along), vAt.y * along.x - vAt.x * along.y));
             float flare = bell(star.y * 42.0) * exp(-star.x * 1.3) * 1.3 + bell(star.x * 44.0) * exp(-star.y * 2.6);
-            color.rgb += heat(0.85) * (flare * fall(1.5, 2.3, away) + 0.2 * bell(away * 1.7));
+            color.rgb += heat(0.85) * (flare * fall(1.5, 2.3, away) + 0.16 * bell(away * 2.4));
             return color;
         }
 
         vec4 ring() {
-            float front = bell((vAt.y - 0.72) * 8.0);
+            float front = bell((vAt.y - 0.72) * 11.0);
             float wake = rise(-1.0, 0.72, vAt.y) * fall(0.72, 0.9, vAt.y);
             vec3 tint = mix(aura(), vec3(0.6, 0.45, 1.0), beat(BURST, 560.0));
-            return vec4(mix(tint, vec3(1.0), 0.75) * front * 1.3 + tint * wake * wake * (0.35 + 0.9 * vAt.x), 0.0);
+            return vec4(mix(tint, vec3(1.0), 0.75) * front * 1.3 + tint * wake * wake * (0.25 + 0.8 * vAt.x), 0.0);
         }
 
         vec4 flash() {

@@ -6,7 +6,7 @@ import { FRAGMENTS } from './fragments.glsl';
 /** Only every few bits of edge get a glow: these quads are most of the break-open's overdraw. */
 const EDGES_PER_GLOW = 3;
 const GLOWS = Math.floor(SHELL.OUTLINE_TEXELS / EDGES_PER_GLOW);
-const SPARKS = 140;
+const SPARKS = 120;
 export const EMBER_COUNT = GLOWS + SPARKS;
 
 /** Soft quads: first the glow along the broken edges, then the sparks, a third of which linger. */
@@ -26,8 +26,8 @@ export const emberShader: Shader = {
             float burst = rise(BURST, BURST + 80.0, MS);
             float embers = embersAt(point);
             float facing = dot(direction(mat3(uPose) * normalAt(point)), direction(-seen));
-            float onShell = 0.13 * rise(-0.25, 0.2, facing) * unit((crackFront() - crackDelay(point)) * 1.5);
-            float inFlight = (0.05 + 0.62 * embers * embers) * piece.size * piece.size * (1.0 + 0.6 * fall(0.0, 0.5, piece.flight));
+            float onShell = 0.2 * rise(-0.25, 0.2, facing) * unit((crackFront() - crackDelay(point)) * 1.5);
+            float inFlight = (0.1 + 0.75 * embers * embers) * piece.size * piece.size * (1.0 + 0.6 * fall(0.0, 0.5, piece.flight));
             vColor = vec4(1.0, 0.42, 0.13, 0.3) * mix(onShell, inFlight, burst) * step(0.5, texel.w);
             // In front of the cracks, but behind the pieces, which it would otherwise turn grey.
             return seen + (direction(-seen) * mix(0.25, -0.2, burst) + vec3(position.xy, 0.0) * mix(0.2, 0.34, burst)) * shellRadius();
@@ -41,12 +41,12 @@ export const emberShader: Shader = {
             float bearing = 2.0 * PI * chance.x + rise(0.3, 1.0, age) * 0.12 * sin(PHASE * 13.0 + index);
             vec2 way = vec2(cos(bearing), sin(bearing));
             float range = lingers ? 1.0 + 2.2 * chance.z : 2.6 + 3.6 * chance.z;
-            float away = mix(0.7, range, 1.0 - exp(-5.5 * age)) + 2.0 * SCATTER;
-            float girth = 0.028 + 0.04 * chance.y * chance.y;
+            float away = mix(0.9, range, 1.0 - exp(-5.5 * age)) + 2.0 * SCATTER;
+            float girth = 0.022 + 0.042 * chance.y * chance.y;
             float twinkle = 0.65 + 0.35 * sin(PHASE * floor(50.0 + 60.0 * chance.y) + index);
             float life = lingers ? mix(1.0, twinkle, age) : fall(0.2, 0.3 + 0.5 * chance.w, age);
-            vColor = vec4(heat(0.25 + 0.55 * speed + 0.4 * chance.y), 0.45) * 1.5 * rise(0.0, 0.02, age) * life * (1.0 - SCATTER);
-            vec2 corner = way * position.x * (girth + 0.15 * speed * range) + vec2(-way.y, way.x) * position.y * girth;
+            vColor = vec4(heat(0.15 + 0.35 * speed + 0.4 * chance.y), 0.55) * 1.4 * rise(0.0, 0.02, age) * life * (1.0 - SCATTER);
+            vec2 corner = way * position.x * (girth + 0.13 * speed * range) + vec2(-way.y, way.x) * position.y * girth;
             return besideCore(vec3(way * vec2(1.0, 0.88) * away + corner, (chance.y - 0.4) * 1.6));
         }
 

@@ -67,7 +67,7 @@ export const shellShader: Shader = {
             vec3 toEye = direction(-vSeen);
             vec3 fromCore = (vSeen - uPose[3].xyz) / shellRadius();
             float facing = unit(dot(normal, toEye));
-            float smoothed = mix(1.0, outline(facing), whole);
+            float smoothed = mix(1.0, outline(facing), fall(BURST - 30.0, BURST, MS) * step(vPiece.x, 0.5));
             float edge = max(vEdge.x, 0.0);
             float grain = max(fwidth(edge), 1e-4);
             float embers = vEdge.z;
@@ -87,23 +87,24 @@ export const shellShader: Shader = {
 
                 float scorch = cracked * exp(-edge / mix(0.075 + 0.05 * pale, 0.035 + 0.03 * pale, burst));
                 color = mix(color, color * color * vec3(0.26, 0.2, 0.42) + vec3(0.04, 0.0, 0.06), scorch * 0.92);
-                float width = cracked * mix(0.009 + 0.012 * embers, 0.003, burst);
-                color = mix(color, heat(0.05), cracked * exp(-edge / mix(0.03, 0.013, burst)) * mix(0.3, 0.95, unit(hot)));
-                color = mix(color, heat(0.45 + 0.5 * hot), unit(0.5 + (width - edge) / grain) * rise(0.0, 0.2, cracked));
+                float width = cracked * mix(0.008 + 0.012 * embers, 0.014 * embers, burst);
+                color = mix(color, heat(0.05), cracked * exp(-edge / mix(0.04, 0.012 + 0.025 * embers, burst)) * mix(0.75, 0.98, unit(hot)));
+                color = mix(color, heat(0.15 + 0.5 * embers + 0.35 * hot), unit(0.5 + (width - edge) / grain) * rise(0.0, 0.2, cracked));
                 color += heat(0.85) * bell(vEdge.w * 5.5) * rise(0.0, 30.0, MS) * (1.0 - burst);
             } else if (vPiece.x < 1.5) {
-                vec3 lining = aura() * aura() * vec3(0.1, 0.11, 0.22) + vec3(0.05, 0.02, 0.15);
-                color = lining + mix(aura(), heat(0.4), 0.3) * coreLight * coreLight * coreLight * 0.55;
+                // Mother-of-pearl: its sheen turns from the calendar's colour to violet with the angle.
+                vec3 pearl = mix(vec3(0.5, 0.2, 0.85), aura() * aura(), rise(0.25, 0.95, facing + 0.3 * embers - 0.15));
+                color = vec3(0.05, 0.02, 0.15) + pearl * (0.14 + 0.5 * coreLight * coreLight);
                 color += heat(0.7) * pow(unit(dot(normal, direction(toEye - direction(fromCore)))) + 1e-4, 36.0) * 0.6;
                 color = mix(color, heat(-0.1), exp(-edge / 0.05) * (0.25 + 0.6 * embers));
-                color = mix(color, heat(0.45 + 0.5 * coreLight), fall(BURST + 15.0, BURST + 75.0, MS));
+                color = mix(color, heat(0.6 * coreLight * fall(BURST, BURST + 70.0, MS) + 0.1), fall(BURST + 30.0, BURST + 85.0, MS));
             } else {
-                color = heat(1.05 * embers - 0.38 + 0.75 * hot * hot + 0.3 * coreLight + 0.3 * sin(edge * PI));
+                color = heat(1.05 * embers - 0.3 + 0.45 * hot * hot + 0.3 * coreLight + 0.32 * sin(edge * PI));
             }
 
             // Pieces behind the core sink into the dark, which gives the halo its depth.
             float behind = rise(0.0, 1.0, -dot(fromCore, toEye)) * unit(1.0 - hot);
-            color = mix(color, color * vec3(0.5, 0.45, 0.72) + vec3(0.03, 0.02, 0.12), behind * (vPiece.x > 1.5 ? 0.3 : 0.6));
+            color = mix(color, color * vec3(0.5, 0.45, 0.72) + vec3(0.03, 0.02, 0.12), behind * (vPiece.x > 0.5 ? 0.25 : 0.55));
 
             float inLane = 1.0 - rise(0.0, 0.5, LIFT);
             float opacity = mix(1.0, uPaint.a * inSight(vPlace), inLane) * fall(0.55, 1.0, SCATTER);

@@ -44,10 +44,11 @@ float blotches(vec2 p) {
         mix(scramble(cell + vec2(0.0, 1.0)), scramble(cell + 1.0), t.x), t.y);
 }
 
-// The corridor fades with distance and under the top bar. 'place' is world x, clip y and clip w.
+// The corridor fades with distance, under the top bar, and behind the halo. 'place' is world x, clip y and clip w.
 float inSight(vec3 place) {
     float screenY = (0.5 - 0.5 * place.y / place.z) * uScreen.y;
-    return fall(${float(FADE_START)}, ${float(FADE_END)}, abs(place.x)) * rise(uScreen.z - 14.0, uScreen.z + 26.0, screenY);
+    float behindHalo = DIM * DIM * RICH * fall(0.45, 0.75, screenY / uScreen.y);
+    return (1.0 - 0.9 * behindHalo) * fall(${float(FADE_START)}, ${float(FADE_END)}, abs(place.x)) * rise(uScreen.z - 14.0, uScreen.z + 26.0, screenY);
 }
 
 // Violet nearby, blue in the distance.
