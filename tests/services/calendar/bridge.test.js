@@ -48,11 +48,13 @@ describe('the store that the app uses', () => {
         jest.isolateModules(() => {
             const { phone, fields } = require('../../support/phones').setUp(kind);
             const name = source && /Name\("(\w+)"\)/.exec(read(source))[1];
-            jest.spyOn(require('expo-modules-core'), 'requireOptionalNativeModule').mockImplementation(
-                (asked) => (asked === name ? phone.bridge : null),
-            );
+            jest.doMock('expo', () => ({
+                ...jest.requireActual('expo'),
+                requireOptionalNativeModule: (asked) => (asked === name ? phone.bridge : null),
+            }));
             loaded = { phone, fields, ...require('@/services/calendar/calendarStore') };
         });
+        jest.dontMock('expo');
         return loaded;
     }
 

@@ -18,7 +18,7 @@ export function timeOfStamp(text, zoneName = 'UTC') {
     return text.endsWith('Z') ? wall : zoneNamed(zoneName).fromWall(wall);
 }
 
-export const parseRule = (rule) =>
+const parseRule = (rule) =>
     Object.fromEntries(
         rule
             .split(';')
