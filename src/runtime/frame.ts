@@ -3,9 +3,11 @@ import { useAgenda } from '@/state/agenda';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { useOwnWrites } from '@/state/selection';
+import { advanceCardPlace } from './cardPlace';
 import { followOpenEvents } from './followOpenEvent';
 import { runFrames, wake } from './frameLoop';
 import { refreshOnScreen } from './onScreen';
+import { advancePress } from './press';
 import { advanceReveal, revealForm, settleReveal } from './reveal';
 import { advanceView } from './view';
 import { refreshWorld } from './world';
@@ -32,12 +34,14 @@ function frame(elapsedMs: number): boolean {
     refreshWorld();
     followOpenEvents();
     const revealing = advanceReveal(elapsedMs);
+    const giving = advancePress(elapsedMs);
+    const makingRoom = advanceCardPlace(elapsedMs);
     const alive = revealForm() === 'shatter' && draw !== null;
     if (alive)
         ambient.phase = (ambient.phase + (elapsedMs / AMBIENT_PERIOD_MS) * 2 * Math.PI) % (2 * Math.PI);
     draw?.();
     refreshOnScreen();
-    return gliding || revealing || alive;
+    return gliding || revealing || giving || makingRoom || alive;
 }
 
 /** Runs the timeline until the returned function is called. Nothing is drawn outside that time. */

@@ -7,6 +7,7 @@ import { pick, silhouettesOf, type Touch } from '@/timeline/silhouettes';
 import { timeAt } from '@/timeline/view';
 import type { EventRecord } from '@/types/Calendar';
 import { capsuleTitledAt } from './labels';
+import { pressCapsule, releasePress } from './press';
 import { revealCapsule } from './reveal';
 import { coast, panBy, restingView, setView, stepDays, stopGlide } from './view';
 import { world } from './world';
@@ -52,7 +53,11 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
         .onBegin(({ x, y }) => {
             Object.assign(touch, newTouch({ x, y }));
             touch.stoppedGlide = stopGlide();
+            const hit = !touch.stoppedGlide && capsuleAt({ x, y });
+            if (hit) pressCapsule(hit.capsule);
         })
+        .onStart(releasePress)
+        .onFinalize(releasePress)
         .onUpdate(({ x, y, numberOfPointers }) => {
             // iOS may keep a pan going under a second finger.
             touch.twoFingers ||= numberOfPointers > 1;

@@ -36,7 +36,7 @@ export const MAX_OPENINGS = 3;
 
 /** Oldest first. Only the last can be opening or open. */
 export const openings: Reveal[] = [];
-export const cardPlace = { top: 0 };
+
 export const cardProgress = makeMutable(0);
 /** For the top bar and the tab bar. */
 export const chromeOpacity = makeMutable(1);
@@ -58,7 +58,7 @@ export const revealForm = (): RevealForm => formOf(usePreferences.getState());
 export const useRevealForm = (): RevealForm => usePreferences(formOf);
 
 /** The opening that the user is looking at, unless it is already on its way out. */
-export const activeOpening = (): Reveal | undefined => openings.find((opening) => !isLeaving(opening));
+const activeOpening = (): Reveal | undefined => openings.find((opening) => !isLeaving(opening));
 
 /** How far the corridor has given way, in milliseconds of the break-open. */
 export const backdropMs = (): number => Math.max(0, ...openings.map(presenceOf)) * OPEN_MS;
@@ -153,11 +153,6 @@ export const releaseReveal = (progressPerSecond: number): void =>
         (active) =>
             (active.course = releaseCloses(active.progress, progressPerSecond) ? 'closing' : 'opening'),
     );
-
-export function reportCardTop(y: number): void {
-    cardPlace.top = y;
-    wake();
-}
 
 /** Returns whether anything is still on its way. */
 export function advanceReveal(elapsedMs: number, { silent = false } = {}): boolean {

@@ -4,12 +4,16 @@ import { drawWith } from '@/runtime/frame';
 import { usePalette } from '@/state/appearance';
 import { updateSceneUniforms } from './uniforms';
 
-interface FrameDriverProps {
-    onFailure: (error: unknown) => void;
+export interface FrameDriverProps {
+    onFailure: () => void;
+    onContextLost: () => void;
 }
 
+/** expo-gl reports no lost context, but on one every call returns undefined. This call never waits for the GPU. */
+const isDead = (context: WebGLRenderingContext) => context.getExtension('none') === undefined;
+
 /** Lets the app's own loop draw this Canvas. fiber's loop is off, as it can be neither capped nor slept. */
-export default function FrameDriver({ onFailure }: FrameDriverProps) {
+export default function FrameDriver({ onFailure, onContextLost }: FrameDriverProps) {
     const advance = useThree((state) => state.advance);
     const renderer = useThree((state) => state.gl);
     const size = useThree((state) => state.size);
@@ -17,23 +21,22 @@ export default function FrameDriver({ onFailure }: FrameDriverProps) {
 
     useEffect(() => {
         // A driver that rejects a shader otherwise only logs it, and leaves the screen blank.
-        Object.assign(renderer.debug, {
-            onShaderError: () => onFailure(new Error('A shader did not compile')),
-        });
+        Object.assign(renderer.debug, { onShaderError: onFailure });
     }, [renderer, onFailure]);
 
     useEffect(
         () =>
             drawWith(() => {
+                if (isDead(renderer.getContext())) return onContextLost();
                 try {
                     updateSceneUniforms(isDark);
                     advance(0);
-                } catch (error) {
-                    onFailure(error);
+                } catch {
+                    onFailure();
                 }
             }),
         // A new size clears the drawing buffer, and signing in again asks for a frame.
-        [advance, isDark, size, onFailure],
+        [advance, renderer, isDark, size, onFailure, onContextLost],
     );
     return null;
 }

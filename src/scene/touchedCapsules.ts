@@ -1,9 +1,10 @@
 import { MathUtils } from 'three';
+import { press, pressedSize } from '@/runtime/press';
 import { MAX_OPENINGS, openings, revealForm } from '@/runtime/reveal';
 import { world } from '@/runtime/world';
 import { presenceOf, type Opening } from '@/timeline/opening';
 
-/** Rows of instance, size and opacity. */
+/** Rows of instance, size and opacity: one for each opening, and one for the capsule under the finger. */
 const touched = new Float32Array(3 * (MAX_OPENINGS + 1));
 
 export const touchedUniforms = { uTouched: { value: touched } };
@@ -21,4 +22,9 @@ export function updateTouched(): void {
     openings.forEach((opening, row) => {
         touched.set([world.layout.capsules.indexOf(opening.capsule), ...sizeAndOpacity(opening)], 3 * row);
     });
+    if (press.capsule)
+        touched.set(
+            [world.layout.capsules.indexOf(press.capsule), pressedSize(press.capsule), 1],
+            3 * MAX_OPENINGS,
+        );
 }

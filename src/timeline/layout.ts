@@ -17,7 +17,7 @@ export interface Layout {
     byKey: Map<string, Capsule>;
 }
 
-export const WINDOW_SPANS = 1.05;
+const WINDOW_SPANS = 1.05;
 const PACKINGS_PER_DOUBLING = 3;
 
 /** Rounded up to a few levels, so that a pinch repacks now and then, not on every frame. */

@@ -41,7 +41,7 @@ export const turned = (view: ViewState, degrees: number): ViewState => ({
 });
 
 /** A moment just inside the range's start, which names the day in view. */
-export function leadingTime({ centerTime, spanDays }: ViewState): number {
+function leadingTime({ centerTime, spanDays }: ViewState): number {
     const span = spanDays * DAY;
     return centerTime - span / 2 + Math.min(span / 6, 4 * HOUR);
 }

@@ -1,4 +1,3 @@
-import { MathUtils } from 'three';
 import type { Capsule } from './capsule';
 import type { Touch } from './silhouettes';
 
@@ -23,11 +22,13 @@ export const OPEN_MS = 850;
 export const BURST_MS = 280;
 
 const OPEN_DURATION: Record<RevealForm, number> = { shatter: OPEN_MS, scale: 380, fade: 260 };
-const SPEED = { opening: 1, held: 0, closing: -OPEN_MS / 550, hurrying: -2, scattering: 0 };
-const SCATTER_SPEED = 1.25;
+/** A close starts briskly and slows as the capsule settles into its lane. It takes 0.65 of an opening's time. */
+const CLOSING_SPEED = { whenOpen: 2.9, whenWhole: 0.7 };
+const HURRY = 1.8;
+const SCATTER_SPEED = 1.15;
 
 /** How much of the card and the dimmed backdrop it calls for. */
-export const presenceOf = ({ progress, scatter }: Opening): number => progress * (1 - scatter);
+export const presenceOf = ({ progress, scatter }: Opening): number => progress * (1 - scatter) ** 2;
 
 export const isLeaving = ({ course }: Opening): boolean => course !== 'opening' && course !== 'held';
 
@@ -36,12 +37,20 @@ export const isOver = (opening: Opening): boolean => isLeaving(opening) && prese
 export const isStill = ({ course, progress }: Opening): boolean =>
     course === 'held' || (course === 'opening' && progress === 1);
 
+/** Solved exactly, so that a close takes as long at any frame rate. */
+function closedBy(progress: number, step: number): number {
+    const slowing = CLOSING_SPEED.whenOpen - CLOSING_SPEED.whenWhole;
+    const overshoot = CLOSING_SPEED.whenWhole / slowing;
+    return Math.max(0, (progress + overshoot) * Math.exp(-slowing * step) - overshoot);
+}
+
 export function advanceOpening(opening: Opening, elapsedMs: number, form: RevealForm): void {
+    const { course, progress, scatter } = opening;
     const step = elapsedMs / OPEN_DURATION[form];
-    if (opening.course === 'scattering')
-        opening.scatter = Math.min(1, opening.scatter + step * SCATTER_SPEED);
-    else if (opening.course !== 'held')
-        opening.progress = MathUtils.clamp(opening.progress + step * SPEED[opening.course], 0, 1);
+    if (course === 'opening') opening.progress = Math.min(1, progress + step);
+    else if (course === 'closing') opening.progress = closedBy(progress, step);
+    else if (course === 'hurrying') opening.progress = closedBy(progress, step * HURRY);
+    else if (course === 'scattering') opening.scatter = Math.min(1, scatter + step * SCATTER_SPEED);
 }
 
 /** A released drag closes if, at its speed, it would soon be past the point of no return. */

@@ -66,7 +66,7 @@ export function shellPoseOf(
     const swell = MathUtils.smoothstep(ms, 170, BURST_MS) * offCenter;
     const radius =
         (MathUtils.lerp(shape.radius * home.scale, stage.radius, lift * lift * (2 - lift)) / scale) *
-        (1 - 0.09 * press + 0.035 * swell);
+        (1 - 0.07 * press + 0.035 * swell);
 
     const tilt =
         MathUtils.lerp(0.1, 0.32, traitOf(seed, 1)) *

@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 /** At or below this progress the card is wholly invisible, so its content can be swapped. */
 export const CARD_ENTRY = 0.36;
 
@@ -20,4 +22,20 @@ export function stageFor({ width, height, top }: { width: number; height: number
     const radius = Math.min(width / 2 / HALO.width, room / 2 / HALO.height, 100);
     const y = top + room / 2 + 4;
     return { x: width / 2, y, radius, bottom: y + radius * HALO.height };
+}
+
+/** The halo gives up no more of its size than this; a taller card covers it. */
+const MIN_HALO_SHARE = 0.66;
+
+/** As the card unrolls, the halo moves to the middle of the room above it, and shrinks if it must. */
+export function stageAbove(stage: Stage, top: number, cardTop: number, ms: number): Stage {
+    const fitting = (cardTop - top - 8) / 2 / HALO.height;
+    const settled = MathUtils.clamp(fitting, stage.radius * MIN_HALO_SHARE, stage.radius);
+    const settledY = Math.max((top + cardTop) / 2, top + settled * HALO.height * 0.9);
+    const share = MathUtils.smoothstep(ms, 370, 720);
+    const [radius, y] = [
+        MathUtils.lerp(stage.radius, settled, share),
+        MathUtils.lerp(stage.y, settledY, share),
+    ];
+    return { x: stage.x, y, radius, bottom: y + radius * HALO.height };
 }

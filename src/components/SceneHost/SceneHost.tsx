@@ -16,14 +16,16 @@ function reducedDensity() {
 }
 
 /** Holds the 3D scene, and offers a retry if it cannot start or throws. Only a class can catch a render error. */
-export default class SceneHost extends Component<object, { failed: boolean }> {
-    state = { failed: false };
+export default class SceneHost extends Component<object, { failed: boolean; canvas: number }> {
+    state = { failed: false, canvas: 0 };
 
     static getDerivedStateFromError() {
         return { failed: true };
     }
 
     private fail = () => this.setState({ failed: true });
+
+    private replaceCanvas = () => this.setState({ canvas: this.state.canvas + 1 });
 
     render() {
         if (this.state.failed) {
@@ -40,7 +42,11 @@ export default class SceneHost extends Component<object, { failed: boolean }> {
         return (
             <View aria-hidden collapsable={false} style={styles.frame}>
                 <View collapsable={false} style={reducedDensity()}>
-                    <TimelineScene onFailure={this.fail} />
+                    <TimelineScene
+                        key={this.state.canvas}
+                        onFailure={this.fail}
+                        onContextLost={this.replaceCanvas}
+                    />
                 </View>
             </View>
         );

@@ -75,21 +75,23 @@ export const shellShader: Shader = {
             float burst = rise(BURST, BURST + 90.0, MS);
             float hot = fall(0.0, 0.7, vPiece.y) + SCATTER;
             float coreLight = unit(dot(normal, -direction(fromCore)));
+            // A warm or pale shell chars more and burns whiter, or its edges would not stand out from it.
+            float pale = rise(0.3, 0.8, dot(uPaint.rgb, vec3(0.55, 0.45, -0.25)));
+            float amber = pale * fall(0.3, 0.7, uPaint.b);
             vec3 color = vec3(0.0);
             if (vPiece.x < 0.5) {
                 float cracked = unit(vEdge.y * 1.5) * rise(0.0, 24.0, MS);
-                // A warm or pale shell chars more, or the glowing cracks would not stand out from it.
-                float pale = rise(0.3, 0.8, dot(uPaint.rgb, vec3(0.55, 0.45, -0.25)));
+                
                 vec3 body = mix(uPaint.rgb, uPaint.rgb * uPaint.rgb * (0.95 - 0.3 * pale * (1.0 - burst)), rise(40.0, 240.0, MS) * mix(0.55, 0.45 * vPiece.z, burst));
                 color = lacquer(body, normal, toEye, direction(uPose[0].xyz));
                 float glint = unit(dot(normal, direction(toEye + vec3(-0.7, 0.4, 0.5))));
                 color += burst * (0.6 * pow(glint + 1e-4, 90.0) + 0.3 * coreLight * heat(0.7));
 
-                float scorch = cracked * exp(-edge / mix(0.075 + 0.05 * pale, 0.035 + 0.03 * pale, burst));
+                float scorch = cracked * exp(-edge / mix(0.075 + 0.05 * pale, 0.035 + 0.02 * pale + 0.035 * amber, burst));
                 color = mix(color, color * color * vec3(0.26, 0.2, 0.42) + vec3(0.04, 0.0, 0.06), scorch * 0.92);
                 float width = cracked * mix(0.008 + 0.012 * embers, 0.014 * embers, burst);
                 color = mix(color, heat(0.05), cracked * exp(-edge / mix(0.04, 0.012 + 0.025 * embers, burst)) * mix(0.75, 0.98, unit(hot)));
-                color = mix(color, heat(0.15 + 0.5 * embers + 0.35 * hot), unit(0.5 + (width - edge) / grain) * rise(0.0, 0.2, cracked));
+                color = mix(color, heat(0.15 + 0.5 * embers + 0.35 * hot + 0.35 * amber), unit(0.5 + (width - edge) / grain) * rise(0.0, 0.2, cracked));
                 color += heat(0.85) * bell(vEdge.w * 5.5) * rise(0.0, 30.0, MS) * (1.0 - burst);
             } else if (vPiece.x < 1.5) {
                 // Mother-of-pearl: its sheen turns from the calendar's colour to violet with the angle.
@@ -99,7 +101,7 @@ export const shellShader: Shader = {
                 color = mix(color, heat(-0.1), exp(-edge / 0.05) * (0.25 + 0.6 * embers));
                 color = mix(color, heat(0.6 * coreLight * fall(BURST, BURST + 70.0, MS) + 0.1), fall(BURST + 30.0, BURST + 85.0, MS));
             } else {
-                color = heat(1.05 * embers - 0.3 + 0.45 * hot * hot + 0.3 * coreLight + 0.32 * sin(edge * PI));
+                color = heat(1.05 * embers - 0.3 + 0.45 * hot * hot + 0.3 * coreLight + (0.32 + 0.3 * amber) * sin(edge * PI) + 0.2 * amber);
             }
 
             // Pieces behind the core sink into the dark, which gives the halo its depth.

@@ -1,11 +1,13 @@
 import { DataTexture, FloatType, Matrix4, RGBAFormat, Vector4 } from 'three';
-import { cardPlace } from '@/runtime/reveal';
+import { cardPlace } from '@/runtime/cardPlace';
+import { pressedSize } from '@/runtime/press';
+
 import { world } from '@/runtime/world';
 import { shapeOf } from '@/timeline/capsule';
 import { OPEN_MS, type Opening } from '@/timeline/opening';
 import { ROW_TEXELS, SHELL } from '@/timeline/shellFormat';
 import { shellPoseOf, traitOf } from '@/timeline/shellPose';
-import { stageFor } from '@/timeline/stage';
+import { stageAbove, stageFor } from '@/timeline/stage';
 import { paintOf } from '../paint';
 import shells from './shells.json';
 
@@ -41,12 +43,14 @@ export function fillSlot(slot: Slot, opening: Opening | undefined): void {
     if (!opening) return void slot.uBeat.value.setX(IDLE_MS);
     const { capsule, progress, scatter, seed } = opening;
     const { width, height, safeTop } = world.viewport;
-    const stage = stageFor({ width, height, top: safeTop });
+    const ms = progress * OPEN_MS;
+    const stage = stageAbove(stageFor({ width, height, top: safeTop }), safeTop, cardPlace.top, ms);
     const shape = shapeOf(capsule, world.view);
+    shape.radius *= pressedSize(capsule);
     const { matrix, before, after, lift, homeX } = shellPoseOf(opening, shape, world.camera, stage);
 
     slot.uPose.value = matrix;
-    slot.uBeat.value.set(progress * OPEN_MS, lift, scatter, seed % SHELL.PATTERNS);
+    slot.uBeat.value.set(ms, lift, scatter, seed % SHELL.PATTERNS);
     slot.uPaint.value.set(...paintOf(capsule));
     slot.uStretch.value.set(before, after, homeX, shape.radius);
     slot.uTraits.value.set(
