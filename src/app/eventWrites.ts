@@ -1,5 +1,5 @@
 import { startOf } from '@/events/occurrence';
-import { closeReveal, scatterReveal } from '@/runtime/reveal';
+import { closeEdited, closeReveal, scatterReveal } from '@/runtime/reveal';
 import { showTime } from '@/runtime/view';
 import { calendarStore } from '@/services/calendar/calendarStore';
 import { setCalendarShown } from '@/state/preferences';
@@ -18,7 +18,8 @@ async function write({ fields, target }: EditorTask, changes: Partial<EventField
 export const saveEvent = (task: EditorTask, changes: Partial<EventFields>): Promise<void> =>
     duringOwnWrite(async () => {
         const saved = await write(task, changes);
-        closeReveal();
+        if (task.target) closeEdited({ ...task.target.event, ...changes, ...saved });
+        else closeReveal();
         setCalendarShown(changes.calendarId ?? task.fields.calendarId, true);
         showTime(startOf(saved, useRegion.getState().zone));
     });

@@ -22,13 +22,29 @@ function lose(reveal: Reveal) {
     wake();
 }
 
+async function currentFormOf(event: EventRecord, edited?: EventRecord): Promise<EventRecord | null> {
+    const { events } = useAgenda.getState();
+    if (edited) {
+        const { calendarId, startDate, title } = edited;
+        return (
+            events.find(
+                (loaded) =>
+                    loaded.startDate === startDate &&
+                    loaded.calendarId === calendarId &&
+                    loaded.title === title,
+            ) ?? edited
+        );
+    }
+    // Missing from the list, it may only have moved. If the store cannot tell, the card stays as it is.
+    return (
+        events.find((loaded) => loaded.id === event.id && keyOf(loaded) === keyOf(event)) ??
+        calendarStore.locate(event).catch(() => event)
+    );
+}
+
 async function followEvent(reveal: Reveal, event: EventRecord) {
     const { schedule } = world.layout;
-    const key = keyOf(event);
-    // Missing from the list, it may only have moved. If the store cannot tell, the card stays as it is.
-    const current =
-        useAgenda.getState().events.find((loaded) => loaded.id === event.id && keyOf(loaded) === key) ??
-        (await calendarStore.locate(event).catch(() => event));
+    const current = await currentFormOf(event, reveal.edited);
     const overtaken =
         schedule !== world.layout.schedule || eventOf(reveal) !== event || !openings.includes(reveal);
     if (overtaken) return;

@@ -29,6 +29,8 @@ export interface Reveal extends Opening {
     subject: Subject;
     /** Each opening gives one firm haptic, however it is scrubbed afterwards. */
     hasBurst: boolean;
+    /** The event as our own editor saved it. That can give it a new id, so it is then found by these fields. */
+    edited?: EventRecord;
 }
 
 /** Earlier capsules finish closing while a new one opens. A hand cannot get more than this many going. */
@@ -123,6 +125,7 @@ export function revealCapsule(capsule: Capsule, touch?: Touch, picked: EventReco
     openings.splice(0, openings.length, ...others.slice(1 - MAX_OPENINGS), reveal);
 
     reveal.course = 'opening';
+    reveal.edited = undefined;
     reveal.hasBurst = reveal.progress * OPEN_MS >= BURST_MS;
     if (again && picked) rehome(again, capsule, picked);
     publish();
@@ -141,6 +144,9 @@ export function rehome(reveal: Reveal, capsule: Capsule, picked: EventRecord | n
 }
 
 export const closeReveal = (): void => steer((active) => (active.course = 'closing'));
+
+export const closeEdited = (edited: EventRecord): void =>
+    steer((active) => Object.assign(active, { course: 'closing', edited }));
 
 /** For an event that is gone: its fragments have nothing to return to. */
 export const scatterReveal = (): void => steer((active) => (active.course = 'scattering'));

@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { cardProgress, reportCardTop, useRevealForm } from '@/runtime/reveal';
+import { reportCardTop } from '@/runtime/cardPlace';
+import { cardProgress, useRevealForm } from '@/runtime/reveal';
 import { CARD_ENTRY } from '@/timeline/stage';
 import { poseAt, type CardGeometry } from './cardPose';
 

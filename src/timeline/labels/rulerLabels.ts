@@ -17,9 +17,9 @@ interface Placed {
     at: Point;
 }
 
-const PADDING: Record<RulerKind, Point> = { time: { x: 0, y: 0 }, date: { x: 7, y: 2 }, now: { x: 8, y: 3 } };
+const PADDING: Record<RulerKind, Point> = { time: { x: 0, y: 0 }, date: { x: 6, y: 1 }, now: { x: 8, y: 3 } };
 const EDGE = 4;
-const GAP = 3;
+const GAP = 1.5;
 /** Where a date or a capsule is in its way, the now label stands further out, or across the floor. */
 const NOW_PLACES = [
     { side: 1, push: 0 },

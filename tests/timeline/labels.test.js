@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import { createFormats } from '@/events/formats';
+import { cameraFor, project } from '@/timeline/camera';
+import { boxesMeet } from '@/timeline/labels/label';
+import { planLabels } from '@/timeline/labels/planLabels';
+import { layOut } from '@/timeline/layout';
+import { rulerStep, ticksIn } from '@/timeline/ruler';
+import { silhouettesOf } from '@/timeline/silhouettes';
+import { xOf } from '@/timeline/view';
+import {
+    anyEvents,
+    anyView,
+    anyViewport,
+    check,
+    eventAt,
+    NOON,
+    OPENING_VIEW,
+    PHONE,
+    scheduleOf,
+    UTC,
+} from '../support/timeline';
+
+const formats = createFormats('en-GB', true, UTC);
+
+function labelsFor(events, view = OPENING_VIEW, viewport = PHONE, more = {}) {
+    const camera = cameraFor(view.yawDeg, viewport);
+    const layout = layOut(scheduleOf(events), view);
+    const ticks = ticksIn(layout.window, rulerStep(view, camera), UTC, 1);
+    const silhouettes = silhouettesOf(layout, view, camera);
+    const scene = {
+        view,
+        camera,
+        ticks,
+        silhouettes,
+        now: NOON,
+        formats,
+        textScale: 1,
+        reserved: null,
+        ...more,
+    };
+    return planLabels(scene).map(({ face, time, y, z, offset }) => {
+        const at = project(camera, xOf(view, time), y, z);
+        return { ...face, x: at.x + offset.x, y: at.y + offset.y };
+    });
+}
+
+const textsOf = (labels, kind) => labels.filter((label) => label.kind === kind).map(({ text }) => text);
+
+test('labels stay on screen, and never meet each other or a banner', () => {
+    const reserved = { x: 30, y: 80, width: 260, height: 44 };
+    check(anyEvents, anyView, anyViewport, fc.constantFrom(1, 1.4), (events, view, viewport, textScale) => {
+        const labels = labelsFor(events, view, viewport, { textScale, reserved });
+        const faults = labels.filter(
+            (label, index) =>
+                label.x < 0 ||
+                label.x + label.width > viewport.width + 1e-6 ||
+                label.y < viewport.sceneTop ||
+                label.y + label.height > viewport.sceneBottom ||
+                [reserved, ...labels.slice(0, index)].some((other) => boxesMeet(label, other)),
+        );
+        expect(faults).toEqual([]);
+        expect(new Set(labels.map(({ key }) => key)).size).toBe(labels.length);
+    });
+});
+
+test('on an ordinary day every capsule has its title', () => {
+    const events = [
+        eventAt('Swim', -3, 1),
+        eventAt('Review', -1, 1.5),
+        eventAt('Workshop', 2.5, 2.5),
+        eventAt('Dentist', 2.75, 1),
+        eventAt('Film', 8, 2, { title: ' ' }),
+    ];
+    expect(textsOf(labelsFor(events), 'title').sort()).toEqual([
+        '(No title)',
+        'Dentist',
+        'Review',
+        'Swim',
+        'Workshop',
+    ]);
+});
+
+test('in a fortnight no day of the span loses its date', () => {
+    const days = textsOf(labelsFor([], { ...OPENING_VIEW, spanDays: 14 }), 'date').map((text) =>
+        Number(text.match(/\d+/)[0]),
+    );
+    expect(days).toEqual(expect.arrayContaining([3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16]));
+});
+
+test('a "+N" carries its count', () => {
+    expect(textsOf(labelsFor([...'abcdefg'].map((id) => eventAt(id, 0, 1))), 'count')).toEqual(['+3']);
+});
