@@ -26,4 +26,5 @@ function installChromium() {
 }
 
 installPackages(ROOT);
+if (process.argv.includes('peers')) installPackages(path.join(ROOT, 'bench'));
 if (process.argv.includes('chromium')) installChromium();
