@@ -8,6 +8,6 @@ export default defineConfig({
     reporter: 'list',
     // Only a stuck test should reach these, even on a slow machine.
     timeout: 180_000,
-    expect: { timeout: 30_000 },
+    expect: { timeout: 15_000 },
     use: { launchOptions: launchOptions(), actionTimeout: 30_000 },
 });

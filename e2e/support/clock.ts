@@ -12,7 +12,7 @@ export interface Clock {
     /** Holds time still around `action`, so that only its own steps pass. */
     held(action: () => Promise<void>): Promise<void>;
     /** Chromium holds a touch move until its next frame, and no time may pass before the page has it. */
-    deliverMoves(): Promise<unknown>;
+    deliver(sentMove: Promise<void>): Promise<void>;
 }
 
 export function controlClock(page: Page): Clock {
@@ -38,18 +38,21 @@ export function controlClock(page: Page): Clock {
             await action();
             if (wasRunning) await clock.resume();
         },
-        deliverMoves: () => page.evaluate(() => probe.realFrame()),
+        async deliver(sentMove) {
+            await sentMove;
+            await page.evaluate(() => probe.realFrame());
+        },
     };
     return clock;
 }
 
-/** For measurements: steps wait for real time. */
+/** For measurements: steps wait for real time, and a finger does not wait for the page. */
 export const realClock = (page: Page): Clock => ({
     async pause() {},
     async resume() {},
     step: (ms) => page.waitForTimeout(ms),
     held: (action) => action(),
-    async deliverMoves() {},
+    async deliver() {},
 });
 
 /** Runs in the page. It moves the date and leaves timers and frames alone. */

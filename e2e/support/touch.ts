@@ -31,10 +31,7 @@ export async function createTouch(page: Page, clock: Clock) {
         await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     };
     const down = (...fingers: Point[]) => send('touchStart', fingers);
-    const move = async (...fingers: Point[]) => {
-        await send('touchMove', fingers);
-        await clock.deliverMoves();
-    };
+    const move = (...fingers: Point[]) => clock.deliver(send('touchMove', fingers));
     const up = () => send('touchEnd', []);
 
     /** Moves the fingers along `path` (0 to 1) in `ms`, and keeps them still for `restMs` before they lift. */
