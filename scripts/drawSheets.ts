@@ -1,5 +1,6 @@
 // Usage: npm run sheets -- [the start of a name]...
 import { runJobs } from './lib/sheets';
 import { breakOpenSheets } from './sheets/breakOpen';
+import { readmePictures } from './sheets/readme';
 
-void runJobs({ ...breakOpenSheets }, process.argv.slice(2));
+void runJobs({ ...breakOpenSheets, ...readmePictures }, process.argv.slice(2));

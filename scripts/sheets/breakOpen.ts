@@ -18,10 +18,10 @@ const KEY_BEATS = [48, 112, 256, 368, 960];
 const PLAIN_BEATS = [48, 112, 176, 256, 480];
 const CLOSING_BEATS = [96, 224, 352, 432, 512];
 
-async function picturesAt(app: App, times: number[]): Promise<Buffer[]> {
+async function picturesAt(app: App, times: number[], paintedMs?: number): Promise<Buffer[]> {
     const pictures = [];
     for (const [index, ms] of times.entries())
-        pictures.push(await photograph(app, ms - (times[index - 1] ?? 0)));
+        pictures.push(await photograph(app, ms - (times[index - 1] ?? 0), paintedMs));
     return pictures;
 }
 
@@ -41,7 +41,8 @@ const sheet =
         for (const { ending, ...take } of takes) {
             const app = await opened(launch, take);
             if (ending) await settle(app).then(() => ending(app));
-            pictures.push(...(await picturesAt(app, times)));
+            // In the plain forms the loop goes to sleep, so any frame may be the last.
+            pictures.push(...(await picturesAt(app, times, take.settings && Infinity)));
             await app.close();
         }
         await writeSheet(`out/sheets/break-${name}.png`, pictures, 5);
@@ -69,7 +70,10 @@ const SHEETS: Record<string, [times: number[], takes: Take[]]> = {
     'colours-light': [KEY_BEATS, each(['Amber', 'White', 'Black'], { colorScheme: 'light' })],
     views: [
         KEY_BEATS,
-        [{ yawDeg: 0 }, { yawDeg: -60 }, { spanDays: 14 }].map((view) => ({ capsule: 'Black', view })),
+        [{ yawDeg: 0 }, { yawDeg: -60 }, { spanDays: 14 }].map((view) => ({
+            capsule: view.spanDays ? 'Half off' : 'Black',
+            view,
+        })),
     ],
     small: [KEY_BEATS, each(['Everyday'], { viewport: { width: 320, height: 568 } })],
     tablet: [KEY_BEATS, each(['Everyday'], { viewport: { width: 820, height: 1180 } })],

@@ -11,7 +11,7 @@ export interface Landing {
     angle: number;
 }
 
-const RING = { x: 2.7, y: 2.2 };
+const RING = { x: 2.65, y: 2.15 };
 const DOME = { x: 2.2, radius: 1.08 };
 const RELAXATIONS = 300;
 
@@ -33,7 +33,7 @@ function turnOf({ center, radius }: Piece, place: Vector3, random: Random): Pick
     const to =
         from.z < -0.5 && random() < 0.3
             ? outward.multiplyScalar(0.8).setZ(-0.8)
-            : new Vector3(outward.x * 0.3 + random(-0.6, 0.6), random(-0.3, 0.75), 0.8);
+            : new Vector3(outward.x * 0.35 + random(-0.75, 0.75), random(-0.25, 0.9), 0.75);
     const tumbles = radius < 0.24 && random() < 0.6;
     return {
         axis: from.clone().cross(to).normalize(),

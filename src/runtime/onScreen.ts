@@ -57,7 +57,10 @@ function describe(still: boolean) {
     const { zone, formats } = useRegion.getState();
     const silhouettes = silhouettesOf(layout, view, camera);
     showLabels(
-        planLabels({ view, camera, ticks, now, silhouettes, formats, ...text }, still ? [] : shownLabels()),
+        planLabels(
+            { view, camera, ticks, now, silhouettes, zone, formats, ...text },
+            still ? [] : shownLabels(),
+        ),
     );
     plannedAt = performance.now();
 

@@ -11,8 +11,8 @@ import { OPENING_YAW, unitsPerMs, xOf } from '@/timeline/view';
 /** Close together, because Android promises only 16 bits of depth. */
 const NEAR = 1;
 const FAR = 48;
-/** The corridor is fully dimmed this far into the break-open. */
-const DIMMED_MS = { shatter: 260, scale: 620, fade: 620 };
+/** When the corridor has dimmed, and how far. With no halo to look at, more of it stays in sight. */
+const DIMMING = { shatter: { ms: 260, depth: 1 }, plain: { ms: 620, depth: 0.72 } };
 
 /** Shared by every material; `glsl/common.ts` says what each holds. */
 export const sceneUniforms = {
@@ -35,7 +35,8 @@ export function updateSceneUniforms(dark: boolean): void {
     const { x, y } = camera.center;
     const atNear = NEAR / camera.focal;
     const hourOfDay = (useRegion.getState().zone.toWall(view.centerTime) / HOUR) % 24;
-    const dim = MathUtils.smoothstep(backdropMs(), 0, DIMMED_MS[revealForm()]);
+    const { ms, depth } = DIMMING[revealForm() === 'shatter' ? 'shatter' : 'plain'];
+    const dim = MathUtils.smoothstep(backdropMs(), 0, ms) * depth;
 
     sceneUniforms.uView.value = camera.view;
     sceneUniforms.uProjection.value.makePerspective(

@@ -13,6 +13,7 @@ export interface Layout {
     window: TimeRange;
     /** The time that the shortest capsule covers. */
     minLength: number;
+    /** Far lanes first, so that a soft edge blends with what stands behind it. */
     capsules: Capsule[];
     byKey: Map<string, Capsule>;
 }
@@ -61,6 +62,7 @@ export function layOut(schedule: Schedule, view: ViewState, previous?: Layout): 
         const kept = previous?.minLength === minLength ? keptLanes(entries, previous) : undefined;
         const lanes = packLanes(entries, minLength, kept);
         const hidden: Entry[] = [];
+        const byLane = tracks.map((): Capsule[] => []);
         for (let index = 0; index < entries.length; index++) {
             const entry = entries[index];
             if (lanes[index] === OVERFLOW) {
@@ -71,12 +73,13 @@ export function layOut(schedule: Schedule, view: ViewState, previous?: Layout): 
                 previous?.byKey.get(entry.key)?.shade ??
                 ((lastShades.get(entry.color) ?? -1) + 1) % SHADES.length;
             lastShades.set(entry.color, shade);
-            capsules.push(capsuleOf(entry, lanes[index], shade));
+            byLane[lanes[index]].push(capsuleOf(entry, lanes[index], shade));
         }
-        capsules.push(...gatherOverflow(hidden, 2 * minLength, tracks[OVERFLOW]));
+        byLane[OVERFLOW] = gatherOverflow(hidden, 2 * minLength, tracks[OVERFLOW]);
+        for (const lane of byLane.reverse()) capsules.push(...lane);
     };
-    place(schedule.timed, timedTracks);
     place(schedule.allDay, allDayTracks);
+    place(schedule.timed, timedTracks);
 
     const byKey = new Map<string, Capsule>();
     for (const capsule of capsules) byKey.set(capsule.key, capsule);

@@ -1,6 +1,7 @@
 import type { Formats } from '@/events/formats';
 import { titleOf } from '@/events/occurrence';
 import type { Zone } from '@/events/zone';
+import { DAY } from '@/Limits';
 import type { PlainDate, TimeRange } from '@/types/Calendar';
 import type { Capsule } from './capsule';
 
@@ -20,6 +21,12 @@ export function rangeHeading(range: TimeRange, now: number, zone: Zone, formats:
     const firstStyle = sameMonth && dayComesFirst ? 'day' : 'dayMonth';
     const lastStyle = sameMonth && !dayComesFirst && !needsYear ? 'day' : full;
     return `${named(first, firstStyle)} – ${named(last, lastStyle)}`;
+}
+
+/** The line under a title. A clock time alone would mislead for an event that began days ago. */
+export function whenOf({ entries, start, end }: Capsule, zone: Zone, formats: Formats): string {
+    if (entries[0].event.allDay) return 'All day';
+    return end - start > DAY ? `to ${formats.date(zone.dateOf(end - 1), 'dayMonth')}` : formats.time(start);
 }
 
 /** What a screen reader calls a capsule. */

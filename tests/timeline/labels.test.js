@@ -33,6 +33,7 @@ function labelsFor(events, view = OPENING_VIEW, viewport = PHONE, more = {}) {
         ticks,
         silhouettes,
         now: NOON,
+        zone: UTC,
         formats,
         textScale: 1,
         reserved: null,

@@ -46,7 +46,14 @@ function SceneLabel({ label: { face, position } }: SceneLabelProps) {
                         styles.leader,
                         { left: leader.x, top: leader.y, width: leader.width, height: leader.height },
                     ]}
-                />
+                >
+                    <View
+                        style={[
+                            styles.pin,
+                            leader.x < 0 || leader.y < 0 ? styles.pinAtStart : styles.pinAtEnd,
+                        ]}
+                    />
+                </View>
             )}
         </Animated.View>
     );

@@ -24,6 +24,16 @@ export const useStyles = themed((palette) => {
         title: { ...caption, ...halo, color: palette.sceneText },
         struck: { textDecorationLine: 'line-through', opacity: 0.8 },
         detail: { ...fine, ...halo, color: palette.rulerText },
-        leader: { position: 'absolute', borderRadius: 1, backgroundColor: palette.sceneText, opacity: 0.6 },
+        leader: { position: 'absolute', backgroundColor: palette.sceneText, opacity: 0.7 },
+        // A leader may cross other capsules, so a dot says on which one it ends.
+        pin: {
+            position: 'absolute',
+            width: 5,
+            height: 5,
+            borderRadius: 2.5,
+            backgroundColor: palette.sceneText,
+        },
+        pinAtStart: { left: -2, top: -2 },
+        pinAtEnd: { right: -2, bottom: -2 },
     });
 });

@@ -47,14 +47,14 @@ export const coreShader: Shader = {
             float beyond = max(away - radius, 0.0);
             vec2 churn = 2.0 * vec2(cos(PHASE * 9.0), sin(PHASE * 9.0)) + 20.0;
 
-            float corona = exp(-beyond * (7.5 - 3.6 * blotches(vAt / max(away, 1e-3) * 5.0 + churn) * rise(0.0, 0.25, beyond)));
+            float corona = exp(-beyond * (6.0 - 3.2 * blotches(vAt / max(away, 1e-3) * 5.0 + churn) * rise(0.0, 0.25, beyond)));
             float haze = exp(-beyond * 2.6) * fall(1.3, 2.3, away);
-            vec4 color = mix(vec4(0.72, 0.24, 0.3, 0.62) * haze * 0.7, vec4(heat(0.02 + 0.55 * corona), 1.0), corona * 0.96);
+            vec4 color = mix(vec4(0.72, 0.24, 0.3, 0.62) * haze * 0.7, vec4(heat(0.02 + 0.68 * corona), 1.0), corona * 0.96 * fall(1.3, 2.3, away));
             if (away < radius + 0.02) {
                 float bulge = sqrt(unit(1.0 - away * away / (radius * radius)));
                 vec2 onBall = vAt / radius / (1.0 + bulge);
                 float granules = blotches(onBall * 4.5 + churn + 1.4 * blotches(onBall * 6.0 - churn + 50.0));
-                vec3 plasma = heat(0.36 + 0.68 * bulge * bulge + 0.5 * (granules - 0.5) + 0.5 * fresh);
+                vec3 plasma = heat(0.46 + 0.6 * bulge * bulge + 0.44 * (granules - 0.5) + 0.5 * fresh);
                 color = mix(color, vec4(mix(heat(0.85), plasma, rise(0.0, 0.45, bulge)), 1.0), fall(radius - 0.02, radius + 0.02, away));
             }
 

@@ -31,7 +31,8 @@ export const shellShader: Shader = {
             vec3 onFan = outwards > 0.999 ? pointOf(corner) : mix(piece.center, pointOf(corner), outwards);
             vec3 point = wrung(onFan);
             vec3 surface = normalAt(point);
-            point = axisPointOf(point) + surface * (1.0 - depth * ${float(SHELL.THICKNESS)});
+            // A piece that shrinks keeps most of its thickness, which is what shows the heat.
+            point = axisPointOf(point) + surface * (1.0 - depth * ${float(SHELL.THICKNESS)} / sqrt(max(piece.size, 0.25)));
 
             // A small piece is nearly flat. Bending its normals keeps the lacquer's highlight on it.
             vec3 normal = direction(surface + (point - piece.pivot) * rise(0.0, 0.3, piece.flight) * 0.75 * (1.0 - piece.dome));
@@ -82,13 +83,13 @@ export const shellShader: Shader = {
             if (vPiece.x < 0.5) {
                 float cracked = unit(vEdge.y * 1.5) * rise(0.0, 24.0, MS);
                 
-                vec3 body = mix(uPaint.rgb, uPaint.rgb * uPaint.rgb * (0.95 - 0.3 * pale * (1.0 - burst)), rise(40.0, 240.0, MS) * mix(0.55, 0.45 * vPiece.z, burst));
+                vec3 body = mix(uPaint.rgb, uPaint.rgb * uPaint.rgb * (0.95 - 0.3 * pale * (1.0 - burst)), rise(40.0, 240.0, MS) * mix(0.55, 0.3 * vPiece.z, burst));
                 color = lacquer(body, normal, toEye, direction(uPose[0].xyz));
                 float glint = unit(dot(normal, direction(toEye + vec3(-0.7, 0.4, 0.5))));
-                color += burst * (0.6 * pow(glint + 1e-4, 90.0) + 0.3 * coreLight * heat(0.7));
+                color += burst * (0.6 * pow(glint + 1e-4, 90.0) + 0.35 * coreLight * heat(0.7) + 0.16 * body);
 
                 float scorch = cracked * exp(-edge / mix(0.075 + 0.05 * pale, 0.035 + 0.02 * pale + 0.035 * amber, burst));
-                color = mix(color, color * color * vec3(0.26, 0.2, 0.42) + vec3(0.04, 0.0, 0.06), scorch * 0.92);
+                color = mix(color, color * color * vec3(0.26, 0.2, 0.42) + vec3(0.04, 0.0, 0.06), scorch * mix(0.92, 0.6 + 0.3 * amber, burst));
                 float width = cracked * mix(0.008 + 0.012 * embers, 0.014 * embers, burst);
                 color = mix(color, heat(0.05), cracked * exp(-edge / mix(0.04, 0.012 + 0.025 * embers, burst)) * mix(0.75, 0.98, unit(hot)));
                 color = mix(color, heat(0.15 + 0.5 * embers + 0.35 * hot + 0.35 * amber), unit(0.5 + (width - edge) / grain) * rise(0.0, 0.2, cracked));
@@ -101,12 +102,12 @@ export const shellShader: Shader = {
                 color = mix(color, heat(-0.1), exp(-edge / 0.05) * (0.25 + 0.6 * embers));
                 color = mix(color, heat(0.6 * coreLight * fall(BURST, BURST + 70.0, MS) + 0.1), fall(BURST + 30.0, BURST + 85.0, MS));
             } else {
-                color = heat(1.05 * embers - 0.3 + 0.45 * hot * hot + 0.3 * coreLight + (0.32 + 0.3 * amber) * sin(edge * PI) + 0.2 * amber);
+                color = heat(1.05 * embers - 0.22 + 0.45 * hot * hot + 0.3 * coreLight + (0.32 + 0.3 * amber) * sin(edge * PI) + 0.2 * amber);
             }
 
             // Pieces behind the core sink into the dark, which gives the halo its depth.
             float behind = rise(0.0, 1.0, -dot(fromCore, toEye)) * unit(1.0 - hot);
-            color = mix(color, color * vec3(0.5, 0.45, 0.72) + vec3(0.03, 0.02, 0.12), behind * (vPiece.x > 0.5 ? 0.25 : 0.55));
+            color = mix(color, color * vec3(0.5, 0.45, 0.72) + vec3(0.03, 0.02, 0.12), behind * (vPiece.x > 0.5 ? 0.2 : 0.45));
 
             float inLane = 1.0 - rise(0.0, 0.5, LIFT);
             float opacity = mix(1.0, uPaint.a * inSight(vPlace), inLane) * fall(0.55, 1.0, SCATTER);

@@ -51,7 +51,8 @@ export function fillSlot(slot: Slot, opening: Opening | undefined): void {
 
     slot.uPose.value = matrix;
     slot.uBeat.value.set(ms, lift, scatter, seed % SHELL.PATTERNS);
-    slot.uPaint.value.set(...paintOf(capsule));
+    // On the stage it takes the calendar's own colour, which the card shows too.
+    slot.uPaint.value.set(...paintOf(capsule)).lerp(new Vector4(...paintOf({ ...capsule, shade: 0 })), lift);
     slot.uStretch.value.set(before, after, homeX, shape.radius);
     slot.uTraits.value.set(
         traitOf(seed, 3),

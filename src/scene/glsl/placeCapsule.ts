@@ -10,9 +10,9 @@ in vec4 aTime;  // start and length in hours, greatest radius, glass
 in vec2 aTrack; // y (0 rests on the floor), z
 in vec4 aPaint; // colour, opacity
 uniform float uRadiusCap;
-uniform vec3 uTouched[${MAX_OPENINGS + 1}]; // instance, size, opacity
+uniform vec4 uTouched[${MAX_OPENINGS + 1}]; // instance, size, opacity, the opacity of its pool
 
-struct Placed { float from; float to; vec2 track; float radius; float size; float opacity; };
+struct Placed { float from; float to; vec2 track; float radius; float size; float opacity; float pool; };
 
 Placed placeCapsule() {
     float extent = max(${float(MIN_CAPSULE_LENGTH)}, aTime.y * uClock.y);
@@ -20,11 +20,11 @@ Placed placeCapsule() {
     float x = xOfHours(aTime.x);
     float inset = radius + ${float(END_GAP)};
     vec2 ends = clamp(vec2(x + inset, x + extent - inset), -${float(CUT_OFF)}, ${float(CUT_OFF)});
-    vec2 state = vec2(1.0, ends.y > -${float(CUT_OFF)} && ends.x < ${float(CUT_OFF)} ? aPaint.a : 0.0);
+    vec3 state = vec3(1.0, vec2(ends.y > -${float(CUT_OFF)} && ends.x < ${float(CUT_OFF)} ? aPaint.a : 0.0));
     for (int i = 0; i <= ${MAX_OPENINGS}; i++) {
-        if (abs(uTouched[i].x - float(gl_InstanceID)) < 0.5) state *= uTouched[i].yz;
+        if (abs(uTouched[i].x - float(gl_InstanceID)) < 0.5) state *= uTouched[i].yzw;
     }
     float y = aTrack.x > 0.0 ? aTrack.x : radius + ${float(FLOOR_CLEARANCE)};
-    return Placed(ends.x, ends.y, vec2(y, aTrack.y), radius, state.x, state.y);
+    return Placed(ends.x, ends.y, vec2(y, aTrack.y), radius, state.x, state.y, state.z);
 }
 `;

@@ -1,4 +1,5 @@
 import type { Formats } from '@/events/formats';
+import type { Zone } from '@/events/zone';
 import type { Camera } from '../camera';
 import type { Tick } from '../ruler';
 import type { Silhouette } from '../silhouettes';
@@ -12,6 +13,7 @@ export interface LabelScene {
     ticks: Tick[];
     silhouettes: Silhouette[];
     now: number;
+    zone: Zone;
     formats: Formats;
     /** The user's text size, as far as labels follow it. */
     textScale: number;

@@ -4,6 +4,7 @@ import { typeSizes } from '@/Tokens';
 import { project } from '../camera';
 import type { Silhouette } from '../silhouettes';
 import { timeAt } from '../view';
+import { whenOf } from '../wording';
 import { DETAIL_LINE, LABEL_LINE, textWidth, type Box, type Label } from './label';
 import type { LabelScene } from './labelScene';
 import type { Occupancy } from './occupancy';
@@ -54,7 +55,7 @@ export function titleLabels(
     text: Occupancy,
     before: readonly Label[],
 ): Label[] {
-    const { view, camera, formats, textScale } = scene;
+    const { view, camera, zone, formats, textScale } = scene;
     const [near, far] = [project(camera, -1, 0, 0), project(camera, 1, 0, 0)];
     const steep = Math.abs(far.y - near.y) > 0.55 * Math.abs(far.x - near.x);
     const lineHeight = Math.ceil(LABEL_LINE * textScale);
@@ -63,7 +64,7 @@ export function titleLabels(
     const placerFor = ({ capsule, shape, from, to }: Silhouette) => {
         const { event } = capsule.entries[0];
         const title = titleOf(event).slice(0, LONGEST_TEXT).replace(/\s+/g, ' ');
-        const detail = event.allDay ? 'All day' : formats.time(capsule.start);
+        const detail = whenOf(capsule, zone, formats);
         const titleWidth = textWidth(title, typeSizes.caption * textScale, 140 * textScale);
         const detailWidth = textWidth(detail, typeSizes.fine * textScale);
 

@@ -1,0 +1,284 @@
+import sharp from 'sharp';
+import { calendarOf } from './support/calendars';
+import { cardOf, settle } from './support/card';
+import { expect, test } from './support/fixtures';
+import { photograph } from './support/photograph';
+import { capsulesOf, ready } from './support/timeline';
+
+const calendar = calendarOf([
+    {
+        title: 'Review',
+        startDate: '2027-06-09T10:00:00Z',
+        endDate: '2027-06-09T12:00:00Z',
+        notes: 'Bring the layouts',
+    },
+    { title: 'Dinner', startDate: '2027-06-09T17:00:00Z', endDate: '2027-06-09T19:00:00Z' },
+    { title: 'Trip', startDate: '2027-06-01T08:00:00Z', endDate: '2027-06-25T08:00:00Z', calendarId: 'home' },
+    { title: 'Holiday', startDate: '2027-06-09', endDate: '2027-06-09', allDay: true },
+]);
+const SCREEN = { left: 0, top: 0, width: 390, height: 844 };
+const STAGE = { left: 0, top: 60, width: 390, height: 300 };
+/** A shell is drawn as about a thousand wedges. */
+const SHELL_INSTANCES = 1000;
+
+const start = async (open, options) => ready(await open({ calendar, colorScheme: 'dark', ...options }));
+const tap = (app, name) => app.touch.tap(capsulesOf(app.page, name));
+const close = (app) => app.page.keyboard.press('Escape');
+const drawnMs = (app) => app.page.evaluate(() => probe.uniforms.uBeat[0]);
+const lastInstances = (app) => app.page.evaluate(() => probe.frames.at(-1).instances);
+
+/** Passes exactly this long in as few frames as it can: each jump of the clock is one, of at most 100 ms. */
+async function leap(app, ms) {
+    const frames = Math.ceil(ms / 100);
+    for (let frame = 0; frame < frames; frame++)
+        await app.page.clock.fastForward(Math.floor((ms + frame) / frames));
+}
+
+const most = (frames, count) => Math.max(...frames.map((frame) => frame[count]));
+const pixelsOf = (picture, area) => sharp(picture).extract(area).removeAlpha().raw().toBuffer();
+
+/** How many pixels differ by more than `tolerance` in any channel. With `patches`, one-pixel lines do not count. */
+async function differing(first, second, { area = SCREEN, tolerance = 0, patches = false } = {}) {
+    const [a, b] = await Promise.all([pixelsOf(first, area), pixelsOf(second, area)]);
+    const differs = (pixel) =>
+        [0, 1, 2].some((channel) => Math.abs(a[3 * pixel + channel] - b[3 * pixel + channel]) > tolerance);
+    const neighbours = patches ? [0, 1, area.width, area.width + 1] : [0];
+    let count = 0;
+    for (let pixel = 0; pixel < a.length / 3; pixel++)
+        count += neighbours.every((step) => differs(pixel + step));
+    return count;
+}
+
+async function hotPixels(picture) {
+    const pixels = await pixelsOf(picture, STAGE);
+    let count = 0;
+    for (let at = 0; at < pixels.length; at += 3) count += pixels[at] > 230 && pixels[at + 2] < 130;
+    return count;
+}
+
+/** Holds parts of a uniform at chosen values, by changing them on their way to the shader. */
+const pinUniform = (page, name, values) =>
+    page.evaluate(
+        ([pinned, wanted]) => {
+            const prototype = WebGL2RenderingContext.prototype;
+            const { uniform4f } = prototype;
+            prototype.uniform4f = function (location, ...sent) {
+                uniform4f.call(this, location, ...sent);
+                if (String(probe.uniforms[pinned]) === String(sent))
+                    uniform4f.call(this, location, ...sent.map((value, index) => wanted[index] ?? value));
+            };
+        },
+        [name, values],
+    );
+
+test('acceptance check 4: a tap breaks the capsule open into its card, and Close reassembles it', async ({
+    open,
+}) => {
+    const app = await start(open);
+    const before = await photograph(app);
+    await tap(app, 'Review');
+    const burst = await photograph(app, 400);
+    expect(await hotPixels(burst)).toBeGreaterThan((await hotPixels(before)) + 2000);
+
+    await settle(app, 500);
+    const card = cardOf(app.page);
+    await expect(card.getByRole('heading', { name: 'Review' })).toBeVisible();
+    await expect(card).toContainText('11:00 – 13:00');
+    await expect(card).toContainText('Bring the layouts');
+
+    await app.touch.tap(card.getByRole('button', { name: 'Close' }));
+    const { perFrame } = await app.measure(() => settle(app, 640));
+    expect(perFrame[0].instances).toBeGreaterThan(SHELL_INSTANCES);
+    expect(perFrame.at(-1).instances).toBeLessThan(SHELL_INSTANCES);
+    await expect(card).toBeHidden();
+    await app.page.evaluate(() => document.activeElement.blur());
+    // Only the sky has drifted.
+    expect(await differing(before, await photograph(app), { tolerance: 40 })).toBeLessThan(100);
+});
+
+test('acceptance check 10: Power Saver opens by scale and fade, with no particles', async ({ open }) => {
+    const app = await start(open);
+    await app.page.getByRole('tab', { name: 'Settings' }).click({ force: true });
+    await app.page.getByRole('radio', { name: 'Power Saver' }).click({ force: true });
+    await app.page.getByRole('tab', { name: 'Timeline' }).click({ force: true });
+    const atRest = await app.measure(() => settle(app, 300));
+
+    const { perFrame } = await app.measure(async () => {
+        await tap(app, 'Review');
+        expect(await hotPixels(await photograph(app, 160))).toBe(0);
+        const [, size, opacity] = await app.page.evaluate(() => probe.uniforms['uTouched[0]']);
+        expect(size).toBeGreaterThan(1.3);
+        expect(opacity).toBeLessThan(0.9);
+        await settle(app, 840);
+    });
+    expect(most(perFrame, 'drawCalls')).toBe(most(atRest.perFrame, 'drawCalls'));
+    expect(most(perFrame, 'instances')).toBe(most(atRest.perFrame, 'instances'));
+    expect(perFrame.length).toBeLessThanOrEqual(15);
+    await expect(cardOf(app.page)).toBeVisible();
+});
+
+test('Reduce motion only fades, even in Rich Visuals', async ({ open }) => {
+    const app = await start(open, { settings: { reduceMotion: true } });
+    await tap(app, 'Review');
+    const { perFrame } = await app.measure(() => settle(app, 150));
+    const [, size, opacity] = await app.page.evaluate(() => probe.uniforms['uTouched[0]']);
+    const title = cardOf(app.page).getByRole('heading');
+    const midway = await title.boundingBox();
+    await settle(app, 500);
+    expect(most(perFrame, 'instances')).toBeLessThan(SHELL_INSTANCES);
+    expect([size, opacity < 1]).toEqual([1, true]);
+    expect(await title.boundingBox()).toEqual(midway);
+});
+
+for (const name of ['Review', 'Trip', 'Holiday']) {
+    test(`at progress 0 the shell of "${name}" looks like its capsule`, async ({ open }) => {
+        const app = await start(open);
+        await tap(app, name);
+        await settle(app);
+        await leap(app, 100);
+        await close(app);
+        await leap(app, 500);
+        await app.setPaint(true);
+        await leap(app, 49);
+        const shell = await app.page.screenshot();
+        expect(await drawnMs(app)).toBeLessThan(0.5);
+        expect(await lastInstances(app)).toBeGreaterThan(SHELL_INSTANCES);
+
+        await leap(app, 20);
+        await app.page.evaluate(() => document.activeElement.blur());
+        const capsule = await app.page.screenshot();
+        expect(await lastInstances(app)).toBeLessThan(SHELL_INSTANCES);
+        // The two are cut into different triangles, so their outlines can part by less than a pixel.
+        expect(await differing(shell, capsule, { tolerance: 24, patches: true })).toBe(0);
+    });
+}
+
+test('a frame is the same whichever way it was reached, and differs between events', async ({ open }) => {
+    async function tapped(name) {
+        const app = await start(open);
+        // The sky and the halo also drift with the time of day, which is no part of the progress.
+        await pinUniform(app.page, 'uMood', [null, null, 0]);
+        await leap(app, 100);
+        await tap(app, name);
+        return app;
+    }
+    const dragged = await tapped('Review');
+    await settle(dragged);
+    const { x, y } = await cardOf(dragged.page).getByRole('heading').boundingBox();
+    await dragged.touch.down({ x: x + 20, y });
+    async function dragThrough(...offsets) {
+        for (const by of offsets) {
+            await dragged.touch.move({ x: x + 20, y: y + by });
+            await settle(dragged, 48);
+        }
+        return photograph(dragged);
+    }
+    const picture = await dragThrough(20, 40, 200);
+    const ms = await drawnMs(dragged);
+    expect(ms).toBeLessThan(700);
+    expect(await differing(picture, await dragThrough(320, 60, 200), { area: STAGE })).toBe(0);
+
+    async function openedTo(name) {
+        const app = await tapped(name);
+        await settle(app, 0);
+        await leap(app, Math.round(ms) - 50);
+        await app.setPaint(true);
+        await leap(app, 50);
+        return app.page.screenshot();
+    }
+    // The clock counts whole milliseconds, so going forwards can be up to half of one away.
+    expect(await differing(picture, await openedTo('Review'), { area: STAGE, tolerance: 40 })).toBeLessThan(
+        300,
+    );
+    expect(
+        await differing(picture, await openedTo('Dinner'), { area: STAGE, tolerance: 40 }),
+    ).toBeGreaterThan(10_000);
+});
+
+test('the first tap links nothing, makes nothing, and renders only when the phase changes', async ({
+    open,
+}) => {
+    const app = await start(open);
+    const whole = await app.measure(async () => {
+        await tap(app, 'Review');
+        await settle(app, 100);
+        const inFlight = await app.measure(() => settle(app, 700));
+        expect([inFlight.commits, inFlight.haptics]).toEqual([0, 1]);
+        await settle(app, 200);
+        await close(app);
+        await settle(app, 50);
+        expect((await app.measure(() => settle(app, 450))).commits).toBe(0);
+        await settle(app, 200);
+    });
+    expect(whole).toMatchObject({ links: 0, blockingCalls: 0, liveObjects: 0, haptics: 2 });
+});
+
+test('three capsules in the air at once take at most 14 draw calls, and leave nothing behind', async ({
+    open,
+}) => {
+    const app = await start(open);
+    await tap(app, 'Review');
+    await settle(app);
+    const { perFrame } = await app.measure(async () => {
+        for (const name of ['Dinner', 'Trip']) {
+            await close(app);
+            await tap(app, name);
+            await settle(app, 112);
+        }
+        await settle(app);
+    });
+    expect(most(perFrame, 'instances')).toBeGreaterThan(3 * SHELL_INSTANCES);
+    expect(most(perFrame, 'drawCalls')).toBeLessThanOrEqual(14);
+    expect(most(perFrame, 'glCalls')).toBeLessThanOrEqual(200);
+    expect(perFrame.at(-1).instances).toBeLessThan(2 * SHELL_INSTANCES);
+    await expect(cardOf(app.page).getByRole('heading')).toHaveText('Trip');
+});
+
+test('backgrounding, a new theme and a new GL context in mid-flight all end with the card open', async ({
+    open,
+}) => {
+    const app = await start(open);
+    await tap(app, 'Review');
+    await settle(app, 200);
+    await app.page.emulateMedia({ colorScheme: 'light' });
+    // This is how expo-gl answers on a context that has died.
+    await app.page.evaluate(
+        () => (document.querySelector('canvas').getContext('webgl2').getExtension = () => undefined),
+    );
+    await settle(app, 100);
+    await app.setActive(false);
+    await settle(app, 100);
+    await app.setActive(true);
+    await expect.poll(() => settle(app, 50).then(app.counts)).toMatchObject({ contexts: 2 });
+    await settle(app, 100);
+    expect(await hotPixels(await photograph(app, 100))).toBeGreaterThan(1000);
+    expect(await drawnMs(app)).toBe(850);
+    await expect(cardOf(app.page).getByRole('button', { name: 'Edit' })).toBeVisible();
+});
+
+test('200 opens and closes leave GL objects, views and memory flat', async ({ open }) => {
+    test.slow();
+    const app = await start(open);
+    const session = await app.page.context().newCDPSession(app.page);
+    async function usageAfter(cycles) {
+        for (let cycle = 0; cycle < cycles; cycle++) {
+            await capsulesOf(app.page, cycle % 2 ? 'Review' : 'Dinner').dispatchEvent('click');
+            await leap(app, 400);
+            await close(app);
+            await leap(app, 500);
+        }
+        const views = await app.page.evaluate(
+            () => (probe.frames.splice(0), document.querySelectorAll('*').length),
+        );
+        await session.send('HeapProfiler.collectGarbage');
+        return {
+            ...(await app.counts()),
+            views,
+            heap: (await session.send('Runtime.getHeapUsage')).usedSize,
+        };
+    }
+    const [warm, worn] = [await usageAfter(40), await usageAfter(200)];
+    expect(worn.haptics - warm.haptics).toBe(400);
+    expect([worn.liveObjects, worn.views]).toEqual([warm.liveObjects, warm.views]);
+    expect(worn.heap).toBeLessThan(warm.heap * 1.1);
+});
