@@ -11,8 +11,8 @@ export interface Clock {
     step(ms: number): Promise<void>;
     /** Holds time still around `action`, so that only its own steps pass. */
     held(action: () => Promise<void>): Promise<void>;
-    /** Chromium holds a touch move until its next frame, and no time may pass before the page has it. */
-    deliver(sentMove: Promise<void>): Promise<void>;
+    /** Whether page time passes by itself, as it does for a user. */
+    isReal: boolean;
 }
 
 export function controlClock(page: Page): Clock {
@@ -38,21 +38,18 @@ export function controlClock(page: Page): Clock {
             await action();
             if (wasRunning) await clock.resume();
         },
-        async deliver(sentMove) {
-            await sentMove;
-            await page.evaluate(() => probe.realFrame());
-        },
+        isReal: false,
     };
     return clock;
 }
 
-/** For measurements: steps wait for real time, and a finger does not wait for the page. */
+/** For measurements: steps wait for real time. */
 export const realClock = (page: Page): Clock => ({
     async pause() {},
     async resume() {},
     step: (ms) => page.waitForTimeout(ms),
     held: (action) => action(),
-    async deliver() {},
+    isReal: true,
 });
 
 /** Runs in the page. It moves the date and leaves timers and frames alone. */

@@ -31,6 +31,8 @@ export interface Probe {
     openedLinks: string[];
     /** The last value sent to each uniform, by name. */
     uniforms: Record<string, number[]>;
+    /** Where the page last saw the first finger. */
+    finger: { x: number; y: number };
     setPaint(paint: boolean): void;
     /** Waits for the browser's own next frame, whatever the test clock is doing. */
     realFrame(): Promise<number>;
@@ -77,6 +79,7 @@ export function installProbe({ limits, paint, watchGl }: ProbeOptions): void {
         frames: [],
         openedLinks: [],
         uniforms: {},
+        finger: { x: 0, y: 0 },
         realFrame: () => new Promise(realRequestFrame),
         // Unpainted draws are still validated and counted. They only skip the pixels, which are slow in software.
         setPaint(on) {
@@ -172,6 +175,13 @@ export function installProbe({ limits, paint, watchGl }: ProbeOptions): void {
             return gl;
         },
     );
+
+    const noteFinger = ({ clientX: x, clientY: y }: PointerEvent | Touch) => (probe.finger = { x, y });
+    const listening = { capture: true, passive: true };
+    addEventListener('pointerdown', (event) => event.isPrimary && noteFinger(event), listening);
+    addEventListener('pointermove', (event) => event.isPrimary && noteFinger(event), listening);
+    // Pointer events stop once the browser scrolls.
+    addEventListener('touchmove', (event) => noteFinger(event.touches[0]), listening);
 
     let renderers = 0;
     Reflect.set(globalThis, '__REACT_DEVTOOLS_GLOBAL_HOOK__', {

@@ -23,6 +23,17 @@ function fingersAround({ x, y }: Point, gap: number, degrees: number): Point[] {
     return [-gap / 2, gap / 2].map((arm) => ({ x: x + arm * Math.cos(angle), y: y + arm * Math.sin(angle) }));
 }
 
+/** Runs in the page. Chromium holds a move until one of its own frames, and drops a very small one. */
+async function fingerArrives({ x, y }: Point) {
+    for (let frame = 0; frame < 30; frame++) {
+        await probe.realFrame();
+        if (Math.hypot(probe.finger.x - x, probe.finger.y - y) < 0.5) return;
+    }
+}
+
+/** Chromium judges speed by real time, and swallows the tap after what it takes for a fling. */
+const NO_FLING_MS = 100;
+
 /** Real touches. Each gesture takes a set time on the page's clock, however slow the machine is. */
 export async function createTouch(page: Page, clock: Clock) {
     const session = await page.context().newCDPSession(page);
@@ -31,8 +42,26 @@ export async function createTouch(page: Page, clock: Clock) {
         await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     };
     const down = (...fingers: Point[]) => send('touchStart', fingers);
-    const move = (...fingers: Point[]) => clock.deliver(send('touchMove', fingers));
-    const up = () => send('touchEnd', []);
+
+    async function move(...fingers: Point[]) {
+        const sent = send('touchMove', fingers);
+        // A user's finger does not wait for the page. The test clock must.
+        if (!clock.isReal) await sent.then(() => page.evaluate(fingerArrives, fingers[0]));
+    }
+
+    async function up() {
+        await page.waitForTimeout(NO_FLING_MS);
+        await send('touchEnd', []);
+    }
+
+    async function tap(target: Target) {
+        const point = await pointOf(target);
+        await clock.held(async () => {
+            // Sent together, or on a slow machine Chromium takes it for a long-press and makes no click.
+            await Promise.all([down(point), send('touchEnd', [])]);
+            await page.evaluate(() => probe.realFrame());
+        });
+    }
 
     /** Moves the fingers along `path` (0 to 1) in `ms`, and keeps them still for `restMs` before they lift. */
     const trace = (path: (share: number) => Point[], ms: number, restMs: number) =>
@@ -56,7 +85,7 @@ export async function createTouch(page: Page, clock: Clock) {
         down,
         move,
         up,
-        tap: (target: Target) => drag(target, {}, { ms: 0, restMs: 0 }),
+        tap,
         longPress: (target: Target) => drag(target, {}, { ms: 0, restMs: 700 }),
         /** The finger stops before it lifts. With `restMs: 0` it lifts at speed. */
         drag,
