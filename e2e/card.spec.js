@@ -44,7 +44,8 @@ test.describe('closing', () => {
         const { card, touch, clock, measure } = await show(open, 'everyday');
         const top = await topOf(card);
         const moveTo = async (down) => {
-            await touch.move({ x: 150, y: top + 30 + down });
+            // In a browser, the one move that leaves a view's bounds is not reported.
+            for (const y of [down - 1, down]) await touch.move({ x: 150, y: top + 30 + y });
             await clock.step(160);
             return topOf(card);
         };

@@ -86,10 +86,9 @@ export function layOutMiniRuler(input: MiniRulerInput): MiniRulerLayout {
 
     const capsule = { from: ahead ? margin + gap : 0, to: over ? room - gap : width };
     const nowX = ahead ? margin : over ? room : (width * (now - range.start)) / length;
-    const span = capsule.to - capsule.from;
     const isSkipped = (ahead || over) && trueGap > gap * 1.25;
     const isToScale = !(ahead || over) || Math.abs(trueGap - gap) < 1;
-    const pointsPerMs = isSkipped ? span / length : gap / wait;
+    const pointsPerMs = isSkipped ? 0 : gap / wait;
     const bells = placeBells(
         pending.map((time) => capsule.from - (range.start - time) * pointsPerMs),
         nowX + (isSkipped ? BELL_SPACING / 2 : 0),

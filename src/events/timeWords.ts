@@ -21,9 +21,11 @@ export function whenWords(event: Timed, reader: Reader): string[] {
     if (event.allDay)
         return first === last ? ['All day', firstDay] : ['All day,', `${firstDay} – ${lastDay}`];
 
-    const from = formats.time(range.start);
+    // "PM" stays on the line of its time.
+    const clock = (time: number) => formats.time(time).replaceAll(' ', '\u00a0');
+    const from = clock(range.start);
     if (range.start === range.end) return [capitalised(firstDay), `at ${from}`];
-    const to = zone.minutesOf(range.end) === 0 ? 'midnight' : formats.time(range.end);
+    const to = zone.minutesOf(range.end) === 0 ? 'midnight' : clock(range.end);
     if (first === last) return [`${capitalised(firstDay)},`, `${from} – ${to}`];
     return [`${capitalised(firstDay)}, ${from} –`, `${lastDay}, ${to}`];
 }

@@ -90,6 +90,8 @@ export function readHtml(source: string, wanted: number): { runs: Run[]; finishe
             contexts.push(enter(context(), tag, attributes));
             passEdge(tag);
             if (tag === 'br') lineEnds++;
+            // A list belongs to the line that introduces it.
+            if (tag === 'ul' || tag === 'ol') lineEnds = 1;
             if (tag === 'li') marker = markerOf(context());
         },
         onclosetag(tag) {

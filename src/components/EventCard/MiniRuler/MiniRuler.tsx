@@ -19,7 +19,7 @@ interface MiniRulerProps {
 
 /** The drawing cannot grow, so its labels follow the phone's text size only this far. */
 const MAX_TEXT_SCALE = 1.35;
-const GAP_PADDING = 13;
+const GAP_PADDING = 16;
 const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
 
 export default function MiniRuler({ facts, color, width, state }: MiniRulerProps) {

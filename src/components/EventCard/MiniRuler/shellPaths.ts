@@ -3,7 +3,7 @@ export const ROWS = { top: 1, middle: 14, bottom: 27, axis: 35, labels: 40 };
 
 const RADIUS = (ROWS.bottom - ROWS.top) / 2;
 /** The least length of half a shell. */
-export const HALF_SHELL = 30;
+export const HALF_SHELL = 28;
 
 /** Broken edges, top to bottom: how far each corner is from the break, and how far down. They would interlock. */
 const TEETH = [-3, 3, -5, 2, -3].map((reach, index) => ({
