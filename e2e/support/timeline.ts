@@ -54,7 +54,7 @@ export const labelsOf = (page: Page, ...kinds: string[]) =>
     page.evaluate(
         (wanted) =>
             [...document.querySelectorAll<HTMLElement>('[data-testid=timeline] [data-testid$=-label]')]
-                .filter((label) => label.style.opacity !== '0')
+                .filter((label) => label.getBoundingClientRect().right > 0)
                 .map((label) => {
                     const line = label.firstElementChild as HTMLElement;
                     const { x, y, width, height } = label.getBoundingClientRect();

@@ -29,7 +29,7 @@ export function drawWith(drawFrame: () => void): () => void {
     };
 }
 
-function frame(elapsedMs: number): boolean {
+function frame(elapsedMs: number, woken: boolean): boolean {
     const gliding = advanceView(elapsedMs);
     refreshWorld();
     followOpenEvents();
@@ -39,9 +39,9 @@ function frame(elapsedMs: number): boolean {
     const alive = revealForm() === 'shatter' && draw !== null;
     if (alive)
         ambient.phase = (ambient.phase + (elapsedMs / AMBIENT_PERIOD_MS) * 2 * Math.PI) % (2 * Math.PI);
-    draw?.();
-    refreshOnScreen();
-    return gliding || revealing || giving || makingRoom || alive;
+    if (woken) draw?.();
+    if (gliding || revealing || giving || makingRoom || alive) wake();
+    return refreshOnScreen(elapsedMs);
 }
 
 /** Runs the timeline until the returned function is called. Nothing is drawn outside that time. */

@@ -1,7 +1,7 @@
 import { usePreferences } from '@/state/preferences';
 
-/** Does one frame's work, and says whether anything is still moving. */
-type Frame = (elapsedMs: number) => boolean;
+/** Does one frame's work, and says whether there is more. `woken` is whether the picture may have changed. */
+type Frame = (elapsedMs: number, woken: boolean) => boolean;
 
 /** Display callbacks jitter; without slack a 60 Hz screen would miss every other one. */
 const SLACK_MS = 4;
@@ -12,21 +12,31 @@ let frame: Frame | null = null;
 let request: number | null = null;
 let lastFrameAt: number | null = null;
 let dueAt = 0;
+let woken = false;
 
 function tick() {
     request = null;
     const now = performance.now();
-    if (now < dueAt - SLACK_MS) return wake();
+    if (now < dueAt - SLACK_MS) return requestFrame();
 
     const interval = 1000 / (usePreferences.getState().displayMode === 'powerSaver' ? 30 : 60);
     dueAt = Math.max(dueAt, now - SLACK_MS) + interval;
-    if (frame?.(lastFrameAt === null ? interval : Math.min(now - lastFrameAt, MAX_ELAPSED_MS))) wake();
+    const elapsedMs = lastFrameAt === null ? interval : Math.min(now - lastFrameAt, MAX_ELAPSED_MS);
+    const wasWoken = woken;
+    woken = false;
+    if (frame?.(elapsedMs, wasWoken)) requestFrame();
     lastFrameAt = request === null ? null : now;
 }
 
-/** Asks for a frame. The loop sleeps again as soon as a frame reports that nothing moves. */
-export function wake(): void {
+/** Asks for a frame of work, which need not be drawn. The loop sleeps again when a frame reports no more. */
+export function requestFrame(): void {
     if (frame && request === null) request = requestAnimationFrame(tick);
+}
+
+/** Asks for a frame to be drawn. */
+export function wake(): void {
+    woken = true;
+    requestFrame();
 }
 
 /** Runs the app's one loop, until the returned function is called. */

@@ -6,7 +6,8 @@ import { isFlick, timeDragged, turned, zoomed } from '@/timeline/motion';
 import { pick, silhouettesOf, type Touch } from '@/timeline/silhouettes';
 import { timeAt } from '@/timeline/view';
 import type { EventRecord } from '@/types/Calendar';
-import { capsuleTitledAt } from './labels';
+import { capsuleTitledAt } from './labelSlots';
+import { setFingerDown } from './onScreen';
 import { pressCapsule, releasePress } from './press';
 import { revealCapsule } from './reveal';
 import { coast, panBy, restingView, setView, stepDays, stopGlide } from './view';
@@ -81,6 +82,8 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
     // On Android these two go on after one finger lifts, with the focal point jumping to the other.
     const pinch = Gesture.Pinch()
         .runOnJS(true)
+        .onBegin(() => setFingerDown(true))
+        .onFinalize(() => setFingerDown(false))
         .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
             if (numberOfPointers < 2 || !(scaleChange > 0)) return;
             touch.twoFingers = true;

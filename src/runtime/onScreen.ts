@@ -1,19 +1,22 @@
 import { create } from 'zustand';
 import { useAgenda } from '@/state/agenda';
 import { useRegion } from '@/state/region';
-import { stretchOnScreen, type Point } from '@/timeline/camera';
-import type { Box } from '@/timeline/labels/label';
-import { planLabels } from '@/timeline/labels/planLabels';
-import { middleOf, silhouettesOf, type Silhouette } from '@/timeline/silhouettes';
-import { covers, timeAt } from '@/timeline/view';
+import type { Box, LabelFace } from '@/timeline/labels/label';
+import { planCaptions, planRuler } from '@/timeline/labels/planLabels';
+import { middleOf, silhouettesOf } from '@/timeline/silhouettes';
+import { rangeInSight } from '@/timeline/motion';
+import { covers, unitsPerMs } from '@/timeline/view';
 import { capsuleName, rangeHeading } from '@/timeline/wording';
-import { wake } from './frameLoop';
-import { moveLabels, showLabels, shownLabels } from './labels';
+import { advanceChore, END_OF_FRAME, type Chore } from './chore';
+import { requestFrame, wake } from './frameLoop';
+import { clearFreeSlots, moveLabels, showLabels, shownCaptions, type LabelSlot } from './labelSlots';
 import { world, type World } from './world';
 
-export interface CapsuleSpot extends Point {
+export interface CapsuleSpot {
     key: string;
     name: string;
+    x: number;
+    y: number;
 }
 
 interface OnScreen {
@@ -27,77 +30,106 @@ interface OnScreen {
 /** What React says about the scene. */
 export const useOnScreen = create<OnScreen>(() => ({ heading: '', empty: false, spots: [] }));
 
-/** While the view moves, labels are only moved; choosing them again, and a React commit, wait this long. */
-const REPLAN_MS = 240;
-const SETTLE_MS = 120;
+/** The view counts as still after this long, once no finger is down. */
+const STILL_MS = 100;
+/** Above this many units a second, titles would be gone before they could be read. */
+const RUSHING = 24;
+const FACES_PER_FRAME = { moving: 1, still: 4 };
 
 let text = { textScale: 1, reserved: null as Box | null };
-let described: (World & { text: typeof text; formats: unknown }) | undefined;
-let plannedAt = -Infinity;
-let settling: ReturnType<typeof setTimeout> | undefined;
+let seen: (World & { text: typeof text; formats: unknown }) | undefined;
+let stillFor = Infinity;
+let speed = 0;
+let fingerDown = false;
+/** What the last chore was started for. Any change clears it. */
+let planned: 'moving' | 'still' | null = null;
+let chore: Chore | null = null;
+let placing = false;
 
 export function setLabelRoom(room: Partial<typeof text>): void {
     text = { ...text, ...room };
     wake();
 }
 
-function spotsOf(silhouettes: Silhouette[]): CapsuleSpot[] {
-    const { formats } = useRegion.getState();
-    return [...silhouettes]
-        .sort((a, b) => a.capsule.start - b.capsule.start)
-        .map((silhouette) => ({
-            ...middleOf(silhouette),
-            key: silhouette.capsule.key,
-            name: capsuleName(silhouette.capsule, formats),
-        }));
+export function setFingerDown(down: boolean): void {
+    fingerDown = down;
+    if (!down && planned !== 'still') requestFrame();
 }
 
-function describe(still: boolean) {
+/** A slot's new text is on screen, so it can be put in its place. */
+export function noteRendered(slot: LabelSlot, face: LabelFace | null): void {
+    slot.rendered = face;
+    placing = true;
+    requestFrame();
+}
+
+function* describe(pace: 'moving' | 'still'): Chore {
     const { view, camera, layout, ticks, now } = world;
     const { zone, formats } = useRegion.getState();
-    const silhouettes = silhouettesOf(layout, view, camera);
-    showLabels(
-        planLabels(
-            { view, camera, ticks, now, silhouettes, zone, formats, ...text },
-            still ? [] : shownLabels(),
-        ),
-    );
-    plannedAt = performance.now();
-
-    const { min, max } = stretchOnScreen(camera, 0, 0);
-    const inSight =
-        min < max
-            ? { start: timeAt(view, min), end: timeAt(view, max) }
-            : { start: view.centerTime, end: view.centerTime + 1 };
     const { range, failure } = useAgenda.getState();
-    useOnScreen.setState({
+    const silhouettes = silhouettesOf(layout, view, camera);
+    const inSight = rangeInSight(view, camera);
+    const summary = {
         heading: rangeHeading(inSight, now, zone, formats),
         empty: silhouettes.length === 0 && range !== null && covers(range, inSight) && !failure,
-        ...(still && { spots: spotsOf(silhouettes) }),
-    });
+    };
+    const before = useOnScreen.getState();
+    if (pace === 'still') {
+        const spots = [...silhouettes]
+            .sort((a, b) => a.capsule.start - b.capsule.start)
+            .map((each) => ({
+                ...middleOf(each),
+                key: each.capsule.key,
+                name: capsuleName(each.capsule, formats),
+            }));
+        useOnScreen.setState({ ...summary, spots });
+    } else if (summary.heading !== before.heading || summary.empty !== before.empty) {
+        yield END_OF_FRAME;
+        useOnScreen.setState(summary);
+    }
+    yield END_OF_FRAME;
+
+    const scene = { view, camera, ticks, now, silhouettes, zone, formats, ...text };
+    const { labels, room } = yield* planRuler(scene);
+    yield* showLabels('ruler', labels, FACES_PER_FRAME[pace]);
+    if (pace === 'moving' && speed > RUSHING) return;
+    const captions = yield* planCaptions(scene, room, pace === 'moving' ? shownCaptions() : []);
+    yield* showLabels('captions', captions, FACES_PER_FRAME[pace]);
+    if (pace === 'still') yield* clearFreeSlots(FACES_PER_FRAME.still);
 }
 
-/** Keeps the labels, the heading and the capsules' buttons in step with the frame. */
-export function refreshOnScreen(): void {
+/** Keeps the labels, the heading and the capsules' buttons in step. Returns whether it needs more frames. */
+export function refreshOnScreen(elapsedMs: number): boolean {
     const { formats } = useRegion.getState();
-    const before = described;
-    const moved = before !== undefined && before.view !== world.view;
+    const moved = seen !== undefined && seen.view !== world.view;
     const changed =
-        before?.layout !== world.layout ||
-        before.camera !== world.camera ||
-        before.ticks !== world.ticks ||
-        before.now !== world.now ||
-        before.text !== text ||
-        before.formats !== formats;
-    if (!moved && !changed) return;
-    described = { ...world, text, formats };
-    if (!moved && settling === undefined) return describe(true);
+        seen?.layout !== world.layout ||
+        seen.camera !== world.camera ||
+        seen.ticks !== world.ticks ||
+        seen.now !== world.now ||
+        seen.text !== text ||
+        seen.formats !== formats;
+    speed = seen
+        ? (Math.abs(world.view.centerTime - seen.view.centerTime) * unitsPerMs(world.view) * 1000) / elapsedMs
+        : 0;
+    // A frame that has laid the capsules out again has done its share.
+    const busy = moved && seen?.layout !== world.layout;
+    stillFor = moved ? 0 : stillFor + elapsedMs;
+    if (moved || changed) {
+        if (planned === 'still') chore = null;
+        seen = { ...world, text, formats };
+        planned = null;
+    }
 
-    if (performance.now() - plannedAt >= REPLAN_MS) describe(false);
-    else moveLabels();
-    clearTimeout(settling);
-    settling = setTimeout(() => {
-        settling = undefined;
-        describe(true);
-    }, SETTLE_MS);
+    const pace = stillFor < STILL_MS || fingerDown ? 'moving' : 'still';
+    if (pace === 'still' ? planned !== 'still' : !planned && !chore) {
+        planned = pace;
+        chore = describe(pace);
+    }
+
+    const working = chore !== null;
+    if (chore && !busy && !advanceChore(chore)) chore = null;
+    if (moved || changed || placing || (working && !chore)) moveLabels();
+    placing = false;
+    return chore !== null || (planned !== 'still' && !fingerDown) || !planned;
 }

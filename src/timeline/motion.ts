@@ -3,8 +3,8 @@ import { fallsIn } from '@/events/occurrence';
 import { addDays } from '@/events/plainDate';
 import type { Zone } from '@/events/zone';
 import { DAY, HOUR, MINUTE, viewLimits } from '@/Limits';
-import type { PlainDate } from '@/types/Calendar';
-import { floorAt, project, type Camera, type Point } from './camera';
+import type { PlainDate, TimeRange } from '@/types/Calendar';
+import { floorAt, project, stretchOnScreen, type Camera, type Point } from './camera';
 import type { Schedule } from './schedule';
 import { around, timeAt, unitsPerMs, type ViewState } from './view';
 
@@ -23,6 +23,12 @@ export function timeDragged(view: ViewState, camera: Camera, finger: Point, drag
     const along = drag.x * alongX + drag.y * alongY;
     const across = (drag.x * alongY - drag.y * alongX) * alongY;
     return -(along + across * ACROSS_WEIGHT) / pointsPerUnit / unitsPerMs(view);
+}
+
+/** The time between the two places where the floor's middle leaves the screen. */
+export function rangeInSight(view: ViewState, camera: Camera): TimeRange {
+    const { min, max } = stretchOnScreen(camera, 0, 0);
+    return min < max ? { start: timeAt(view, min), end: timeAt(view, max) } : around(view, 0.5);
 }
 
 /** Travel is in points and speed in points a second. */

@@ -56,7 +56,10 @@ test('it sleeps when nothing moves, and a wake does not count the sleep as elaps
     wake();
     wake();
     display(60, 2);
-    expect(frame.mock.calls).toEqual([[1000 / 60], [1000 / 60]]);
+    expect(frame.mock.calls).toEqual([
+        [1000 / 60, true],
+        [1000 / 60, true],
+    ]);
 });
 
 test('once stopped, nothing wakes it', () => {

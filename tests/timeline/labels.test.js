@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createFormats } from '@/events/formats';
 import { cameraFor, project } from '@/timeline/camera';
 import { boxesMeet } from '@/timeline/labels/label';
-import { planLabels } from '@/timeline/labels/planLabels';
+import { planCaptions, planRuler } from '@/timeline/labels/planLabels';
 import { layOut } from '@/timeline/layout';
 import { rulerStep, ticksIn } from '@/timeline/ruler';
 import { silhouettesOf } from '@/timeline/silhouettes';
@@ -22,6 +22,12 @@ import {
 
 const formats = createFormats('en-GB', true, UTC);
 
+function finished(plan) {
+    let step = plan.next();
+    while (!step.done) step = plan.next();
+    return step.value;
+}
+
 function labelsFor(events, view = OPENING_VIEW, viewport = PHONE, more = {}) {
     const camera = cameraFor(view.yawDeg, viewport);
     const layout = layOut(scheduleOf(events), view);
@@ -39,9 +45,10 @@ function labelsFor(events, view = OPENING_VIEW, viewport = PHONE, more = {}) {
         reserved: null,
         ...more,
     };
-    return planLabels(scene).map(({ face, time, y, z, offset }) => {
+    const { labels, room } = finished(planRuler(scene));
+    return [...labels, ...finished(planCaptions(scene, room, []))].map(({ id, face, time, y, z, offset }) => {
         const at = project(camera, xOf(view, time), y, z);
-        return { ...face, x: at.x + offset.x, y: at.y + offset.y };
+        return { ...face, id, x: at.x + offset.x, y: at.y + offset.y };
     });
 }
 
@@ -60,7 +67,7 @@ test('labels stay on screen, and never meet each other or a banner', () => {
                 [reserved, ...labels.slice(0, index)].some((other) => boxesMeet(label, other)),
         );
         expect(faults).toEqual([]);
-        expect(new Set(labels.map(({ key }) => key)).size).toBe(labels.length);
+        expect(new Set(labels.map(({ id }) => id)).size).toBe(labels.length);
     });
 });
 

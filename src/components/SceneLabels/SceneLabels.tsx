@@ -1,24 +1,25 @@
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useLabels } from '@/runtime/labels';
+import { useLabelSlots } from '@/runtime/labelSlots';
 import { setLabelRoom } from '@/runtime/onScreen';
 import { labelOpacity } from '@/runtime/reveal';
-import SceneLabel, { MAX_TEXT_SCALE } from './SceneLabel';
+import { MAX_TEXT_SCALE } from './LabelText';
+import SceneLabel from './SceneLabel';
 import { useStyles } from './SceneLabels.styles';
 
 /** The ruler's labels and the titles, as native text, which serves every script. Capsules have their own names. */
 export default function SceneLabels() {
     const styles = useStyles();
-    const labels = useLabels((state) => state.labels);
+    const slots = useLabelSlots((state) => state.slots);
     const { fontScale } = useWindowDimensions();
     useEffect(() => setLabelRoom({ textScale: Math.min(fontScale, MAX_TEXT_SCALE) }), [fontScale]);
     const fading = useAnimatedStyle(() => ({ opacity: labelOpacity.get() }));
 
     return (
         <Animated.View aria-hidden style={[styles.layer, fading]}>
-            {labels.map((label) => (
-                <SceneLabel key={label.face.key} label={label} />
+            {slots.map((slot, index) => (
+                <SceneLabel key={index} slot={slot} />
             ))}
         </Animated.View>
     );

@@ -1,13 +1,13 @@
 import type { Point } from '../camera';
+import type { Placement } from './titlePlacements';
 
 export interface Box extends Point {
     width: number;
     height: number;
 }
 
-/** What React renders for a label. Anything that changes it also changes its key. */
+/** What React renders for a label. */
 export interface LabelFace {
-    key: string;
     kind: 'time' | 'date' | 'now' | 'count' | 'title';
     text: string;
     width: number;
@@ -22,17 +22,21 @@ export interface LabelFace {
 
 /** A label is pinned to a place in the corridor, with its top left corner at an offset from it on screen. */
 export interface Label {
+    /** The same from plan to plan. For a title or a count, it is the capsule's key. */
+    id: string;
     face: LabelFace;
     time: number;
     y: number;
     z: number;
     offset: Point;
-    /** For a title: its capsule, and which of the possible places it took. */
-    owner?: { key: string; placement: number };
+    /** For a title: which of the possible places it took. */
+    placement?: Placement;
 }
 
 export const LABEL_LINE = 16;
 export const DETAIL_LINE = 14;
+
+export const sameFace = (a: LabelFace, b: LabelFace): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 export const boxesMeet = (a: Box, b: Box, gap = 0): boolean =>
     a.x < b.x + b.width + gap &&

@@ -5,6 +5,7 @@ import type { Tick } from '../ruler';
 import type { Silhouette } from '../silhouettes';
 import type { ViewState } from '../view';
 import type { Box } from './label';
+import type { Occupancy } from './occupancy';
 
 /** All that the placing of labels depends on. */
 export interface LabelScene {
@@ -19,4 +20,11 @@ export interface LabelScene {
     textScale: number;
     /** Covered by a banner. */
     reserved: Box | null;
+}
+
+/** What is left of the screen. A title needs both; a leader, which may cross a capsule, only the second. */
+export interface Room {
+    /** Free of capsules and lines. */
+    clear: Occupancy;
+    unlettered: Occupancy;
 }

@@ -1,6 +1,7 @@
 import { MathUtils } from 'three';
 import { MIN_RULER_SPACING } from '@/Limits';
 import { typeSizes } from '@/Tokens';
+import type { PlainDate } from '@/types/Calendar';
 import { project, stretchOnScreen, type Point } from '../camera';
 import { RULER_Z } from '../ruler';
 import { FLOOR_HALF_WIDTH } from '../tracks';
@@ -31,10 +32,10 @@ const NOW_PLACES = [
 ];
 
 /** Dates come first, then now, then times. None meets another, or what is `taken` if it has any other place. */
-export function rulerLabels(
+export function* rulerLabels(
     { view, camera, ticks, now, formats, textScale, reserved }: LabelScene,
     taken: Occupancy,
-): Placed[] {
+): Generator<void, Placed[]> {
     const { viewport } = camera;
     const { min, max } = stretchOnScreen(camera, 0, FLOOR_HALF_WIDTH);
     const inSight = ({ time }: { time: number }) => xOf(view, time) >= min && xOf(view, time) <= max;
@@ -59,11 +60,18 @@ export function rulerLabels(
             width,
             height,
         };
-        const face = { key: `${kind}:${time}:${text}`, kind, text, width, height, align: 'center' } as const;
+        const face = { kind, text, width, height, align: 'center' } as const;
         return {
             box,
             at,
-            label: { face, time, y: 0, z: side * RULER_Z, offset: { x: box.x - at.x, y: box.y - at.y } },
+            label: {
+                id: kind === 'now' ? kind : String(time),
+                face,
+                time,
+                y: 0,
+                z: side * RULER_Z,
+                offset: { x: box.x - at.x, y: box.y - at.y },
+            },
         };
     };
     const fits = ({ box }: Placed, instead?: Placed) =>
@@ -84,25 +92,24 @@ export function rulerLabels(
     if (camera.yawDeg < 0) seen.reverse();
 
     // Every day gets its number before any gets its weekday, so that a long label never costs a neighbour its own.
-    const days = [...seen.filter(({ major }) => major), ...seen.filter(({ major }) => !major)].flatMap(
-        ({ time, date }) => {
-            const short = date && placeFirst([beside('date', time, formats.date(date, 'day'))]);
-            return short
-                ? [
-                      {
-                          short,
-                          long: beside(
-                              'date',
-                              time,
-                              `${formats.date(date, 'weekday')} ${short.label.face.text}`,
-                          ),
-                      },
-                  ]
-                : [];
-        },
-    );
-    for (const { short, long } of days)
+    const days: { short: Placed; date: PlainDate }[] = [];
+    for (const { time, date } of [
+        ...seen.filter(({ major }) => major),
+        ...seen.filter(({ major }) => !major),
+    ]) {
+        const short = date && placeFirst([beside('date', time, formats.date(date, 'day'))]);
+        if (short) days.push({ short, date });
+        yield;
+    }
+    for (const { short, date } of days) {
+        const long = beside(
+            'date',
+            short.label.time,
+            `${formats.date(date, 'weekday')} ${short.label.face.text}`,
+        );
         if (fits(long, short) && taken.isFree(long.box)) placed[placed.indexOf(short)] = long;
+        yield;
+    }
 
     if (inSight({ time: now })) {
         const texts = view.spanDays > 3 ? ['Now'] : [`Now ${formats.time(now)}`, 'Now'];
@@ -116,6 +123,7 @@ export function rulerLabels(
             label.face.kind !== 'now' &&
             Math.hypot(at.x - option.at.x, at.y - option.at.y) < MIN_RULER_SPACING;
         if (!placed.some(crowds)) placeFirst([option]);
+        yield;
     }
     return placed;
 }

@@ -6,148 +6,124 @@ import type { Silhouette } from '../silhouettes';
 import { timeAt } from '../view';
 import { whenOf } from '../wording';
 import { DETAIL_LINE, LABEL_LINE, textWidth, type Box, type Label } from './label';
-import type { LabelScene } from './labelScene';
-import type { Occupancy } from './occupancy';
-
-interface Placement {
-    /** -1 is left of the capsule, or above it when the corridor lies flat. */
-    side: number;
-    gap: number;
-    /** The share of the way along the capsule. */
-    along: number;
-    twoLines: boolean;
-    maxWidth: number;
-}
+import type { LabelScene, Room } from './labelScene';
+import { CLOSE_PLACEMENTS, FAR_PLACEMENTS, WIDEST_TITLE, type Placement } from './titlePlacements';
 
 const MAX_TITLES = 20;
 /** In a dense view most capsules have no room for a title, and finding that out takes the longest. */
 const MAX_TRIED = 28;
-const LEADER_FROM_GAP = 22;
-const LEADER_WIDTH = 1;
 const LONGEST_TEXT = 48;
-
-const combine = (gaps: number[], alongs: number[], twoLines: boolean, maxWidth: number): Placement[] =>
-    gaps.flatMap((gap) =>
-        [-1, 1].flatMap((side) => alongs.map((along) => ({ side, gap, along, twoLines, maxWidth }))),
-    );
-
-/** From best to worst. Every capsule tries the close places before any takes a far one. */
-const CLOSE = [
-    ...combine([7, 15], [0.5, 0.15, 0.85], true, 140),
-    ...combine([7, 15], [0.5, 0, 1], false, 110),
-];
-const FAR = [
-    ...combine([26, 40, 56], [0.5, 1], true, 140),
-    ...combine([26, 40, 60, 86, 116], [0.5, 0, 1], false, 100),
-];
-const PLACEMENTS = [...CLOSE, ...FAR];
+/** A leader stops this far short of its title, and goes as far into its capsule. */
+const LEADER_INSET = 4;
 
 const sizeOf = ({ a, b, shape }: Silhouette) =>
     Math.hypot(b.x - a.x, b.y - a.y) + shape.radius * (a.scale + b.scale);
 
-/**
- * Stands a title beside each capsule that has room for one. `taken` holds all that a title must avoid; `text`
- * holds only labels, as a leader may cross a capsule. A title in `before` stays where it was if it still can.
- */
-export function titleLabels(
-    scene: LabelScene,
-    taken: Occupancy,
-    text: Occupancy,
-    before: readonly Label[],
-): Label[] {
+function leaderOf({ side, gap }: Placement, steep: boolean, { width, height }: Box): Box {
+    return steep
+        ? {
+              x: side < 0 ? width + LEADER_INSET : -gap - LEADER_INSET,
+              y: (height - 1) / 2,
+              width: gap,
+              height: 1,
+          }
+        : {
+              x: (width - 1) / 2,
+              y: side < 0 ? height + LEADER_INSET : -gap - LEADER_INSET,
+              width: 1,
+              height: gap,
+          };
+}
+
+/** Returns the function that tries one place for a capsule's title, and takes it if it is free. */
+function placerFor({ capsule, shape, from, to }: Silhouette, scene: LabelScene, room: Room, steep: boolean) {
     const { view, camera, zone, formats, textScale } = scene;
-    const [near, far] = [project(camera, -1, 0, 0), project(camera, 1, 0, 0)];
-    const steep = Math.abs(far.y - near.y) > 0.55 * Math.abs(far.x - near.x);
-    const lineHeight = Math.ceil(LABEL_LINE * textScale);
-    const labels: Label[] = [];
+    const { event } = capsule.entries[0];
+    const text = titleOf(event).slice(0, LONGEST_TEXT).replace(/\s+/g, ' ');
+    const detail = view.spanDays > 3 && !event.allDay ? undefined : whenOf(capsule, zone, formats);
+    const titleWidth = textWidth(text, typeSizes.caption * textScale, WIDEST_TITLE * textScale);
+    const detailWidth = textWidth(detail ?? '', typeSizes.fine * textScale);
+    const [lineHeight, detailHeight] = [
+        Math.ceil(LABEL_LINE * textScale),
+        Math.ceil(DETAIL_LINE * textScale),
+    ];
 
-    const placerFor = ({ capsule, shape, from, to }: Silhouette) => {
-        const { event } = capsule.entries[0];
-        const title = titleOf(event).slice(0, LONGEST_TEXT).replace(/\s+/g, ' ');
-        const detail = whenOf(capsule, zone, formats);
-        const titleWidth = textWidth(title, typeSizes.caption * textScale, 140 * textScale);
-        const detailWidth = textWidth(detail, typeSizes.fine * textScale);
+    return (placement: Placement): Label | null => {
+        const { side, gap, along, twoLines, maxWidth, led } = placement;
+        if (twoLines && !detail) return null;
+        const x = MathUtils.lerp(from, to, along);
+        const at = project(camera, x, shape.y, shape.z);
+        const width = Math.ceil(
+            Math.max(Math.min(titleWidth, maxWidth * textScale), twoLines ? detailWidth : 0),
+        );
+        const height = lineHeight + (twoLines ? detailHeight : 0);
+        const reach = shape.radius * at.scale + gap;
+        const offset = steep
+            ? { x: side < 0 ? -reach - width : reach, y: -height / 2 }
+            : { x: -width / 2, y: side < 0 ? -reach - height : reach };
+        const box = { x: at.x + offset.x, y: at.y + offset.y, width, height };
+        if (!room.clear.isFree(box) || !room.unlettered.isFree(box)) return null;
 
-        return (placement: number): boolean => {
-            const { side, gap, along, twoLines, maxWidth } = PLACEMENTS[placement];
-            if (twoLines && view.spanDays > 3 && !event.allDay) return false;
-            const x = MathUtils.lerp(from, to, along);
-            const at = project(camera, x, shape.y, shape.z);
-            const width = Math.ceil(
-                Math.max(Math.min(titleWidth, maxWidth * textScale), twoLines ? detailWidth : 0),
-            );
-            const height = lineHeight + (twoLines ? Math.ceil(DETAIL_LINE * textScale) : 0);
-            const reach = Math.round(shape.radius * at.scale + gap);
-            const offset = steep
-                ? { x: side < 0 ? -reach - width : reach, y: -height / 2 }
-                : { x: -width / 2, y: side < 0 ? -reach - height : reach };
-            const box = { x: at.x + offset.x, y: at.y + offset.y, width, height };
-            if (!taken.isFree(box) || !text.isFree(box)) return false;
+        const leader = led ? leaderOf(placement, steep, box) : undefined;
+        if (leader) {
+            const line = { ...leader, x: box.x + leader.x, y: box.y + leader.y };
+            if (!room.unlettered.isFree(line)) return null;
+            room.unlettered.take(line);
+        }
+        room.unlettered.take(box);
 
-            let leader: Box | undefined;
-            if (gap >= LEADER_FROM_GAP) {
-                const length = Math.round(gap - 4 + shape.radius * at.scale * 0.4);
-                const start = side < 0 ? 4 - reach : reach - 4 - length;
-                const line = steep
-                    ? { x: at.x + start, y: at.y - LEADER_WIDTH / 2, width: length, height: LEADER_WIDTH }
-                    : { x: at.x - LEADER_WIDTH / 2, y: at.y + start, width: LEADER_WIDTH, height: length };
-                if (!text.isFree(line)) return false;
-                text.take(line);
-                taken.take(line);
-                leader = { ...line, x: line.x - box.x, y: line.y - box.y };
-            }
-            text.take(box);
-            taken.take(box);
-
-            const align = !steep ? 'center' : side < 0 ? 'right' : 'left';
-            const struck = event.status === 'cancelled';
-            const key = [
-                capsule.key,
-                title,
-                twoLines && detail,
-                struck,
-                width,
-                align,
-                leader && side * (leader.width + leader.height),
-            ].join();
-            labels.push({
-                face: {
-                    key,
-                    kind: 'title',
-                    text: title,
-                    detail: twoLines ? detail : undefined,
-
-                    width,
-                    height,
-                    align,
-                    leader,
-                    struck,
-                },
-                time: timeAt(view, x),
-                y: shape.y,
-                z: shape.z,
-                offset,
-                owner: { key: capsule.key, placement },
-            });
-            return true;
-        };
+        const align = !steep ? 'center' : side < 0 ? 'right' : 'left';
+        const struck = event.status === 'cancelled';
+        const face = {
+            kind: 'title',
+            text,
+            detail: twoLines ? detail : undefined,
+            width,
+            height,
+            align,
+            leader,
+            struck,
+        } as const;
+        return { id: capsule.key, face, time: timeAt(view, x), y: shape.y, z: shape.z, offset, placement };
     };
+}
 
-    let waiting = scene.silhouettes
+/**
+ * Stands a title beside each capsule that has room for one. A title in `before` stays where it was if it still
+ * can, and every capsule tries the close places before any takes a far one. It pauses after each try.
+ */
+export function* titleLabels(
+    scene: LabelScene,
+    room: Room,
+    before: readonly Label[],
+): Generator<void, Label[]> {
+    const [near, far] = [project(scene.camera, -1, 0, 0), project(scene.camera, 1, 0, 0)];
+    const steep = Math.abs(far.y - near.y) > 0.55 * Math.abs(far.x - near.x);
+    const earlier = new Map(before.map(({ id, placement }) => [id, placement ? [placement] : []]));
+    const largest = scene.silhouettes
         .filter(({ capsule }) => !capsule.overflow)
         .map((silhouette) => ({ silhouette, size: sizeOf(silhouette) }))
         .sort((a, b) => b.size - a.size)
-        .slice(0, MAX_TRIED)
-        .map(({ silhouette }) => ({ key: silhouette.capsule.key, place: placerFor(silhouette) }));
-    const tryEach = (placementsFor: (key: string) => number[]) => {
-        waiting = waiting.filter(
-            ({ key, place }) => labels.length < MAX_TITLES && !placementsFor(key).some(place),
-        );
-    };
+        .slice(0, MAX_TRIED);
 
-    const earlier = new Map(before.flatMap(({ owner }) => (owner ? [[owner.key, [owner.placement]]] : [])));
-    const indexes = PLACEMENTS.map((_, index) => index);
-    tryEach((key) => earlier.get(key) ?? []);
-    for (const round of [indexes.slice(0, CLOSE.length), indexes.slice(CLOSE.length)]) tryEach(() => round);
+    const labels: Label[] = [];
+    const waiting = new Map<string, ReturnType<typeof placerFor>>();
+    for (const { silhouette } of largest) {
+        yield;
+        waiting.set(silhouette.capsule.key, placerFor(silhouette, scene, room, steep));
+    }
+    for (const round of [null, CLOSE_PLACEMENTS, FAR_PLACEMENTS]) {
+        for (const [key, place] of waiting) {
+            if (labels.length === MAX_TITLES) return labels;
+            yield;
+            for (const placement of round ?? earlier.get(key) ?? []) {
+                const label = place(placement);
+                if (!label) continue;
+                labels.push(label);
+                waiting.delete(key);
+                break;
+            }
+        }
+    }
     return labels;
 }

@@ -1,0 +1,17 @@
+/** Yielded before and after work that React will follow up, whose cost the clock here cannot see. */
+export const END_OF_FRAME = Symbol('end of frame');
+
+/** Work that is too long for one frame. It yields wherever it can pause. */
+export type Chore = Generator<void | typeof END_OF_FRAME, void>;
+
+const BUDGET_MS = 0.6;
+
+/** Does one frame's share of a chore. Returns whether there is more. */
+export function advanceChore(chore: Chore): boolean {
+    const until = performance.now() + BUDGET_MS;
+    for (;;) {
+        const { done, value } = chore.next();
+        if (done) return false;
+        if (value === END_OF_FRAME || performance.now() >= until) return true;
+    }
+}

@@ -1,0 +1,106 @@
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { create, createStore, type StoreApi } from 'zustand';
+import { project, type Point } from '@/timeline/camera';
+import type { Capsule } from '@/timeline/capsule';
+import { boxesMeet, sameFace, type Box, type Label, type LabelFace } from '@/timeline/labels/label';
+import { FADE_END, xOf } from '@/timeline/view';
+import { END_OF_FRAME, type Chore } from './chore';
+import { world } from './world';
+
+/** A view that stays mounted and shows one label after another, as mounting costs several times a change of text. */
+export interface LabelSlot {
+    face: StoreApi<LabelFace | null>;
+    /** Null hides it. */
+    position: SharedValue<Point | null>;
+    label: Label | null;
+    /** The face that React has put on screen. Until that is the label's, the slot stays hidden. */
+    rendered: LabelFace | null;
+    /** As last sent. Reading a shared value back would wait for the UI thread. */
+    box: Box | null;
+}
+
+export type LabelGroup = 'ruler' | 'captions';
+
+export const useLabelSlots = create<{ slots: LabelSlot[] }>(() => ({ slots: [] }));
+
+/** The slots in use, most important first. */
+const groups: Record<LabelGroup, LabelSlot[]> = { ruler: [], captions: [] };
+
+/** Where a label is now, unless it has left the screen or run into a more important one. */
+function boxOf({ time, y, z, offset, face }: Label, shown: Box[]): Box | null {
+    const x = xOf(world.view, time);
+    if (Math.abs(x) > FADE_END) return null;
+    const { width, sceneTop, sceneBottom } = world.viewport;
+    const at = project(world.camera, x, y, z);
+    const box = { x: at.x + offset.x, y: at.y + offset.y, width: face.width, height: face.height };
+    if (box.x + box.width < 0 || box.x > width || box.y < sceneTop - 1 || box.y > sceneBottom) return null;
+    for (let index = 0; index < shown.length; index++) if (boxesMeet(box, shown[index])) return null;
+    shown.push(box);
+    return box;
+}
+
+function send(slot: LabelSlot, box: Box | null) {
+    if (box?.x !== slot.box?.x || box?.y !== slot.box?.y) slot.position.set(box && { x: box.x, y: box.y });
+    slot.box = box;
+}
+
+/** Moves the labels with the view, without React. */
+export function moveLabels(): void {
+    const shown: Box[] = [];
+    for (const slot of groups.ruler.concat(groups.captions)) {
+        send(slot, slot.label && slot.rendered === slot.face.getState() ? boxOf(slot.label, shown) : null);
+    }
+}
+
+function freeSlot(): LabelSlot {
+    const { slots } = useLabelSlots.getState();
+    const free = slots.find(({ label }) => !label);
+    if (free) return free;
+    const face = createStore<LabelFace | null>(() => null);
+    const slot = { face, position: makeMutable<Point | null>(null), label: null, rendered: null, box: null };
+    useLabelSlots.setState({ slots: [...slots, slot] });
+    return slot;
+}
+
+/** Puts a plan on screen. Text that has to change does so a few labels a frame, each keeping its old text till then. */
+export function* showLabels(group: LabelGroup, labels: Label[], facesPerFrame: number): Chore {
+    const planned = new Map(labels.map((label) => [label.id, label]));
+    const kept = new Map<string, LabelSlot>();
+    for (const slot of groups[group]) {
+        const label = slot.label && planned.get(slot.label.id);
+        if (!label) send(Object.assign(slot, { label: null }), null);
+        else kept.set(label.id, slot);
+        if (label && slot.label && sameFace(label.face, slot.label.face)) slot.label = label;
+    }
+    groups[group] = [...kept.values()];
+
+    const changed = labels.filter((label) => kept.get(label.id)?.label !== label);
+    for (const [index, label] of changed.entries()) {
+        if (index % facesPerFrame === 0) yield END_OF_FRAME;
+        const slot = kept.get(label.id) ?? freeSlot();
+        if (!slot.label) groups[group].push(slot);
+        slot.label = label;
+        slot.face.setState(label.face, true);
+    }
+    if (changed.length > 0) yield END_OF_FRAME;
+}
+
+/** A free slot keeps its last text, out of sight, until there is time to clear it. */
+export function* clearFreeSlots(facesPerFrame: number): Chore {
+    const stale = useLabelSlots.getState().slots.filter(({ label, face }) => !label && face.getState());
+    for (const [index, { face }] of stale.entries()) {
+        if (index % facesPerFrame === 0) yield END_OF_FRAME;
+        face.setState(null, true);
+    }
+}
+
+export const shownCaptions = (): Label[] => groups.captions.flatMap(({ label }) => label ?? []);
+
+/** A title opens its capsule too. */
+export function capsuleTitledAt(point: Point): Capsule | undefined {
+    const finger = { ...point, width: 0, height: 0 };
+    const slot = groups.captions.find(
+        ({ label, box }) => label?.face.kind === 'title' && box && boxesMeet(box, finger, 2),
+    );
+    return slot?.label ? world.layout.byKey.get(slot.label.id) : undefined;
+}
