@@ -96,7 +96,7 @@ for (const [device, options] of Object.entries({
                     spanDays: expect.closeTo(spanDays, 1),
                     yawDeg: expect.closeTo(yawDeg, 0),
                 });
-                expect(ruler, where).not.toEqual([]);
+                expect(ruler.length, where).toBeGreaterThanOrEqual(2);
                 expect(
                     ruler.filter(({ clipped }) => clipped),
                     where,

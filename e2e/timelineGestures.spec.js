@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '../src/Limits';
 import { calendarOf } from './support/calendars';
 import { cardOf, settle } from './support/card';
 import { expect, test } from './support/fixtures';
-import { capsulesOf, drawnView, headingOf, MIDDLE, ready } from './support/timeline';
+import { capsulesOf, drawnView, headingOf, labelTexts, MIDDLE, ready, steer } from './support/timeline';
 import { pointOf } from './support/touch';
 
 const calendar = calendarOf([
@@ -117,7 +117,7 @@ test('Today brings now a sixth of the way in, and keeps the span and yaw', async
     const app = await ready(await open({ calendar }));
     const { page, touch } = app;
     await touch.pinch(MIDDLE, 300, 150);
-    await touch.twist(MIDDLE, 40);
+    await touch.twist(MIDDLE, -40);
     await touch.drag({ x: 340, y: 420 }, { x: -300 });
     const { spanDays, yawDeg } = await drawnView(page);
     await touch.tap(page.getByRole('button', { name: 'Today' }));
@@ -127,6 +127,15 @@ test('Today brings now a sixth of the way in, and keeps the span and yaw', async
     const nowAt = 0.5 + (Date.parse('2027-06-09T08:00Z') - view.centerTime) / (spanDays * 24 * HOUR);
     expect(nowAt).toBeCloseTo(1 / 6);
     expect(view).toMatchObject({ spanDays, yawDeg });
+});
+
+test('side on, where the span is cropped, Today still brings now on screen', async ({ open }) => {
+    const app = await ready(await open({ calendar }));
+    await steer(app, { yawDeg: 0 });
+    expect(await labelTexts(app.page, 'now')).toEqual([]);
+    await app.touch.tap(app.page.getByRole('button', { name: 'Today' }));
+    await settle(app, 1500);
+    expect(await labelTexts(app.page, 'now')).toEqual(['Now 09:00']);
 });
 
 test('after an hour in the background the view returns to now, and not before', async ({ open }) => {

@@ -32,13 +32,16 @@ export const useOnScreen = create<OnScreen>(() => ({ heading: '', empty: false, 
 
 /** The view counts as still after this long, once no finger is down. */
 const STILL_MS = 100;
+/** While it moves, labels are chosen again no more often than this. */
+const REPLAN_MS = 300;
 /** Above this many units a second, titles would be gone before they could be read. */
 const RUSHING = 24;
-const FACES_PER_FRAME = { moving: 1, still: 4 };
+const FACES_PER_FRAME = { moving: 2, still: 4 };
 
 let text = { textScale: 1, reserved: null as Box | null };
 let seen: (World & { text: typeof text; formats: unknown }) | undefined;
 let stillFor = Infinity;
+let plannedFor = Infinity;
 let speed = 0;
 let fingerDown = false;
 /** What the last chore was started for. Any change clears it. */
@@ -115,6 +118,7 @@ export function refreshOnScreen(elapsedMs: number): boolean {
     // A frame that has laid the capsules out again has done its share.
     const busy = moved && seen?.layout !== world.layout;
     stillFor = moved ? 0 : stillFor + elapsedMs;
+    plannedFor += elapsedMs;
     if (moved || changed) {
         if (planned === 'still') chore = null;
         seen = { ...world, text, formats };
@@ -122,8 +126,13 @@ export function refreshOnScreen(elapsedMs: number): boolean {
     }
 
     const pace = stillFor < STILL_MS || fingerDown ? 'moving' : 'still';
-    if (pace === 'still' ? planned !== 'still' : !planned && !chore) {
+    if (
+        pace === 'still'
+            ? planned !== 'still'
+            : !planned && !chore && plannedFor >= (speed > RUSHING ? 0 : REPLAN_MS)
+    ) {
         planned = pace;
+        plannedFor = 0;
         chore = describe(pace);
     }
 

@@ -1,8 +1,8 @@
 import { DAY } from '@/Limits';
 import { useRegion } from '@/state/region';
 import type { Viewport } from '@/timeline/camera';
-import { centerForMorning, dayAfter } from '@/timeline/motion';
-import { centerLeadingWith, CORRIDOR_LENGTH, unitsPerMs, type ViewState } from '@/timeline/view';
+import { centerForMorning, centerLeadingWith, dayAfter } from '@/timeline/motion';
+import { CORRIDOR_LENGTH, unitsPerMs, type ViewState } from '@/timeline/view';
 import { wake } from './frameLoop';
 import { world } from './world';
 
@@ -57,14 +57,14 @@ export function coast(timePerSecond: number): void {
 }
 
 export function showTime(time: number): void {
-    startGlide({ destination: () => centerLeadingWith(time, world.view.spanDays), easeMs: SNAP_EASE_MS });
+    startGlide({ destination: () => centerLeadingWith(time, world.view), easeMs: SNAP_EASE_MS });
 }
 
 /** Goes to the morning of a day before or after the one in view. */
 export function stepDays(days: number, from: ViewState = restingView()): void {
     const { zone } = useRegion.getState();
     const date = dayAfter(from, days, zone);
-    const destination = () => centerForMorning(date, world.view.spanDays, world.layout.schedule, zone);
+    const destination = () => centerForMorning(date, world.view, world.layout.schedule, zone);
     startGlide({ destination, easeMs: SNAP_EASE_MS });
 }
 

@@ -4,9 +4,10 @@ import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { cameraFor, type Camera, type Viewport } from '@/timeline/camera';
 import { layOut, stillServes, type Layout } from '@/timeline/layout';
+import { centerLeadingWith } from '@/timeline/motion';
 import { rulerStep, ticksIn, type Tick } from '@/timeline/ruler';
 import { buildSchedule } from '@/timeline/schedule';
-import { around, centerLeadingWith, drawnRange, OPENING_YAW, type ViewState } from '@/timeline/view';
+import { around, drawnRange, OPENING_YAW, type ViewState } from '@/timeline/view';
 
 /** What a frame shows. Each part is replaced when it changes, never altered, so readers compare by identity. */
 export interface World {
@@ -21,6 +22,7 @@ export interface World {
 
 /** The visible span, and one more on each side. */
 const BUFFER_SPANS = 1.5;
+const OPENING_FRAMING = { spanDays: 1, yawDeg: OPENING_YAW };
 
 /** Remembers the result for the last arguments. */
 function latest<Inputs extends unknown[], Result>(compute: (...inputs: Inputs) => Result) {
@@ -54,7 +56,7 @@ function derive(view: ViewState, viewport: Viewport, previous?: Layout): World {
 
 /** It lives outside React and the Canvas, because a phone may remount the Canvas at any time. */
 export const world: World = derive(
-    { centerTime: centerLeadingWith(Date.now(), 1), spanDays: 1, yawDeg: OPENING_YAW },
+    { ...OPENING_FRAMING, centerTime: centerLeadingWith(Date.now(), OPENING_FRAMING) },
     { width: 390, height: 844, safeTop: 0, sceneTop: 0, sceneBottom: 844 },
 );
 

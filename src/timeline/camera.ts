@@ -49,6 +49,10 @@ function poseAt(yaw: number) {
     return (part: keyof typeof from) => MathUtils.lerp(from[part], to[part], share);
 }
 
+/** The share of the span that is sure to be on screen. Side on, the camera crops it. */
+export const shareInSight = (yawDeg: number): number =>
+    (2 * poseAt(Math.abs(yawDeg))('reach')) / CORRIDOR_LENGTH;
+
 export function project(
     { view, focal, center }: Pick<Camera, 'view' | 'focal' | 'center'>,
     x: number,

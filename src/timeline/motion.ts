@@ -4,9 +4,11 @@ import { addDays } from '@/events/plainDate';
 import type { Zone } from '@/events/zone';
 import { DAY, HOUR, MINUTE, viewLimits } from '@/Limits';
 import type { PlainDate, TimeRange } from '@/types/Calendar';
-import { floorAt, project, stretchOnScreen, type Camera, type Point } from './camera';
+import { floorAt, project, shareInSight, stretchOnScreen, type Camera, type Point } from './camera';
 import type { Schedule } from './schedule';
 import { around, timeAt, unitsPerMs, type ViewState } from './view';
+
+type Framing = Omit<ViewState, 'centerTime'>;
 
 /** How much a drag across the corridor counts, so that a horizontal one works however steeply it runs. */
 const ACROSS_WEIGHT = 0.45;
@@ -46,20 +48,25 @@ export const turned = (view: ViewState, degrees: number): ViewState => ({
     yawDeg: MathUtils.clamp(view.yawDeg + degrees, -viewLimits.maxYawDeg, viewLimits.maxYawDeg),
 });
 
+const spanInSight = ({ spanDays, yawDeg }: Framing) => spanDays * DAY * shareInSight(yawDeg);
+
+/** The centre that puts a time a sixth of the way in, so that what follows it fills the screen. */
+export const centerLeadingWith = (time: number, framing: Framing): number => time + spanInSight(framing) / 3;
+
 /** A moment just inside the range's start, which names the day in view. */
-function leadingTime({ centerTime, spanDays }: ViewState): number {
-    const span = spanDays * DAY;
-    return centerTime - span / 2 + Math.min(span / 6, 4 * HOUR);
+function leadingTime(view: ViewState): number {
+    const span = spanInSight(view);
+    return view.centerTime - span / 2 + Math.min(span / 6, 4 * HOUR);
 }
 
 export const dayAfter = (view: ViewState, days: number, zone: Zone): PlainDate =>
     addDays(zone.dateOf(leadingTime(view)), days);
 
 /** The centre that puts a day's morning, or its first event if that is earlier, at the start of the range. */
-export function centerForMorning(date: PlainDate, spanDays: number, schedule: Schedule, zone: Zone): number {
+export function centerForMorning(date: PlainDate, framing: Framing, schedule: Schedule, zone: Zone): number {
     const midnight = zone.at(date);
     const firstStart = schedule.timed.find(({ start }) => start >= midnight)?.start ?? Infinity;
-    return Math.min(firstStart, zone.at(date, MORNING_MINUTES)) + (spanDays * DAY) / 2;
+    return Math.min(firstStart, zone.at(date, MORNING_MINUTES)) + spanInSight(framing) / 2;
 }
 
 /** The nearest (or, with `Math.ceil`, the next) multiple of some minutes on the local clock. */

@@ -31,6 +31,3 @@ export const drawnRange = (view: ViewState): TimeRange => around(view, FADE_END 
 
 export const covers = (outer: TimeRange, inner: TimeRange): boolean =>
     outer.start <= inner.start && inner.end <= outer.end;
-
-/** The centre that puts a time a sixth of the way in, so that what follows it fills the screen. */
-export const centerLeadingWith = (time: number, spanDays: number): number => time + (spanDays * DAY) / 3;

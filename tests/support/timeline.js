@@ -7,7 +7,7 @@ export const NOON = Date.parse('2027-06-09T12:00Z');
 export const UTC = createZone('UTC');
 export const CALENDAR = { id: 'work', title: 'Work', color: '#1FD2F4', writable: true, source: 'Local' };
 
-export const viewportOf = (width, height) => ({
+const viewportOf = (width, height) => ({
     width,
     height,
     safeTop: 20,

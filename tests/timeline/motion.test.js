@@ -2,9 +2,18 @@ import fc from 'fast-check';
 import { createZone } from '@/events/zone';
 import { DAY, HOUR } from '@/Limits';
 import { cameraFor, project } from '@/timeline/camera';
-import { snapped, suggestedStart, timeDragged, turned, zoomed } from '@/timeline/motion';
+import {
+    centerForMorning,
+    centerLeadingWith,
+    rangeInSight,
+    snapped,
+    suggestedStart,
+    timeDragged,
+    turned,
+    zoomed,
+} from '@/timeline/motion';
 import { timeAt, unitsPerMs } from '@/timeline/view';
-import { anyView, check, NOON, OPENING_VIEW, PHONE, UTC } from '../support/timeline';
+import { anyView, check, NOON, OPENING_VIEW, PHONE, scheduleOf, UTC } from '../support/timeline';
 
 const anyFinger = fc.record({ x: fc.integer({ min: 0, max: 390 }), y: fc.integer({ min: 75, max: 774 }) });
 
@@ -38,6 +47,21 @@ test('a zoom stays within its limits, and keeps the time under the fingers', () 
 test('a turn stops at 60°, and turning back answers at once', () => {
     expect(turned(turned(OPENING_VIEW, 90), -5).yawDeg).toBe(55);
     expect(turned(OPENING_VIEW, -200).yawDeg).toBe(-60);
+});
+
+test('at any yaw, Today and a flick bring their time on screen', () => {
+    check(anyView, (view) => {
+        const morning = UTC.at('2027-06-10', 7 * 60);
+        const journeys = [
+            [NOON, centerLeadingWith(NOON, view)],
+            [morning, centerForMorning('2027-06-10', view, scheduleOf([]), UTC)],
+        ];
+        for (const [time, centerTime] of journeys) {
+            expect(
+                rangeInSight({ ...view, centerTime }, cameraFor(view.yawDeg, PHONE)).start,
+            ).toBeLessThanOrEqual(time);
+        }
+    });
 });
 
 test('times snap to the local clock', () => {

@@ -54,8 +54,8 @@ export function* rulerLabels(
         const reach = Math.min(width / 2 / Math.abs(outX), height / 2 / Math.abs(outY)) + 2 + push;
         const left = at.x + outX * reach - width / 2;
         const box = {
-            // A date or now matters enough to slide over the floor's edge instead of off the screen.
-            x: kind === 'time' ? left : MathUtils.clamp(left, EDGE, viewport.width - EDGE - width),
+            // It slides over the floor's edge instead of off the screen.
+            x: MathUtils.clamp(left, EDGE, viewport.width - EDGE - width),
             y: at.y + outY * reach - height / 2,
             width,
             height,
@@ -122,7 +122,7 @@ export function* rulerLabels(
         const crowds = ({ at, label }: Placed) =>
             label.face.kind !== 'now' &&
             Math.hypot(at.x - option.at.x, at.y - option.at.y) < MIN_RULER_SPACING;
-        if (!placed.some(crowds)) placeFirst([option]);
+        if (!placed.some(crowds) && taken.isFree(option.box)) placeFirst([option]);
         yield;
     }
     return placed;
