@@ -216,3 +216,21 @@ for (const colorScheme of ['light', 'dark']) {
         expect(await accessFaults(page)).toEqual([]);
     });
 }
+
+test('the second tap of a double tap on Save does not reach "+" under it', async ({ open }) => {
+    const { page, clock } = await open({ calendar: calendarOf([]), now: NOW });
+    const { x, y, width, height } = await button(page, 'Add event').boundingBox();
+    const tapThere = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+    await button(page, 'Add event').tap();
+    await field(page, 'Title').fill('Dentist');
+    await clock.pause();
+    await tapThere();
+    await clock.step(150);
+    await tapThere();
+    await clock.step(1000);
+    await clock.resume();
+
+    await expect(capsules(page, 'Dentist')).toBeVisible();
+    await expect(field(page, 'Title')).toHaveCount(0);
+    expect(await storedEvents(page)).toHaveLength(1);
+});

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { changesOf, draftOf, type Draft } from '@/events/editing/draft';
+import { DOUBLE_TAP_MS } from '@/Limits';
 import { onBackPress } from '@/services/backPress';
 import { useEditorPresence } from '@/state/editorPresence';
 import { clearNotice, showFailure } from '@/state/notice';
@@ -9,6 +10,9 @@ import { ask } from '@/state/question';
 import { useRegion } from '@/state/region';
 import type { EditorTask } from '@/types/EditorTask';
 import { saveEvent } from './eventWrites';
+
+/** "+" lies under Save, so the editor stays until a double tap's second half has had time to land on it. */
+const outlastDoubleTap = () => new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
 
 const confirmDiscard = () =>
     ask({
@@ -51,7 +55,7 @@ export function useEditor(openedWith: EditorTask) {
         Keyboard.dismiss();
         clearNotice();
         try {
-            await saveEvent(task, changes);
+            await Promise.all([saveEvent(task, changes), outlastDoubleTap()]);
         } catch (error) {
             write.current = 'none';
             setSaving(false);

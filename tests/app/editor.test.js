@@ -1,4 +1,4 @@
-import { HOLIDAYS, launch, press, settle, type } from '../support/appShell';
+import { HOLIDAYS, launch, press, pressSave, settle, type } from '../support/appShell';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -68,7 +68,7 @@ describe('a new event', () => {
         type('Reminder 2, minutes before', '45');
         type('Location', 'Pool');
         type('Notes', 'Goggles');
-        await press('Save');
+        await pressSave();
 
         const events = await stored();
         expect(days(events)).toEqual(['05-04', '05-06', '05-18']);
@@ -90,7 +90,7 @@ describe('a new event', () => {
         pick('End time', '2027-05-04T17:00+02:00');
         expect(screen.getByText('The end must be after the start.')).toBeVisible();
         expect(screen.queryByText('Enter a title.')).toBeNull();
-        await press('Save');
+        await pressSave();
         expect(screen.getByText('Enter a title.')).toBeVisible();
         expect(await stored()).toEqual([]);
     });
@@ -121,12 +121,12 @@ describe('a new event', () => {
         const { store, stored } = await launchNew();
         type('Title', 'Swim');
         store.failWrites('The calendar is full.');
-        await press('Save');
+        await pressSave();
         expect(screen.getByText('The calendar is full.')).toBeVisible();
         expect(screen.getByLabelText('Title')).toHaveDisplayValue('Swim');
 
         store.failWrites(null);
-        await press('Save');
+        await pressSave();
         expect(await stored()).toMatchObject([{ title: 'Swim' }]);
         expect(screen.queryByText('The calendar is full.')).toBeNull();
     });
@@ -173,7 +173,7 @@ describe('leaving', () => {
         const { store } = await launchOn(CHOIR, 'copy');
         let fail;
         jest.spyOn(store, 'create').mockReturnValue(new Promise((_, reject) => (fail = reject)));
-        await press('Save');
+        await pressSave();
         await settle(listen.mock.lastCall[1]);
         await settle(() => fail(new Error('Not saved.')));
         expect(screen.getByLabelText('Title')).toHaveDisplayValue('Choir (copy)');
@@ -186,7 +186,7 @@ describe('a repeating event', () => {
         await press('This and following');
         pick('Start date', '2027-05-12T18:00+02:00');
         expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Wednesday');
-        await press('Save');
+        await pressSave();
         expect(days(await stored())).toEqual(['05-04', '05-12', '05-19', '05-26']);
     });
 
@@ -200,7 +200,7 @@ describe('a repeating event', () => {
         pick('Start date', '2027-05-17T18:00+02:00');
         await press('Monday', 'checkbox');
         await press('Tuesday', 'checkbox');
-        await press('Save');
+        await pressSave();
         expect(days(await stored())).toEqual(['05-04', '05-18', '05-25']);
     });
 
@@ -210,7 +210,7 @@ describe('a repeating event', () => {
         expect(screen.getByRole('button', { name: 'Repeat, Weekly' })).toBeDisabled();
         expect(screen.getByRole('button', { name: 'Calendar, Home' })).toBeDisabled();
         type('Title', 'Concert');
-        await press('Save');
+        await pressSave();
         expect((await stored()).map(({ title }) => title)).toEqual(['Choir', 'Concert', 'Choir', 'Choir']);
     });
 
@@ -226,7 +226,7 @@ describe('a repeating event', () => {
         expect(screen.getByText('30 min after the start')).toBeVisible();
         expect(screen.queryByRole('button', { name: /^Remove reminder/ })).toBeNull();
         type('Title', 'Band');
-        await press('Save');
+        await pressSave();
         expect(update.mock.calls).toEqual([[expect.anything(), { title: 'Band' }, 'following']]);
     });
 
@@ -237,14 +237,14 @@ describe('a repeating event', () => {
         await press('This and following');
         expect(screen.getByRole('button', { name: 'Repeat, Part of a series' })).toBeDisabled();
         type('Title', 'Band');
-        await press('Save');
+        await pressSave();
         expect((await stored()).map(({ title }) => title)).toEqual(['Choir', 'Band', 'Band', 'Band']);
     });
 
     test('is copied as a single event, with the reminders that a copy can have', async () => {
         const alarms = [{ relativeOffsetMinutes: -5 }, { relativeOffsetMinutes: 0, trigger: 'location' }];
         const { stored } = await launchOn({ ...SERIES, alarms }, 'copy', 1);
-        await press('Save');
+        await pressSave();
         expect((await stored()).filter(({ title }) => title === 'Choir (copy)')).toMatchObject([
             { startDate: '2027-05-11T16:00:00.000Z', recurring: false, alarms: [alarms[0]] },
         ]);
@@ -310,7 +310,7 @@ describe('refusals', () => {
         const { stored } = await launchOn({ ...CHOIR, calendarId: HOLIDAYS.id }, 'showMenu');
         expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
         await press('Copy');
-        await press('Save');
+        await pressSave();
         expect((await stored()).map(({ calendarId }) => calendarId)).toEqual(['holidays', 'work']);
     });
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import App from '@/app/App';
+import { DOUBLE_TAP_MS } from '@/Limits';
 import { createMemoryStore } from '@/services/calendar/memory/createMemoryStore';
 import { useNotice } from '@/state/notice';
 import { useQuestion } from '@/state/question';
@@ -50,6 +51,11 @@ export const settle = (action = () => {}) => act(async () => void action());
 
 export const press = (name, role = 'button') =>
     settle(() => fireEvent.press(screen.getByRole(role, { name })));
+
+export async function pressSave() {
+    await press('Save');
+    await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
+}
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
