@@ -408,6 +408,15 @@ export const contract = {
         expect(await starts()).toHaveLength(2);
     },
 
+    async 'saves the dates that the user saw when the event was given others meanwhile'(setUp) {
+        const { store, create, edit, dates, on, list, at } = setUp();
+        await create('05-04 10:00');
+        const seen = await on('05-04');
+        await edit('05-04', { ...dates('05-04'), title: 'Swim' });
+        await store.update(seen, { endDate: at('05-04 12:00') }, 'this');
+        expect(await list()).toMatchObject([{ ...dates('05-04 10:00', '05-04 12:00'), title: 'Swim' }]);
+    },
+
     async 'tells subscribers of a write until they stop'(setUp) {
         const { store, create } = setUp();
         const onChange = jest.fn();

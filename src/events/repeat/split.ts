@@ -3,8 +3,8 @@ import type { RecurrenceRule } from '@/types/Calendar';
 import { UserError } from '../UserError';
 import { beginSeries, refuseEndBeforeStart, weekdayOfDay } from './begin';
 import { dayOf, daysAhead, ruleOf, shiftedRule, untilText, weekdaysText } from './rule';
-import { withParts, type RuleParts } from './ruleParts';
-import { ruleFrom, startsAt, type Series } from './series';
+import { partsOf, withParts, type RuleParts } from './ruleParts';
+import { ruleFrom, secondStartOf, skippedBy, startsAt, type Series } from './series';
 import { clockOf, movedTo, sameSpan, type Clock, type Span } from './span';
 import { weekdaysAfterMove } from './weekdays';
 
@@ -58,7 +58,11 @@ function partsAfterMove(series: Series, { cut, userZone }: FollowingEdit, first:
 /** The series that takes over from the cut. */
 export function tailOf(series: Series, edit: FollowingEdit): Series {
     const first = firstOfTail(series, edit);
-    if (edit.rule) return beginSeries(first, edit.rule, edit.userZone, series.zone);
+    if (edit.rule) {
+        const tail = beginSeries(first, edit.rule, edit.userZone, series.zone);
+        // The day on which weeks begin decides which weekdays of a fortnightly rule fall together.
+        return { ...tail, rule: withParts(tail.rule, { WKST: partsOf(series.rule).WKST }) };
+    }
     const rest = ruleFrom(series, edit.cut);
     const parts = partsAfterMove(series, edit, first);
     return { first, rule: Object.keys(parts).length ? withParts(rest, parts) : rest, zone: series.zone };
@@ -68,7 +72,7 @@ export function tailOf(series: Series, edit: FollowingEdit): Series {
  * Finds, for each occurrence from the cut on that was changed or deleted by itself, the start in the tail that
  * it now stands for: the one on the same day, or else the one that moved with the series. Some have none.
  */
-export function carryOver(
+function carryOver(
     series: Series,
     { cut, userZone }: FollowingEdit,
     tail: Series,
@@ -95,4 +99,36 @@ export function carryOver(
         }
     }
     return carried;
+}
+
+interface Split {
+    tail: Series;
+    /** The edited occurrence, if it has to be an event of its own before the tail. */
+    apart: Span | null;
+    /** See carryOver. */
+    carried: Map<number, number>;
+}
+
+/** A series takes its clock time from its first start, so a tail cannot begin inside a skipped hour. */
+export function split(series: Series, edit: FollowingEdit, originals: number[]): Split {
+    const { cut, from, to } = edit;
+    const whole = (tail: Series) => ({
+        tail,
+        apart: null,
+        carried: carryOver(series, edit, tail, originals),
+    });
+    const tail = tailOf(series, edit);
+    const { first, zone } = tail;
+    const late = to.start === from.start && !to.allDay ? skippedBy(series, cut) : 0;
+    if (!late) return whole(tail);
+    if (first.start !== cut) return whole({ ...tail, first: movedTo(first, first.start - late) });
+
+    const toWall = (time: number) => zone.toWall(time) - (time === cut ? late : 0);
+    const onTime = { ...tail, zone: { ...zone, toWall } };
+    const second = secondStartOf(onTime);
+    if (second === undefined) return whole(tail);
+    const { carried } = whole(onTime);
+    carried.delete(cut);
+    const rest = { first: movedTo(first, second), rule: ruleFrom(onTime, second), zone };
+    return { tail: rest, apart: first, carried };
 }

@@ -14,5 +14,8 @@ export const messages = {
     guests: 'This change would drop the guests of the event. Make it in your calendar app.',
     changedByItself:
         'This event was changed by itself, so only your calendar app can change the ones after it.',
+    otherZone:
+        'This repeat counts its weekdays in another time zone, so only your calendar app can change it safely.',
+    skippedHour: 'The clocks go forward at this event. To change the ones after it, edit the next one.',
     notRead: 'The calendar could not be read. Try again.',
 } as const;

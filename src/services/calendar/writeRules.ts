@@ -1,4 +1,4 @@
-import { sameSpan, spanOf, type Span } from '@/events/repeat/span';
+import { sameSpan, spanOf, type Dates, type Span } from '@/events/repeat/span';
 import { UserError } from '@/events/UserError';
 import type { CalendarRef, EventFields, EventRecord } from '@/types/Calendar';
 import type { Refusals, Scope } from '@/types/CalendarStore';
@@ -40,24 +40,29 @@ export const refusalsOf = (always: string | null, following: string | null = nul
 
 const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
-/** Sets the user's changes against the event as it is stored now, and drops those that change nothing. */
-export function editOf(current: EventRecord, changes: Partial<EventFields>, scope: Scope): Edit {
+/**
+ * Sets the user's changes against the event as it is stored now, and drops those that change nothing. Dates only
+ * make sense together, so one that changed takes the others from the event as the user saw it.
+ */
+export function editOf(current: EventRecord, seen: Dates, changes: Partial<EventFields>, scope: Scope): Edit {
+    const { startDate = seen.startDate, endDate = seen.endDate, allDay = seen.allDay, ...others } = changes;
     const real: Partial<EventFields> = Object.fromEntries(
-        Object.entries(changes).filter(
+        Object.entries(others).filter(
             ([name, value]) => value !== undefined && !same(value, current[name as keyof EventFields]),
         ),
     );
-    const { startDate, endDate, allDay, recurrence, ...details } = real;
+    const { recurrence, ...details } = real;
     if (current.recurring && details.calendarId) refuse(messages.seriesCannotMove);
     if (current.recurring && scope === 'this' && recurrence !== undefined)
         refuse(messages.ruleNeedsFollowing);
 
     const from = spanOf(current);
-    const moved = startDate !== undefined || endDate !== undefined || allDay !== undefined;
+    const chosen = spanOf({ startDate, endDate, allDay });
+    const moved = !sameSpan(chosen, spanOf(seen)) && !sameSpan(chosen, from);
     return {
         details,
         from,
-        to: moved ? wholeSeconds(spanOf({ ...current, ...real })) : from,
+        to: moved ? wholeSeconds(chosen) : from,
         // Weekdays that the user chose again after moving the start must not follow it.
         rule:
             moved && changes.recurrence?.daysOfWeek && !changes.recurrence.foreign

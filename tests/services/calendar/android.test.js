@@ -363,3 +363,30 @@ describe('without the bridge', () => {
         }
     });
 });
+
+test('a new end for a fortnightly series keeps the day on which its weeks begin', async () => {
+    const { put, on, edit, starts } = android(SYNCED);
+    put({ rrule: 'FREQ=WEEKLY;INTERVAL=2;WKST=SU;BYDAY=SU,TU' });
+    const before = await starts('05-01', '06-02');
+    const recurrence = { ...(await on('05-18')).recurrence, endDate: '2027-06-01' };
+    await edit('05-18', { recurrence }, 'following');
+    expect(await starts()).toEqual(before);
+});
+
+test.each(['UNTIL=20270505T160000Z', 'COUNT=2'])(
+    'a changed occurrence that was left behind the end of its series (%s) cannot bring the series back',
+    async (end) => {
+        const { put, row, time, remove, edit, starts } = android(SYNCED);
+        const id = put({ rrule: `FREQ=DAILY;${end}` });
+        put({
+            dtstart: time('05-09 07:00'),
+            original_id: id,
+            original_sync_id: row(id)._sync_id,
+            originalInstanceTime: time('05-09 18:00'),
+        });
+        await expect(remove('05-09', 'following')).rejects.toThrow('by itself');
+        await expect(edit('05-09', { title: 'Swim' }, 'following')).rejects.toThrow('by itself');
+        await remove('05-09');
+        expect(await starts()).toEqual(['05-04 18:00', '05-05 18:00']);
+    },
+);

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { HOUR } from '@/Limits';
-import { calendars, HOLIDAYS, HOME, remind, setUp, setZone, WORK } from '../../support/phones';
+import { calendars, HOLIDAYS, HOME, remind, rule, setUp, setZone, WORK } from '../../support/phones';
 
 /** A phone with items as other apps write them. `put` adds an hour from Tuesday 4 May at 18:00. */
 function ios(options) {
@@ -118,6 +118,45 @@ test('weekdays that are counted in a zone with another date are left alone', asy
     put({ rule: { frequency: 'weekly', weekdays: [{ day: 3 }, { day: 5 }] } });
     setZone('Pacific/Auckland');
     expect((await on('05-05')).recurrence.foreign).toBe('FREQ=WEEKLY;BYDAY=TU,TH');
+});
+
+describe('a series that is kept in a zone with another date', () => {
+    test.each([
+        ['Asia/Tokyo', '18:00'],
+        ['America/Los_Angeles', '06:00'],
+    ])('stays in %s when weekdays are chosen', async (zone, clock) => {
+        const { put, time, edit, starts, kit } = ios();
+        put({ zone, start: time(`05-04 ${clock}`), rule: { frequency: 'weekly' } });
+        const recurrence = rule('weekly', { daysOfWeek: [2, 4], occurrence: 4 });
+        await edit('05-11', { recurrence }, 'following');
+        expect(await starts()).toEqual(
+            ['05-04', '05-11', '05-13', '05-18', '05-20'].map((day) => `${day} ${clock}`),
+        );
+        expect(kit.data.items).toMatchObject([{ zone }, { zone }]);
+    });
+
+    test('keeps its zone, weekdays and count when a new hour crosses midnight there', async () => {
+        const { put, time, edit, dates, starts, kit } = ios();
+        const weekdays = [{ day: 3 }, { day: 5 }];
+        put({
+            zone: 'Asia/Tokyo',
+            start: time('05-04 12:00'),
+            rule: { frequency: 'weekly', weekdays, count: 4 },
+        });
+        await edit('05-06', dates('05-06 19:00'), 'following');
+        expect(await starts()).toEqual(['05-04 12:00', '05-06 19:00', '05-11 19:00', '05-13 19:00']);
+        expect(kit.data.items).toMatchObject([{ zone: 'Asia/Tokyo' }, { zone: 'Asia/Tokyo' }]);
+    });
+
+    test('cannot be edited from an occurrence on if it shows weekdays that are not its own here', async () => {
+        const { store, put, on } = ios();
+        // Wednesday and Thursday in Tokyo are Tuesday and Wednesday here, so Wednesday seems to fit.
+        put({ zone: 'Asia/Tokyo', rule: { frequency: 'weekly', weekdays: [{ day: 4 }, { day: 5 }] } });
+        expect(await store.refusals(await on('05-05'))).toEqual({
+            edit: { this: null, following: expect.stringContaining('another time zone') },
+            delete: { this: null, following: null },
+        });
+    });
 });
 
 describe.each([true, false])(

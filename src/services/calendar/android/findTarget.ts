@@ -1,3 +1,4 @@
+import { endsBefore } from '@/events/repeat/series';
 import { movedTo, type Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/zone';
 import type { EventRecord } from '@/types/Calendar';
@@ -50,16 +51,18 @@ function singleTarget(provider: Provider, row: EventRow, guests: boolean, zone: 
     };
 }
 
-function seriesRefusals({ master, own }: InSeries, guests: boolean): Refusals {
+function seriesRefusals({ master, series, slot, own }: InSeries, guests: boolean): Refusals {
     const custom = master.recurrence?.foreign === '' ? messages.customRepeat : null;
     const byExdate = takesExceptions(master) ? null : custom;
+    // Other apps leave exceptions behind when they end a series. A cut there would lengthen it.
+    const uncuttable = custom ?? (own && endsBefore(series, slot) ? messages.changedByItself : null);
     const copyDropsGuests = guests ? messages.guests : null;
     return {
         edit: {
             this: own || takesExceptions(master) ? null : (custom ?? copyDropsGuests),
-            following: custom ?? copyDropsGuests,
+            following: uncuttable ?? copyDropsGuests,
         },
-        delete: { this: byExdate, following: custom },
+        delete: { this: byExdate, following: uncuttable },
     };
 }
 

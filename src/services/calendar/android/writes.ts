@@ -1,7 +1,7 @@
 import { beginSeries } from '@/events/repeat/begin';
 import { ruleBefore, type Series } from '@/events/repeat/series';
 import type { Span } from '@/events/repeat/span';
-import { carryOver, tailOf } from '@/events/repeat/split';
+import { split } from '@/events/repeat/split';
 import type { Zone } from '@/events/zone';
 import { changesTiming, type Edit } from '../writeRules';
 import { clockNamed } from '../zones';
@@ -108,12 +108,15 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
     }
 
     const series = { ...at.series, zone: clockNamed(zoneAfter(master, zone.name)) };
-    const following = { ...edit, rule: edit.rule, cut, userZone: zone };
-    const tail = tailOf(series, following);
     const later = exceptionsFrom(at);
     const laterSlots = later.map((row) => Number(row.slot));
     const laterSkipped = master.timing.skipped.filter((start) => start > cut);
-    const carried = carryOver(series, following, tail, [...laterSkipped, ...laterSlots]);
+    const originals = [...laterSkipped, ...laterSlots];
+    const { tail, apart, carried } = split(
+        series,
+        { ...edit, rule: edit.rule, cut, userZone: zone },
+        originals,
+    );
     const inTail = (starts: number[]) => starts.flatMap((start) => carried.get(start) ?? []);
     const exceptionsStillFit =
         laterSlots.every((start) => carried.get(start) === start) &&
@@ -128,12 +131,13 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
         if (own) editSingle(batch, own, { ...edit, rule: undefined }, zone);
     } else {
         // A new series has no sync id yet, so its changed occurrences become events of their own.
-        batch.insertCopy(master, edit.details, timingOf(tail, inTail([...laterSkipped, ...laterSlots])));
+        batch.insertCopy(master, edit.details, timingOf(tail, inTail(originals)));
+        if (apart && !own) batch.insertCopy(master, edit.details, once(master, apart, zone));
         for (const row of later.filter((row) => !isCancelled(row))) {
             if (row === own) batch.insertCopy(row, edit.details, once(row, edit.to, zone));
             else batch.insertCopy(row, {}, once(row, row.timing.span, zone));
         }
         deleteFollowing(batch, at);
     }
-    return own ? edit.to : tail.first;
+    return own ? edit.to : (apart ?? tail.first);
 }

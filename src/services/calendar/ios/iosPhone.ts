@@ -8,7 +8,7 @@ import { libraryAlarmsOf } from './alarms';
 import { libraryDatesOf, listLibraryEvents, occurrenceOf } from './events';
 import { findOccurrence } from './findOccurrence';
 import { libraryRuleOf } from './rules';
-import { update, withFollowing } from './update';
+import { followingRefusal, update, withFollowing } from './update';
 
 function preferredId(): string | undefined {
     try {
@@ -31,9 +31,11 @@ export const iosPhone: Phone = {
         const found = await findOccurrence(event, zone);
         if (!found) return null;
         const { handle, record } = found;
+        const refusals = refusalsOf(null, record.originalStart ? messages.changedByItself : null);
+        refusals.edit.following ??= await followingRefusal(found, zone);
         return {
             record,
-            refusals: refusalsOf(null, record.originalStart ? messages.changedByItself : null),
+            refusals,
             update: (edit, scope) => update(found, edit, scope, zone),
             delete: (scope) =>
                 (record.recurring && scope === 'following' ? withFollowing(handle) : handle).delete(),

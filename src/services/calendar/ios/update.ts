@@ -1,22 +1,22 @@
 import type { ExpoCalendarEvent, ModifiableEventProperties } from 'expo-calendar';
-import { beginSeries, weekdayOfDay } from '@/events/repeat/begin';
-import { dayOf, ruleOf } from '@/events/repeat/rule';
+import { beginSeries } from '@/events/repeat/begin';
+import { dayOf, ruleOf, shiftedRule, weekdaysText } from '@/events/repeat/rule';
 import { withParts } from '@/events/repeat/ruleParts';
-import { ruleFrom, type Series } from '@/events/repeat/series';
-import { movedTo, sameSpan, type Span } from '@/events/repeat/span';
+import { ruleFrom, skippedBy, type Series } from '@/events/repeat/series';
+import { movedTo, sameSpan, spanOf, type Span } from '@/events/repeat/span';
 import { CUSTOM_REPEAT_MOVED, tailOf } from '@/events/repeat/split';
 import { UserError } from '@/events/UserError';
 import type { Zone } from '@/events/zone';
 import { DAY } from '@/Limits';
-import type { RecurrenceRule } from '@/types/Calendar';
 import type { Scope } from '@/types/CalendarStore';
 import { messages } from '../messages';
 import { timeOf } from '../system/library';
 import { refuse, type Edit } from '../writeRules';
 import { libraryAlarmsOf } from './alarms';
-import { libraryDatesOf, listLibraryEvents, spanOfLibrary } from './events';
+import { libraryDatesOf, spanOfLibrary } from './events';
 import { firstOccurrence, type Found } from './findOccurrence';
 import { libraryRuleOf, ruleTextOfLibrary } from './rules';
+import { allOnRule, weekdaysAfter } from './weekdays';
 
 /** The native side also takes a calendarId, and null to clear the notes. */
 type Changes = Partial<Omit<ModifiableEventProperties, 'notes'>> & {
@@ -31,9 +31,27 @@ const send = (handle: ExpoCalendarEvent, changes: Changes) =>
 export const withFollowing = (handle: ExpoCalendarEvent): ExpoCalendarEvent =>
     handle.getOccurrenceSync({ futureEvents: true });
 
-/** The series to send, or null to leave the stored rule alone: a rule that is sent restarts its count. */
-function seriesToSend({ handle, record, first }: Found, edit: Edit, zone: Zone): Series | null {
-    if (edit.rule) return beginSeries(edit.to, edit.rule, zone);
+/** Why "This and following" cannot be edited from this occurrence, if it cannot. */
+export async function followingRefusal({ handle, record, first }: Found, zone: Zone): Promise<string | null> {
+    const { recurrence } = record;
+    if (!recurrence) return null;
+    const span = spanOf(record);
+    // EventKit would start the new series at this occurrence's clock time, an hour late.
+    if (skippedBy({ first, zone }, span.start)) return messages.skippedHour;
+    return allOnRule(await weekdaysAfter(handle, recurrence, span, zone), recurrence)
+        ? null
+        : messages.otherZone;
+}
+
+interface Retimed {
+    series: Series;
+    /** The stored rule is left alone where it will do: a rule that is sent restarts its count. */
+    needsRule: boolean;
+}
+
+/** The series from the edited occurrence on, or null if the edit gives it no new timing. */
+function retimed({ handle, record, first }: Found, edit: Edit, zone: Zone): Retimed | null {
+    if (edit.rule) return { series: beginSeries(edit.to, edit.rule, zone), needsRule: true };
     const stored = handle.recurrenceRule;
     if (edit.rule === null || !stored || sameSpan(edit.from, edit.to)) return null;
 
@@ -51,29 +69,26 @@ function seriesToSend({ handle, record, first }: Found, edit: Edit, zone: Zone):
     const pattern = ({ rule }: Series) => withParts(rule, { UNTIL: undefined });
     const sameEnd =
         !stored.endDate || (from.allDay === to.allDay && ruleOf(rest).endDate === ruleOf(tail).endDate);
-    if (pattern(rest) === pattern(tail) && sameEnd) return null;
-    if (foreign) refuse(CUSTOM_REPEAT_MOVED);
-    return tail;
+    const needsRule = pattern(rest) !== pattern(tail) || !sameEnd;
+    if (foreign && needsRule) refuse(CUSTOM_REPEAT_MOVED);
+    return foreign ? null : { series: tail, needsRule };
 }
 
-/** Weekdays count in the zone that the event is kept in, which cannot be read. */
-async function missesWeekdays(
-    handle: ExpoCalendarEvent,
-    { daysOfWeek, interval, foreign }: RecurrenceRule,
-    { start, allDay }: Span,
-    zone: Zone,
-): Promise<boolean> {
-    if (allDay || !daysOfWeek || foreign !== undefined) return false;
-    const cycle = await listLibraryEvents(handle.calendarId, {
-        start,
-        end: start + (interval * 7 + 1) * DAY,
-    });
-    return cycle.some(
-        (other) =>
-            other.id === handle.id &&
-            !other.isDetached &&
-            !daysOfWeek.includes(weekdayOfDay(dayOf(spanOfLibrary(other, zone), zone))),
-    );
+/** If the weekdays came out a day off, names them as they fall where the series is kept. */
+async function alignWeekdays(handle: ExpoCalendarEvent, series: Series, zone: Zone): Promise<void> {
+    const wanted = ruleOf(series);
+    const look = () => weekdaysAfter(handle, wanted, series.first, zone);
+    const seen = await look();
+    if (allOnRule(seen, wanted)) return;
+    // A short series can look both a day early and a day late.
+    for (const ahead of [1, -1].filter((days) => allOnRule(seen, shiftedRule(wanted, days)))) {
+        const BYDAY = weekdaysText(shiftedRule(wanted, -ahead).daysOfWeek ?? []);
+        await send(handle, {
+            recurrenceRule: libraryRuleOf({ ...series, rule: withParts(series.rule, { BYDAY }) }),
+        });
+        if (allOnRule(await look(), wanted)) return;
+    }
+    refuse(messages.partlySaved);
 }
 
 /** Clearing a rule leaves only the first occurrence of the whole series, so this must be that one. */
@@ -86,8 +101,8 @@ async function clearRule(handle: ExpoCalendarEvent, span: Span, zone: Zone): Pro
 export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone): Promise<Span> {
     const { record } = found;
     const wholeRest = record.recurring ? scope === 'following' : Boolean(edit.rule);
-    const series = wholeRest ? seriesToSend(found, edit, zone) : null;
-    const span = series?.first ?? edit.to;
+    const rest = wholeRest ? retimed(found, edit, zone) : null;
+    const span = rest?.series.first ?? edit.to;
     const dates = libraryDatesOf(span, zone);
     const allDayChanged = span.allDay !== edit.from.allDay;
     const { alarms, ...details } = edit.details;
@@ -100,7 +115,7 @@ export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone)
         ...(!sameSpan(span, edit.from) && dates),
         ...(allDayChanged && { allDay: span.allDay }),
         ...(allDayChanged && !span.allDay && { timeZone: zone.name }),
-        ...(series && { recurrenceRule: libraryRuleOf(series) }),
+        ...(rest?.needsRule && { recurrenceRule: libraryRuleOf(rest.series) }),
         // A rule that ends at once makes EventKit split this occurrence off with its guests, link and zone.
         ...(edit.rule === null &&
             stored && {
@@ -115,11 +130,7 @@ export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone)
         // The library sets the dates before the all-day flag, so EventKit may have rounded them to whole days.
         if (allDayChanged && !sameSpan(spanOfLibrary(handle, zone), span)) await send(handle, dates);
         if (edit.rule === null) await clearRule(handle, span, zone);
-        const moved = wholeRest && edit.rule !== null && !sameSpan(span, edit.from);
-        const expected = series ? ruleOf(series) : moved && record.recurrence;
-        if (expected && (await missesWeekdays(handle, expected, span, zone))) {
-            await send(handle, { ...dates, timeZone: zone.name });
-        }
+        if (rest) await alignWeekdays(handle, rest.series, zone);
     } catch (cause) {
         throw new UserError(messages.partlySaved, { cause });
     }

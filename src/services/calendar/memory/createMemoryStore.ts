@@ -167,7 +167,7 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
             write(() => {
                 const { entry, current, series, slot } = target(event);
                 refuse(refusals(current).edit[scope]);
-                const edit = editOf(current, changes, scope);
+                const edit = editOf(current, event, changes, scope);
                 if (edit.details.calendarId) requireWritable(calendars, edit.details.calendarId);
                 if (changesNothing(edit)) return savedStartOf(edit.to);
                 if (!series) return commit(entry.id, editSingle(entry, edit, zone()));

@@ -1,7 +1,7 @@
 import { beginSeries } from '@/events/repeat/begin';
 import { ruleBefore, type Series } from '@/events/repeat/series';
 import { movedTo, type Span } from '@/events/repeat/span';
-import { carryOver, tailOf } from '@/events/repeat/split';
+import { split } from '@/events/repeat/split';
 import type { Zone } from '@/events/zone';
 import type { Edit } from '../writeRules';
 import type { Content, Entry } from './entry';
@@ -70,12 +70,11 @@ export function editFollowing(
         return { entries: [...entries, single(edited(contentAt(entry, cut), edit), id)], saved: edit.to };
     }
 
-    const following = { ...edit, rule: edit.rule, cut, userZone };
-    const tail = tailOf(series, following);
     const slots = Object.keys(entry.exceptions).map(Number);
-    const carried = carryOver(series, following, tail, slots);
+    const { tail, apart, carried } = split(series, { ...edit, rule: edit.rule, cut, userZone }, slots);
     const exceptions: Entry['exceptions'] = {};
-    let saved = tail.first;
+    let saved = apart ?? tail.first;
+    if (apart && !slots.includes(cut)) entries.push(single({ ...edited(entry, edit), span: apart }, newId()));
     for (const slot of slots.filter((slot) => slot >= cut)) {
         let content = entry.exceptions[slot];
         if (content && slot === cut) {

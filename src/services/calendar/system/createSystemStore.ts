@@ -116,7 +116,7 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
             write(messages.notSaved, async (zone) => {
                 const target = await targetOf(event, zone);
                 refuse(target.refusals.edit[scope]);
-                const edit = editOf(target.record, changes, scope);
+                const edit = editOf(target.record, event, changes, scope);
                 const { calendarId } = edit.details;
                 if (calendarId) requireWritable((await phone.calendars()).calendars, calendarId);
                 return savedStartOf(changesNothing(edit) ? edit.to : await target.update(edit, scope));
