@@ -3,7 +3,7 @@ import { MIN_RULER_SPACING } from '@/Limits';
 import { typeSizes } from '@/Tokens';
 import type { PlainDate } from '@/types/Calendar';
 import { project, stretchOnScreen, type Point } from '../camera';
-import { RULER_Z } from '../ruler';
+import { RULER_Z, type Tick } from '../ruler';
 import { FLOOR_HALF_WIDTH } from '../tracks';
 import { xOf } from '../view';
 import { boxesMeet, LABEL_LINE, textWidth, type Box, type Label } from './label';
@@ -116,14 +116,18 @@ export function* rulerLabels(
         placeFirst(NOW_PLACES.flatMap((place) => texts.map((text) => beside('now', now, text, place))));
     }
 
-    for (const { time, date } of seen) {
-        if (date) continue;
-        const option = beside('time', time, formats.time(time));
-        const crowds = ({ at, label }: Placed) =>
-            label.face.kind !== 'now' &&
-            Math.hypot(at.x - option.at.x, at.y - option.at.y) < MIN_RULER_SPACING;
-        if (!placed.some(crowds) && taken.isFree(option.box)) placeFirst([option]);
-        yield;
+    function* placeTimes(among: Tick[]) {
+        for (const { time } of among.filter(({ date }) => !date)) {
+            const option = beside('time', time, formats.time(time));
+            const crowds = ({ at, label }: Placed) =>
+                label.face.kind !== 'now' &&
+                Math.hypot(at.x - option.at.x, at.y - option.at.y) < MIN_RULER_SPACING;
+            if (!placed.some(crowds) && taken.isFree(option.box)) placeFirst([option]);
+            yield;
+        }
     }
+    yield* placeTimes(seen);
+    // On a small screen one step can be most of what is in sight, and a single label gives no scale.
+    if (placed.length < 2) yield* placeTimes(ticks.filter(inSight));
     return placed;
 }
