@@ -18,14 +18,14 @@ const calendar = calendarOf([
 ]);
 const SCREEN = { left: 0, top: 0, width: 390, height: 844 };
 const STAGE = { left: 0, top: 60, width: 390, height: 300 };
-/** A shell is drawn as about a thousand wedges. */
-const SHELL_INSTANCES = 1000;
+/** A shell has a little over this many, and the whole corridor with this calendar has fewer. */
+const SHELL_TRIANGLES = 18_000;
 
 const start = async (open, options) => ready(await open({ calendar, colorScheme: 'dark', ...options }));
 const tap = (app, name) => app.touch.tap(capsulesOf(app.page, name));
 const close = (app) => app.page.keyboard.press('Escape');
 const drawnMs = (app) => app.page.evaluate(() => probe.uniforms.uBeat[0]);
-const lastInstances = (app) => app.page.evaluate(() => probe.frames.at(-1).instances);
+const lastTriangles = (app) => app.page.evaluate(() => probe.frames.at(-1).triangles);
 
 /** Passes exactly this long in as few frames as it can: each jump of the clock is one, of at most 100 ms. */
 async function leap(app, ms) {
@@ -88,8 +88,8 @@ test('acceptance check 4: a tap breaks the capsule open into its card, and Close
 
     await app.touch.tap(card.getByRole('button', { name: 'Close' }));
     const { perFrame } = await app.measure(() => settle(app, 640));
-    expect(perFrame[0].instances).toBeGreaterThan(SHELL_INSTANCES);
-    expect(perFrame.at(-1).instances).toBeLessThan(SHELL_INSTANCES);
+    expect(perFrame[0].triangles).toBeGreaterThan(SHELL_TRIANGLES);
+    expect(perFrame.at(-1).triangles).toBeLessThan(SHELL_TRIANGLES);
     await expect(card).toBeHidden();
     await app.page.evaluate(() => document.activeElement.blur());
     // Only the sky has drifted.
@@ -112,7 +112,7 @@ test('acceptance check 10: Power Saver opens by scale and fade, with no particle
         await settle(app, 840);
     });
     expect(most(perFrame, 'drawCalls')).toBe(most(atRest.perFrame, 'drawCalls'));
-    expect(most(perFrame, 'instances')).toBe(most(atRest.perFrame, 'instances'));
+    expect(most(perFrame, 'triangles')).toBe(most(atRest.perFrame, 'triangles'));
     expect(perFrame.length).toBeLessThanOrEqual(15);
     await expect(cardOf(app.page)).toBeVisible();
 });
@@ -125,7 +125,7 @@ test('Reduce motion only fades, even in Rich Visuals', async ({ open }) => {
     const title = cardOf(app.page).getByRole('heading');
     const midway = await title.boundingBox();
     await settle(app, 500);
-    expect(most(perFrame, 'instances')).toBeLessThan(SHELL_INSTANCES);
+    expect(most(perFrame, 'triangles')).toBeLessThan(SHELL_TRIANGLES);
     expect([size, opacity < 1]).toEqual([1, true]);
     expect(await title.boundingBox()).toEqual(midway);
 });
@@ -142,12 +142,12 @@ for (const name of ['Review', 'Trip', 'Holiday']) {
         await leap(app, 49);
         const shell = await app.page.screenshot();
         expect(await drawnMs(app)).toBeLessThan(0.5);
-        expect(await lastInstances(app)).toBeGreaterThan(SHELL_INSTANCES);
+        expect(await lastTriangles(app)).toBeGreaterThan(SHELL_TRIANGLES);
 
         await leap(app, 20);
         await app.page.evaluate(() => document.activeElement.blur());
         const capsule = await app.page.screenshot();
-        expect(await lastInstances(app)).toBeLessThan(SHELL_INSTANCES);
+        expect(await lastTriangles(app)).toBeLessThan(SHELL_TRIANGLES);
         // The two are cut into different triangles, so their outlines can part by less than a pixel.
         expect(await differing(shell, capsule, { tolerance: 24, patches: true })).toBe(0);
     });
@@ -218,7 +218,7 @@ test('three capsules in the air at once take at most 14 draw calls, and leave no
 }) => {
     const app = await start(open);
     await tap(app, 'Review');
-    await settle(app);
+    const oneOpen = (await app.measure(() => settle(app))).perFrame.at(-1);
     const { perFrame } = await app.measure(async () => {
         for (const name of ['Dinner', 'Trip']) {
             await close(app);
@@ -227,10 +227,10 @@ test('three capsules in the air at once take at most 14 draw calls, and leave no
         }
         await settle(app);
     });
-    expect(most(perFrame, 'instances')).toBeGreaterThan(3 * SHELL_INSTANCES);
+    expect(most(perFrame, 'triangles')).toBeGreaterThan(oneOpen.triangles + 2 * SHELL_TRIANGLES);
     expect(most(perFrame, 'drawCalls')).toBeLessThanOrEqual(14);
     expect(most(perFrame, 'glCalls')).toBeLessThanOrEqual(200);
-    expect(perFrame.at(-1).instances).toBeLessThan(2 * SHELL_INSTANCES);
+    expect(perFrame.at(-1).drawCalls).toBe(oneOpen.drawCalls);
     await expect(cardOf(app.page).getByRole('heading')).toHaveText('Trip');
 });
 

@@ -17,7 +17,7 @@
  * touch          tap, longPress, drag, flick, pinch, twist, and raw down, move, up. A gesture takes the same
  *                page time on any machine, and leaves the clock running or paused as it found it.
  * counts()       contexts, frames, glCalls, drawCalls, links, blockingCalls, liveObjects, commits, haptics.
- * measure(fn)    What fn added to those, and perFrame: [{ at, glCalls, drawCalls, instances }].
+ * measure(fn)    What fn added to those, and perFrame: [{ at, glCalls, drawCalls, triangles }].
  * Also           setActive(false | true), openedLinks(), violations.
  *
  * A test fails by itself on a page error, a GL error, a GL call that expo-gl lacks or gets wrong, a blocking

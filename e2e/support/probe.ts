@@ -20,8 +20,7 @@ export interface Frame {
     at: number;
     glCalls: number;
     drawCalls: number;
-    /** Instances over all its draw calls; a plain draw is one. */
-    instances: number;
+    triangles: number;
 }
 
 export interface Probe {
@@ -70,7 +69,7 @@ export function installProbe({ limits, paint, watchGl }: ProbeOptions): void {
     const prototype = WebGL2RenderingContext.prototype;
     const { enable, disable, RASTERIZER_DISCARD, UNPACK_FLIP_Y_WEBGL, RGB, RGBA, ALPHA, LUMINANCE } =
         prototype;
-    let frame = { glCalls: 0, drawCalls: 0, instances: 0 };
+    let frame = { glCalls: 0, drawCalls: 0, triangles: 0 };
 
     const realRequestFrame = requestAnimationFrame.bind(window);
 
@@ -136,7 +135,8 @@ export function installProbe({ limits, paint, watchGl }: ProbeOptions): void {
             if (draws) {
                 counts.drawCalls++;
                 frame.drawCalls++;
-                frame.instances += name.endsWith('Instanced') ? Number(args.at(-1)) : 1;
+                const corners = Number(args[name.includes('Arrays') ? 2 : 1]);
+                frame.triangles += (corners / 3) * (name.endsWith('Instanced') ? Number(args.at(-1)) : 1);
             }
             if (name.startsWith('uniform')) {
                 const last = args.at(-1) as ArrayLike<number>;
@@ -156,7 +156,7 @@ export function installProbe({ limits, paint, watchGl }: ProbeOptions): void {
         counts.frames++;
         console.timeStamp('frame');
         probe.frames.push({ at: performance.now(), ...frame });
-        frame = { glCalls: 0, drawCalls: 0, instances: 0 };
+        frame = { glCalls: 0, drawCalls: 0, triangles: 0 };
     }
     Object.defineProperty(prototype, 'endFrameEXP', { get: () => endFrame, set() {}, configurable: true });
 

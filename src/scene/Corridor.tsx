@@ -6,7 +6,8 @@ import { DRAW_ORDER } from './drawOrder';
 import { ARCH } from './glsl/arch';
 import { float } from './glsl/float';
 import { joined } from './instancing';
-import ShaderMesh, { type Shader } from './ShaderMesh';
+import ModeMeshes from './ModeMeshes';
+import type { Shader } from './ShaderMesh';
 
 const HALF_WIDTH = float(FLOOR_HALF_WIDTH);
 
@@ -22,10 +23,10 @@ const shader: Shader = {
         void main() {
             float x = position.x * ${float(2 * FADE_END)};
             float across = position.y + 0.5;
-            bool wall = position.z < 0.5;
+            bool wall = position.z > 0.5;
             vec3 point = wall ? onArch(x, across * 0.55) : vec3(x, 0.0, position.y * 2.0 * (${HALF_WIDTH} + mix(0.06, 0.6, RICH)));
             vec4 clip = uProjection * uView * vec4(point, 1.0);
-            gl_Position = wall && RICH < 0.5 ? CULLED : clip;
+            gl_Position = OTHER_MODE ? CULLED : clip;
             vPlace = vec3(x, clip.yw);
             vNeon = mix(vec3(1.0), neon(x), DARK);
             vZ = wall ? 99.0 : point.z;
@@ -47,7 +48,7 @@ const shader: Shader = {
         void main() {
             float grain = max(fwidth(vZ), 1e-5);
             vec4 color = vBase;
-            if (vZ < 50.0) {
+            if (RICH < 0.5 || vZ < 50.0) {
                 float pastRail = abs(vZ) - ${HALF_WIDTH};
                 float onFloor = unit(0.5 - pastRail / grain);
                 float fromSeam = abs(fract(vZ / ${float(LANE_WIDTH)} + 0.5) - 0.5) * ${float(LANE_WIDTH)};
@@ -66,11 +67,11 @@ const shader: Shader = {
     `,
 };
 
-/** The glass wall at the back (z = 0), and the floor with its rails and lanes (z = 1). */
+/** The floor with its rails and lanes (z = 0), and in Rich Visuals the glass wall behind it (z = 1). */
 export default function Corridor() {
-    const geometry = useMemo(
-        () => joined(new PlaneGeometry(1, 1, 16, 12), new PlaneGeometry(1, 1, 240, 1)),
-        [],
-    );
-    return <ShaderMesh shader={shader} geometry={geometry} order={DRAW_ORDER.corridor} />;
+    const geometries = useMemo(() => {
+        const floor = () => new PlaneGeometry(1, 1, 120, 1);
+        return { rich: joined(floor(), new PlaneGeometry(1, 1, 12, 10)), plain: floor() };
+    }, []);
+    return <ModeMeshes shader={shader} geometries={geometries} order={DRAW_ORDER.corridor} />;
 }

@@ -9,7 +9,8 @@ import { DRAW_ORDER } from './drawOrder';
 import { ARCH } from './glsl/arch';
 import { float } from './glsl/float';
 import { InstanceTable, joined } from './instancing';
-import ShaderMesh, { type Shader } from './ShaderMesh';
+import ModeMeshes from './ModeMeshes';
+import type { Shader } from './ShaderMesh';
 import { hoursOf } from './uniforms';
 
 const KIND = { fine: 1, step: 2, midnight: 3, now: 4 };
@@ -65,7 +66,7 @@ const shader: Shader = {
             seen += direction(cross(mat3(uView) * heading, seen)) * position.y * 2.0 * halfWidth;
             vec4 clip = uProjection * vec4(seen, 1.0);
             bool spared = fine && RICH < 0.5 && abs(position.z - 1.0) < 0.5;
-            gl_Position = kind == 0 || spared || abs(x) > ${float(FADE_END)} ? CULLED : clip;
+            gl_Position = OTHER_MODE || kind == 0 || spared || abs(x) > ${float(FADE_END)} ? CULLED : clip;
             vPlace = vec3(x, clip.yw);
             vCore = vec4(color, 1.0 - 0.45 * DARK);
             vGlow = glow > 0.0 ? mix(vec4(color, 1.0) * 0.24, vec4(tint * 0.7, 0.0), DARK) : vec4(0.0);
@@ -89,7 +90,8 @@ const shader: Shader = {
 };
 
 /** Three strips, told apart by z: the line across the floor (0), the arch (1) and the ruler's tick (2). */
-const ribShape = () => joined(...[1, 40, 1].map((segments) => new PlaneGeometry(1, 1, segments, 1)));
+const ribShape = (archSegments: number) =>
+    joined(...[1, archSegments, 1].map((segments) => new PlaneGeometry(1, 1, segments, 1)));
 
 const rowOf = (tick: Tick | null) =>
     tick
@@ -99,12 +101,15 @@ const rowOf = (tick: Tick | null) =>
 /** A hoop for each tick of the ruler, and one for now. */
 export default function Ribs() {
     const table = useMemo(() => new InstanceTable({ aTick: 2 }, MAX_TICKS), []);
-    const geometry = useMemo(() => table.geometryOf(ribShape()), [table]);
+    const geometries = useMemo(
+        () => ({ rich: table.geometryOf(ribShape(40)), plain: table.geometryOf(ribShape(32)) }),
+        [table],
+    );
     const filledWith = useRef<Tick[]>(null);
     useFrame(() => {
         if (filledWith.current === world.ticks) return;
         filledWith.current = world.ticks;
         table.fill([...world.ticks, null], rowOf);
     });
-    return <ShaderMesh shader={shader} geometry={geometry} order={DRAW_ORDER.ribs} />;
+    return <ModeMeshes shader={shader} geometries={geometries} order={DRAW_ORDER.ribs} />;
 }

@@ -21,15 +21,28 @@ interface ShaderMeshProps {
     uniforms?: Record<string, IUniform>;
     /** Asked on each frame. A hidden mesh costs no draw call. */
     shownWhen?: () => boolean;
+    /** Compiles the shader with RICH off. */
+    plain?: boolean;
+    /** Another mesh has the same shader and geometry, and warms them up. */
+    twin?: boolean;
 }
 
 /** One draw call, placed wholly by its vertex shader. */
-export default function ShaderMesh({ shader, geometry, order, uniforms, shownWhen }: ShaderMeshProps) {
+export default function ShaderMesh({
+    shader,
+    geometry,
+    order,
+    uniforms,
+    shownWhen,
+    plain,
+    twin,
+}: ShaderMeshProps) {
     const mesh = useRef<Mesh>(null);
-    const drawn = useRef(false);
+    const drawn = useRef(twin);
     const material = useMemo(
         () => ({
             glslVersion: GLSL3,
+            defines: { RICH: plain ? '0.0' : '1.0' },
             vertexShader: `${COMMON}\nin vec3 position;\n${shader.vertex}`,
             fragmentShader: `${COMMON}\nout vec4 pixel;\n${shader.fragment}`,
             uniforms: { ...sceneUniforms, ...uniforms },
@@ -39,7 +52,7 @@ export default function ShaderMesh({ shader, geometry, order, uniforms, shownWhe
             depthTest: shader.depth !== 'none',
             depthWrite: shader.depth === 'solid',
         }),
-        [shader, uniforms],
+        [shader, uniforms, plain],
     );
 
     useEffect(() => () => geometry.dispose(), [geometry]);

@@ -3,7 +3,7 @@ import {
     InstancedBufferGeometry,
     InstancedInterleavedBuffer,
     InterleavedBufferAttribute,
-    type BufferGeometry,
+    BufferGeometry,
 } from 'three';
 import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 
@@ -12,13 +12,34 @@ export const joined = (...parts: BufferGeometry[]): BufferGeometry =>
     mergeGeometries(parts.map((part, index) => part.translate(0, 0, index)));
 
 /** Copies of a shape that differ only by `gl_InstanceID`, or by the attributes of an InstanceTable. */
-export function instanced(shape: BufferGeometry, count: number): InstancedBufferGeometry {
+function instanced(shape: BufferGeometry, count: number): InstancedBufferGeometry {
     const geometry = new InstancedBufferGeometry()
         .setIndex(shape.index)
         .setAttribute('position', shape.getAttribute('position'));
     geometry.instanceCount = count;
     return geometry;
 }
+
+/** Many tiny instances leave a GPU mostly idle, so small shapes are drawn this many to an instance. */
+const BATCH = 16;
+
+/** At least `count` copies of a shape that is `joined` from `parts`. Its shader includes `batchGlsl`. */
+export function batched(parts: BufferGeometry[], count: number): InstancedBufferGeometry {
+    const copies = Array.from({ length: BATCH }, () =>
+        parts.map((part) =>
+            new BufferGeometry()
+                .setIndex(part.index)
+                .setAttribute('position', part.getAttribute('position').clone()),
+        ),
+    );
+    return instanced(joined(...copies.flat()), Math.ceil(count / BATCH));
+}
+
+/** Which copy of a batched shape a vertex belongs to, and which of its parts. */
+export const batchGlsl = (partCount: number): string => /* glsl */ `
+#define COPY (gl_InstanceID * ${BATCH} + int(position.z + 0.5) / ${partCount})
+#define PART float(int(position.z + 0.5) % ${partCount})
+`;
 
 /** A fixed buffer with a row of floats for each instance. It is always sent whole: expo-gl mishandles ranges. */
 export class InstanceTable {

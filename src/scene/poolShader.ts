@@ -17,7 +17,7 @@ export const poolShader: Shader = {
             vec2 offset = position.xy * vec2(halfLength + reach, reach);
             vec3 point = vec3(capsule.from + halfLength + offset.x, 0.0, capsule.track.y + offset.y);
             vec4 clip = uProjection * uView * vec4(point, 1.0);
-            gl_Position = capsule.pool > 0.0 && aTrack.x == 0.0 && RICH > 0.5 ? clip : CULLED;
+            gl_Position = capsule.pool > 0.0 && aTrack.x == 0.0 && !OTHER_MODE ? clip : CULLED;
             vPlace = vec3(point.x, clip.yw);
             vFromCenter = vec3(offset, halfLength) / max(reach, 1e-3);
             vec4 shadow = vec4(mix(aPaint.rgb, vec3(0.3, 0.24, 0.8), 0.55), 1.0) * 0.62;

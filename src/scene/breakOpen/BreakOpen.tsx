@@ -45,6 +45,7 @@ export default function BreakOpen() {
                         geometry={shapes[name]}
                         order={DRAW_ORDER.breakOpen + order}
                         uniforms={slot}
+                        twin={index > 0}
                         shownWhen={() => slot.uBeat.value.x >= fromMs}
                     />
                 ),

@@ -1,4 +1,5 @@
 import { SHELL } from '@/timeline/shellFormat';
+import { batchGlsl } from '../instancing';
 import type { Shader } from '../ShaderMesh';
 import { BEATS } from './beats.glsl';
 import { FRAGMENTS } from './fragments.glsl';
@@ -15,11 +16,12 @@ export const emberShader: Shader = {
     vertex: /* glsl */ `
         ${BEATS}
         ${FRAGMENTS}
+        ${batchGlsl(1)}
         out vec2 vCorner;
         out vec4 vColor;
 
         vec3 edgeGlow() {
-            vec4 texel = baked(gl_InstanceID * ${EDGES_PER_GLOW});
+            vec4 texel = baked(COPY * ${EDGES_PER_GLOW});
             Piece piece = pieceOf(texel);
             vec3 point = wrung(pointOf(texel));
             vec3 seen = (uPose * vec4(carried(piece, point), 1.0)).xyz;
@@ -53,7 +55,7 @@ export const emberShader: Shader = {
         void main() {
             vCorner = position.xy;
             vColor = vec4(0.0);
-            vec3 seen = gl_InstanceID < ${GLOWS} ? edgeGlow() : spark(float(gl_InstanceID - ${GLOWS}));
+            vec3 seen = COPY < ${GLOWS} ? edgeGlow() : spark(float(COPY - ${GLOWS}));
             gl_Position = MS >= 0.0 && vColor.r > 0.015 ? uProjection * vec4(seen, 1.0) : CULLED;
         }
     `,

@@ -1,6 +1,6 @@
 import { PlaneGeometry, RingGeometry } from 'three';
 import { SHELL } from '@/timeline/shellFormat';
-import { instanced, joined } from '../instancing';
+import { batched, joined } from '../instancing';
 import { EMBER_COUNT } from './emberShader';
 
 /** A strip whose x is 0 or 1, and whose y runs from 0 to 1. Reversed, its triangles face the other way. */
@@ -12,8 +12,8 @@ const quad = (columns = 1) => new PlaneGeometry(2, 2, columns, 1);
 /** Templates only: the vertex shaders give them their places. */
 export const breakOpenShapes = () => ({
     // A wedge's outer face, inner face and wall.
-    shell: instanced(joined(strip(5, true), strip(3, false), strip(1, false)), SHELL.OUTLINE_TEXELS - 1),
-    embers: instanced(quad(), EMBER_COUNT),
-    backlight: joined(new RingGeometry(0, 1, 220, 9), quad()),
+    shell: batched([strip(5, true), strip(3, false), strip(1, false)], SHELL.OUTLINE_TEXELS),
+    embers: batched([quad()], EMBER_COUNT),
+    backlight: joined(new RingGeometry(0, 1, 180, 7), quad()),
     core: joined(quad(), quad(96), quad()),
 });

@@ -1,16 +1,18 @@
 import { SHELL } from '@/timeline/shellFormat';
 import { float } from '../glsl/float';
 import { GLOSS } from '../glsl/gloss';
+import { batchGlsl } from '../instancing';
 import type { Shader } from '../ShaderMesh';
 import { BEATS } from './beats.glsl';
 import { FRAGMENTS } from './fragments.glsl';
 
-/** One instance is one wedge of a piece, from its centre to one straight bit of its edge. */
+/** Each copy is one wedge of a piece, from its centre to one straight bit of its edge. */
 export const shellShader: Shader = {
     depth: 'solid',
     vertex: /* glsl */ `
         ${BEATS}
         ${FRAGMENTS}
+        ${batchGlsl(3)}
         out vec3 vSeen;
         out vec3 vNormal;
         out vec3 vLocal;
@@ -19,10 +21,10 @@ export const shellShader: Shader = {
         out vec3 vPiece; // face, flight, chance
 
         void main() {
-            vec4 from = baked(gl_InstanceID);
-            vec4 to = baked(gl_InstanceID + 1);
+            vec4 from = baked(COPY);
+            vec4 to = baked(COPY + 1);
             vec4 corner = position.x < 0.5 ? from : to;
-            float face = position.z;
+            float face = PART;
             bool wall = face > 1.5;
             float outwards = wall ? 1.0 : position.y;
             float depth = wall ? 1.0 - position.y : face;

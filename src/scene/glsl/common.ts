@@ -16,7 +16,7 @@ uniform vec4 uMood;   // dark, rich, ambient phase, how far the corridor is dimm
 uniform vec4 uClock;  // hours at the centre, units per hour, the x of now, the hour of the day at the centre
 
 #define DARK uMood.x
-#define RICH uMood.y
+#define OTHER_MODE (abs(uMood.y - RICH) > 0.5)
 #define PHASE uMood.z
 #define DIM uMood.w
 #define PI 3.14159265
@@ -47,7 +47,7 @@ float blotches(vec2 p) {
 // The corridor fades with distance, under the top bar, and behind the halo. 'place' is world x, clip y and clip w.
 float inSight(vec3 place) {
     float screenY = (0.5 - 0.5 * place.y / place.z) * uScreen.y;
-    float behindHalo = DIM * DIM * RICH * fall(0.45, 0.75, screenY / uScreen.y);
+    float behindHalo = DIM * DIM * uMood.y * fall(0.45, 0.75, screenY / uScreen.y);
     return (1.0 - 0.9 * behindHalo) * fall(${float(FADE_START)}, ${float(FADE_END)}, abs(place.x)) * rise(uScreen.z - 14.0, uScreen.z + 26.0, screenY);
 }
 
