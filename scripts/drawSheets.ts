@@ -1,6 +1,7 @@
 // Usage: npm run sheets -- [the start of a name]...
 import { runJobs } from './lib/sheets';
 import { breakOpenSheets } from './sheets/breakOpen';
+import { cardSheets } from './sheets/card';
 import { readmePictures } from './sheets/readme';
 
-void runJobs({ ...breakOpenSheets, ...readmePictures }, process.argv.slice(2));
+void runJobs({ ...breakOpenSheets, ...cardSheets, ...readmePictures }, process.argv.slice(2));

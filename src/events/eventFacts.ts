@@ -37,7 +37,7 @@ export interface EventFacts {
 const MARKS = { confirmed: null, tentative: 'Tentative', cancelled: 'Cancelled' } as const;
 const CALENDAR_NAME_LENGTH = 120;
 
-export const calendarOf = (event: EventRecord, calendars: CalendarRef[]): CalendarRef | undefined =>
+const calendarOf = (event: EventRecord, calendars: CalendarRef[]): CalendarRef | undefined =>
     calendars.find(({ id }) => id === event.calendarId);
 
 export const colorOf = (event: EventRecord, calendars: CalendarRef[]): string =>

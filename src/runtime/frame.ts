@@ -1,5 +1,5 @@
-import { MINUTE } from '@/Limits';
 import { useAgenda } from '@/state/agenda';
+import { onEachMinute } from '@/state/minute';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { useOwnWrites } from '@/state/selection';
@@ -46,19 +46,15 @@ function frame(elapsedMs: number, woken: boolean): boolean {
 
 /** Runs the timeline until the returned function is called. Nothing is drawn outside that time. */
 export function runTimeline(): () => void {
-    let minuteTimer: ReturnType<typeof setTimeout>;
-    const wakeEachMinute = () => {
-        wake();
-        minuteTimer = setTimeout(wakeEachMinute, MINUTE - (Date.now() % MINUTE));
-    };
     const stops = [
         runFrames(frame),
+        onEachMinute(wake),
         ...[useAgenda, useRegion, usePreferences, useOwnWrites].map((store) => store.subscribe(wake)),
     ];
-    wakeEachMinute();
+
     return () => {
         stops.forEach((stop) => stop());
-        clearTimeout(minuteTimer);
+
         settleReveal();
     };
 }

@@ -1,5 +1,5 @@
-import { MINUTE } from '@/Limits';
 import { keepLoaded, useAgenda } from '@/state/agenda';
+import { thisMinute } from '@/state/minute';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { cameraFor, type Camera, type Viewport } from '@/timeline/camera';
@@ -51,7 +51,7 @@ function derive(view: ViewState, viewport: Viewport, previous?: Layout): World {
         zone,
         usePreferences.getState().weekStart,
     );
-    return { view, viewport, camera, layout, ticks, now: Math.floor(Date.now() / MINUTE) * MINUTE };
+    return { view, viewport, camera, layout, ticks, now: thisMinute() };
 }
 
 /** It lives outside React and the Canvas, because a phone may remount the Canvas at any time. */

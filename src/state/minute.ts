@@ -2,9 +2,10 @@ import { useSyncExternalStore } from 'react';
 import { MINUTE } from '@/Limits';
 import { onResume } from '@/services/appActivity';
 
-const thisMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;
+export const thisMinute = (): number => Math.floor(Date.now() / MINUTE) * MINUTE;
 
-function onEachMinute(listener: () => void): () => void {
+/** Calls back at once, and then as each minute starts. Returns the way to stop. */
+export function onEachMinute(listener: () => void): () => void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const tick = () => {
         clearTimeout(timer);

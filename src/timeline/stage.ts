@@ -14,7 +14,7 @@ export interface Stage {
 }
 
 /** The halo's half-width and half-height, in shell radii. */
-const HALO = { width: 3.3, height: 3 };
+const HALO = { width: 3.3, height: 3.15 };
 
 /** `top` is the safe area's top inset. The halo takes the screen's width or its upper half, whichever is less. */
 export function stageFor({ width, height, top }: { width: number; height: number; top: number }): Stage {

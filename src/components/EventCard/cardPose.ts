@@ -35,7 +35,7 @@ const ENTRY_MS = CARD_ENTRY * OPEN_MS;
 const PILL = { width: 170, minHeight: 64, maxHeight: 124 };
 
 /** 0 to 1 between two times, with a gentle start and end. */
-export function beat(ms: number, from: number, to: number): number {
+function beat(ms: number, from: number, to: number): number {
     'worklet';
     const t = Math.max(0, Math.min(1, (ms - from) / (to - from)));
     return t * t * (3 - 2 * t);

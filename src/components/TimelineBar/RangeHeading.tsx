@@ -1,9 +1,9 @@
 import type { AccessibilityActionEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import BodyText from '@/components/BodyText/BodyText';
+import { textWidth } from '@/events/textWidth';
 import { useOnScreen } from '@/runtime/onScreen';
 import { stepDays } from '@/runtime/view';
-import { textWidth } from '@/timeline/labels/label';
 import { typeSizes } from '@/Tokens';
 
 /** The top bar's margins and buttons. */

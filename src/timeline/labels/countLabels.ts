@@ -1,7 +1,8 @@
+import { textWidth } from '@/events/textWidth';
 import { typeSizes } from '@/Tokens';
 import { project } from '../camera';
 import { timeAt } from '../view';
-import { LABEL_LINE, textWidth, type Label } from './label';
+import { LABEL_LINE, type Label } from './label';
 import type { LabelScene, Room } from './labelScene';
 
 /** The "+N" written on each overflow capsule. */

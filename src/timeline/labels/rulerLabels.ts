@@ -1,4 +1,5 @@
 import { MathUtils } from 'three';
+import { textWidth } from '@/events/textWidth';
 import { MIN_RULER_SPACING } from '@/Limits';
 import { typeSizes } from '@/Tokens';
 import type { PlainDate } from '@/types/Calendar';
@@ -6,7 +7,7 @@ import { project, stretchOnScreen, type Point } from '../camera';
 import { RULER_Z, type Tick } from '../ruler';
 import { FLOOR_HALF_WIDTH } from '../tracks';
 import { xOf } from '../view';
-import { boxesMeet, LABEL_LINE, textWidth, type Box, type Label } from './label';
+import { boxesMeet, LABEL_LINE, type Box, type Label } from './label';
 import type { LabelScene } from './labelScene';
 import type { Occupancy } from './occupancy';
 

@@ -1,11 +1,12 @@
 import { MathUtils } from 'three';
 import { titleOf } from '@/events/occurrence';
+import { textWidth } from '@/events/textWidth';
 import { typeSizes } from '@/Tokens';
 import { project } from '../camera';
 import type { Silhouette } from '../silhouettes';
 import { timeAt } from '../view';
 import { whenOf } from '../wording';
-import { DETAIL_LINE, LABEL_LINE, textWidth, type Box, type Label } from './label';
+import { DETAIL_LINE, LABEL_LINE, type Box, type Label } from './label';
 import type { LabelScene, Room } from './labelScene';
 import { CLOSE_PLACEMENTS, FAR_PLACEMENTS, WIDEST_TITLE, type Placement } from './titlePlacements';
 

@@ -13,7 +13,7 @@ export const useStyles = themed((palette) =>
         },
         outline: { borderWidth: 1.5 },
         heat: {
-            boxShadow: `0 0 12px 3px ${heatColors.gold}, 0 0 40px 10px ${heatColors.ember}`,
+            boxShadow: `inset 0 0 14px 2px ${heatColors.gold}, 0 0 12px 3px ${heatColors.gold}, 0 0 40px 10px ${heatColors.ember}`,
         },
     }),
 );

@@ -14,7 +14,8 @@ interface CardSurfaceProps {
 const PILL_RADIUS = 36;
 const LIT_HEIGHT = 110;
 const RIM = 1.5;
-const COOLING = [heatColors.ember, heatColors.gold, heatColors.white];
+/** The face cools first, and the glow round it last. A face that lingered at gold would look painted. */
+const COOLING = [`${heatColors.ember}00`, `${heatColors.gold}B0`, heatColors.white];
 
 /** Empty layers behind the content, so that their shape can change without any text being laid out again. */
 export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
@@ -34,8 +35,8 @@ export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
     const hot = useAnimatedStyle(() => {
         const { heat } = pose.get();
         return {
-            opacity: Math.min(1, 1.7 * heat),
-            backgroundColor: interpolateColor(heat, [0.2, 0.6, 0.95], COOLING),
+            opacity: Math.min(1, 3 * heat),
+            backgroundColor: interpolateColor(heat, [0.15, 0.35, 0.55], COOLING),
         };
     });
     const outlined = useAnimatedStyle(() => ({ opacity: pose.get().outline }));

@@ -1,13 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 import BodyText from '@/components/BodyText/BodyText';
 import type { EventFacts } from '@/events/eventFacts';
+import { textWidth } from '@/events/textWidth';
 import { typeSizes } from '@/Tokens';
 import Arrival from '../Arrival/Arrival';
 import { useCard } from '../cardContext';
 import { directions } from '../direction';
 import { CARD_PADDING } from '../EventCard.styles';
 import MiniRuler from '../MiniRuler/MiniRuler';
-import { textWidth } from '../textWidth';
 import { PANEL_PADDING, useStyles } from './TimePanel.styles';
 
 interface TimePanelProps {
