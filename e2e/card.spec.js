@@ -144,9 +144,9 @@ test('an invitation has Join, clean notes and working links, and loads nothing',
 
 test('an overlap opens its own card', async ({ open }) => {
     const app = await show(open, 'clash');
-    await app.touch.tap(app.button('Lunch with Sam, 12:30 – 13:30'));
+    await app.touch.tap(app.button('Team lunch, 12:30 – 13:30'));
     await settle(app, 1500);
-    await expect(app.title).toHaveText('Lunch with Sam');
+    await expect(app.title).toHaveText('Team lunch');
     await expect(app.title).toBeFocused();
     await expect(app.button(/^Dentist/)).toBeVisible();
     await expect(app.button(/^Print check/)).toHaveCount(0);

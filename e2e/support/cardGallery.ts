@@ -14,7 +14,7 @@ const CALENDARS = [
     calendar('studio', 'Studio', '#1FD2F4'),
     calendar('home', 'Home', '#FF5C9A'),
     calendar('health', 'Health', '#FFBE3D'),
-    calendar('white', 'ann.example@a-rather-long-company-name.example.com', '#FFFFFF'),
+    calendar('white', 'front.desk@a-rather-long-company-name.example.com', '#FFFFFF'),
     calendar('black', 'Travel', '#000000'),
     calendar('holidays', 'Public holidays', '#2FBF71', false),
 ];
@@ -41,7 +41,7 @@ const crowd = [
     'Open space',
     'Mentoring hour',
     'Sprint planning for the documentation rewrite',
-    'Coffee with Sam',
+    'Coffee break',
     'Poster session',
 ];
 
@@ -87,7 +87,7 @@ const EVENTS = {
             location: '12 Harley Street, London W1G 9PG',
             alarms: before(5, 30, 120),
         },
-        { title: 'Lunch with Sam', calendarId: 'home', ...between('12:30', '13:30') },
+        { title: 'Team lunch', calendarId: 'home', ...between('12:30', '13:30') },
         { title: 'Print check', ...between('13:45', '15:00') },
     ],
     holiday: [

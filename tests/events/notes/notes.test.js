@@ -34,8 +34,8 @@ describe('HTML', () => {
         ],
         ['<div style="display:none">Hidden</div><img src="https://example.com/a.png">Seen', 'Seen'],
         [
-            '<b>Ask</b> Ann <ann@example.com> <https://example.com>',
-            'Ask Ann <ann@example.com> <https://example.com>',
+            '<b>Ask</b> Desk <desk@example.com> <https://example.com>',
+            'Ask Desk <desk@example.com> <https://example.com>',
         ],
     ])('%s', (source, text) => expect(shown(source)).toBe(text));
 
@@ -58,7 +58,7 @@ describe('HTML', () => {
 test.each([
     'if a<b and c>d then R&D wins',
     'Use the <b> tag, and write &amp; for &',
-    'Ann <ann@example.com>\n  indented <3',
+    'Desk <desk@example.com>\n  indented <3',
     'Agenda<https://example.com/agenda>',
 ])('plain text stays as typed: %s', (source) => expect(shown(source)).toBe(source));
 
@@ -71,7 +71,7 @@ test('the rules that invitations draw are left out', () => {
 test.each([
     ['See https://example.com/a_(b).', 'https://example.com/a_(b)', 'https://example.com/a_(b)'],
     ['at www.example.de!', 'www.example.de', 'https://www.example.de'],
-    ['<ann@example.com>', 'ann@example.com', 'mailto:ann@example.com'],
+    ['<desk@example.com>', 'desk@example.com', 'mailto:desk@example.com'],
     ['+12025550143,,123456#', '+12025550143,,123456#', 'tel:+12025550143,,123456%23'],
     ['+12025550143,,81#,,,,*65# US', '+12025550143,,81#,,,,*65#', 'tel:+12025550143,,81%23,,,,*65%23'],
     ['(US) +1 202-555-0143 PIN: 123 456#', '+1 202-555-0143 PIN: 123 456#', 'tel:+12025550143,,123456%23'],
