@@ -4,7 +4,7 @@ export const END_OF_FRAME = Symbol('end of frame');
 /** Work that is too long for one frame. It yields wherever it can pause. */
 export type Chore = Generator<void | typeof END_OF_FRAME, void>;
 
-const BUDGET_MS = 0.6;
+const BUDGET_MS = 0.5;
 
 /** Does one frame's share of a chore. Returns whether there is more. */
 export function advanceChore(chore: Chore): boolean {

@@ -30,13 +30,13 @@ interface OnScreen {
 /** What React says about the scene. */
 export const useOnScreen = create<OnScreen>(() => ({ heading: '', empty: false, spots: [] }));
 
-/** The view counts as still after this long, once no finger is down. */
-const STILL_MS = 100;
+/** The view counts as still this long after it last moved or a finger lifted, as one gesture often follows another. */
+const STILL_MS = 150;
 /** While it moves, labels are chosen again no more often than this. */
 const REPLAN_MS = 300;
 /** Above this many units a second, titles would be gone before they could be read. */
 const RUSHING = 24;
-const FACES_PER_FRAME = { moving: 2, still: 4 };
+const FACES_PER_FRAME = { moving: 1, still: 4 };
 
 let text = { textScale: 1, reserved: null as Box | null };
 let seen: (World & { text: typeof text; formats: unknown }) | undefined;
@@ -56,6 +56,7 @@ export function setLabelRoom(room: Partial<typeof text>): void {
 
 export function setFingerDown(down: boolean): void {
     fingerDown = down;
+    if (planned !== 'still') stillFor = 0;
     if (!down && planned !== 'still') requestFrame();
 }
 
@@ -95,7 +96,9 @@ function* describe(pace: 'moving' | 'still'): Chore {
     const scene = { view, camera, ticks, now, silhouettes, zone, formats, ...text };
     const { labels, room } = yield* planRuler(scene);
     yield* showLabels('ruler', labels, FACES_PER_FRAME[pace]);
-    if (pace === 'moving' && speed > RUSHING) return;
+    // A pinch or twist outdates a title's place at once, so titles wait for it to end.
+    const reframing = view.spanDays !== world.view.spanDays || view.yawDeg !== world.view.yawDeg;
+    if (pace === 'moving' && (speed > RUSHING || reframing)) return;
     const captions = yield* planCaptions(scene, room, pace === 'moving' ? shownCaptions() : []);
     yield* showLabels('captions', captions, FACES_PER_FRAME[pace]);
     if (pace === 'still') yield* clearFreeSlots(FACES_PER_FRAME.still);
@@ -125,7 +128,7 @@ export function refreshOnScreen(elapsedMs: number): boolean {
         planned = null;
     }
 
-    const pace = stillFor < STILL_MS || fingerDown ? 'moving' : 'still';
+    const pace = stillFor < STILL_MS || (fingerDown && planned !== 'still') ? 'moving' : 'still';
     if (
         pace === 'still'
             ? planned !== 'still'

@@ -3,19 +3,20 @@ import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { LabelSlot } from '@/runtime/labelSlots';
 import { noteRendered } from '@/runtime/onScreen';
-import { useStyles } from './SceneLabels.styles';
+import type { useStyles } from './SceneLabels.styles';
 
 /** Labels share the screen with the scene, so they follow the user's text size only this far. */
 export const MAX_TEXT_SCALE = 1.4;
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
-interface LabelTextProps {
+export interface LabelTextProps {
     slot: LabelSlot;
+    /** Handed down, so that each label need not follow the theme by itself. */
+    styles: ReturnType<typeof useStyles>;
 }
 
-export default function LabelText({ slot }: LabelTextProps) {
-    const styles = useStyles();
+export default function LabelText({ slot, styles }: LabelTextProps) {
     const face = useStore(slot.face);
     useLayoutEffect(() => noteRendered(slot, face), [slot, face]);
     if (!face) return null;

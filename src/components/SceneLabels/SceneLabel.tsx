@@ -1,25 +1,20 @@
 import { memo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { LabelSlot } from '@/runtime/labelSlots';
-import LabelText from './LabelText';
-import { slotStyle } from './SceneLabels.styles';
+
+import LabelText, { type LabelTextProps } from './LabelText';
 
 /** Hiding by position leaves one property to animate, and the cheapest. */
 const OFF_SCREEN = { x: -1000, y: 0 };
 
-interface SceneLabelProps {
-    slot: LabelSlot;
-}
-
-function SceneLabel({ slot }: SceneLabelProps) {
+function SceneLabel({ slot, styles }: LabelTextProps) {
     const { position } = slot;
     const placed = useAnimatedStyle(() => {
         const { x, y } = position.get() ?? OFF_SCREEN;
         return { transform: [{ translateX: x }, { translateY: y }] };
     });
     return (
-        <Animated.View style={[slotStyle, placed]}>
-            <LabelText slot={slot} />
+        <Animated.View style={[styles.slot, placed]}>
+            <LabelText slot={slot} styles={styles} />
         </Animated.View>
     );
 }

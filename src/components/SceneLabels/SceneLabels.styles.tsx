@@ -3,8 +3,6 @@ import { themed } from '@/state/appearance';
 import { DETAIL_LINE, LABEL_LINE } from '@/timeline/labels/label';
 import { palettes, radii, typefaces, typeSizes } from '@/Tokens';
 
-export const slotStyle = StyleSheet.create({ slot: { position: 'absolute', left: 0, top: 0 } }).slot;
-
 export const useStyles = themed((palette) => {
     const caption = { fontSize: typeSizes.caption, lineHeight: LABEL_LINE, fontFamily: typefaces.semibold };
     const fine = { fontSize: typeSizes.fine, lineHeight: DETAIL_LINE, fontFamily: typefaces.semibold };
@@ -16,6 +14,7 @@ export const useStyles = themed((palette) => {
     };
     return StyleSheet.create({
         layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
+        slot: { position: 'absolute', left: 0, top: 0 },
         label: { justifyContent: 'center' },
         left: { textAlign: 'left' },
         center: { textAlign: 'center' },

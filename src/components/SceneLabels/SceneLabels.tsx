@@ -19,7 +19,7 @@ export default function SceneLabels() {
     return (
         <Animated.View aria-hidden style={[styles.layer, fading]}>
             {slots.map((slot, index) => (
-                <SceneLabel key={index} slot={slot} />
+                <SceneLabel key={index} slot={slot} styles={styles} />
             ))}
         </Animated.View>
     );
