@@ -21,7 +21,7 @@ export const editorLimits = {
 export const LANE_COUNT = 4;
 export const MIN_CAPSULE_LENGTH = 0.4;
 export const MIN_TOUCH_TARGET = 44;
-export const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 350;
 export const MIN_RULER_SPACING = 64;
 export const RULER_STEPS = [
     15 * MINUTE,

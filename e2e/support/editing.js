@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { cameraFor, project } from '../../src/timeline/camera';
-import { centerLeadingWith, OPENING_YAW, xOf } from '../../src/timeline/view';
+import { centerLeadingWith } from '../../src/timeline/motion';
+import { OPENING_YAW, xOf } from '../../src/timeline/view';
 import { sizes } from '../../src/Tokens';
 
 const WHEEL_PIXELS_PER_DOUBLING = 400;
@@ -33,7 +34,10 @@ export function floorPoint(page, time, { leadingWith, spanDays = 1 }) {
         sceneTop: sizes.topBar,
         sceneBottom: height - sizes.tabBar,
     };
-    const view = { centerTime: centerLeadingWith(Date.parse(leadingWith), spanDays), spanDays };
+    const view = {
+        centerTime: centerLeadingWith(Date.parse(leadingWith), { spanDays, yawDeg: OPENING_YAW }),
+        spanDays,
+    };
     const { x, y } = project(cameraFor(OPENING_YAW, viewport), xOf(view, Date.parse(time)), 0, 0);
     return { x, y };
 }

@@ -7,7 +7,7 @@ import { pick, silhouettesOf, type Touch } from '@/timeline/silhouettes';
 import { timeAt } from '@/timeline/view';
 import type { EventRecord } from '@/types/Calendar';
 import { capsuleTitledAt } from './labelSlots';
-import { setFingerDown } from './onScreen';
+import { setTouching } from './onScreen';
 import { pressCapsule, releasePress } from './press';
 import { revealCapsule } from './reveal';
 import { coast, panBy, restingView, setView, stepDays, stopGlide } from './view';
@@ -54,11 +54,15 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
         .onBegin(({ x, y }) => {
             Object.assign(touch, newTouch({ x, y }));
             touch.stoppedGlide = stopGlide();
+            setTouching('pan', true);
             const hit = !touch.stoppedGlide && capsuleAt({ x, y });
             if (hit) pressCapsule(hit.capsule);
         })
         .onStart(releasePress)
-        .onFinalize(releasePress)
+        .onFinalize(() => {
+            releasePress();
+            setTouching('pan', false);
+        })
         .onUpdate(({ x, y, numberOfPointers }) => {
             // iOS may keep a pan going under a second finger.
             touch.twoFingers ||= numberOfPointers > 1;
@@ -82,8 +86,8 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
     // On Android these two go on after one finger lifts, with the focal point jumping to the other.
     const pinch = Gesture.Pinch()
         .runOnJS(true)
-        .onBegin(() => setFingerDown(true))
-        .onFinalize(() => setFingerDown(false))
+        .onBegin(() => setTouching('pinch', true))
+        .onFinalize(() => setTouching('pinch', false))
         .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
             if (numberOfPointers < 2 || !(scaleChange > 0)) return;
             touch.twoFingers = true;

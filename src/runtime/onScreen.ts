@@ -43,7 +43,8 @@ let seen: (World & { text: typeof text; formats: unknown }) | undefined;
 let stillFor = Infinity;
 let plannedFor = Infinity;
 let speed = 0;
-let fingerDown = false;
+/** The gestures that have a finger. */
+const touching = new Set<string>();
 /** What the last chore was started for. Any change clears it. */
 let planned: 'moving' | 'still' | null = null;
 let chore: Chore | null = null;
@@ -54,8 +55,9 @@ export function setLabelRoom(room: Partial<typeof text>): void {
     wake();
 }
 
-export function setFingerDown(down: boolean): void {
-    fingerDown = down;
+export function setTouching(gesture: string, down: boolean): void {
+    if (down) touching.add(gesture);
+    else touching.delete(gesture);
     if (planned !== 'still') stillFor = 0;
     if (!down && planned !== 'still') requestFrame();
 }
@@ -128,6 +130,7 @@ export function refreshOnScreen(elapsedMs: number): boolean {
         planned = null;
     }
 
+    const fingerDown = touching.size > 0;
     const pace = stillFor < STILL_MS || (fingerDown && planned !== 'still') ? 'moving' : 'still';
     if (
         pace === 'still'

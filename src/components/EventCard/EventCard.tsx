@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { styles } from './EventCard.styles';
 import { rehearseWording } from './standby';
 import { pageOf } from './subject';
 import { useCardMotion } from './useCardMotion';
+import { useLingering } from './useLingering';
 
 interface EventCardProps {
     onEdit: (event: EventRecord) => void;
@@ -28,8 +29,7 @@ interface EventCardProps {
 /** Mounted once over the scene. It shows whatever is selected, and moves with the break-open's progress. */
 export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) {
     const { subject, phase } = useSelection();
-    // Emptying the closed card can wait, so it stays out of the frame in which the capsule lands.
-    const lastSubject = useDeferredValue(subject);
+    const shown = useLingering(subject);
     const editorOpen = useEditorPresence(({ open }) => open);
     const active = phase === 'opening' || phase === 'open';
 
@@ -87,7 +87,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
                 <View collapsable={false} style={StyleSheet.absoluteFill} />
             </GestureDetector>
             <CardContext value={services}>
-                <CardFrame subject={subject ?? lastSubject} maxHeight={bottom - top} />
+                <CardFrame subject={shown} maxHeight={bottom - top} />
             </CardContext>
         </View>
     );

@@ -1,10 +1,10 @@
 import { Gesture } from 'react-native-gesture-handler';
+import { DOUBLE_TAP_MS } from '@/Limits';
 import { cardProgress, closeReveal, releaseReveal, scrubReveal } from '@/runtime/reveal';
 import { CARD_ENTRY } from '@/timeline/stage';
 import { progressOfSlide, type CardGeometry } from './cardPose';
 import type { CardMotionValues } from './useCardMotion';
 
-const DOUBLE_TAP_MS = 350;
 const SLOP = 8;
 /** From here on the unrolling card looks settled, so a finger can take it over. */
 const GRIP_PROGRESS = 0.93;

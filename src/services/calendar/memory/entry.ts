@@ -71,6 +71,19 @@ export function occurrenceAt(entry: Entry, series: Series, slot: number, zone: Z
     return recordOf(entry.id, entry.details, span, { recurring: true, recurrence });
 }
 
+const expansions = new WeakMap<Entry, { from: number; to: number; starts: number[] }>();
+const EXPANDED_BEYOND = 45 * DAY;
+
+/** Expanding a rule is slow and a pan asks again and again, so each series is expanded well beyond the request. */
+function startsNear(entry: Entry, series: Series, from: number, to: number): number[] {
+    let known = expansions.get(entry);
+    if (!known || from < known.from || to > known.to) {
+        const wide = { from: from - EXPANDED_BEYOND, to: to + EXPANDED_BEYOND };
+        expansions.set(entry, (known = { ...wide, starts: startsBetween(series, wide.from, wide.to) }));
+    }
+    return known.starts.filter((start) => start >= from && start <= to);
+}
+
 export function occurrencesIn(entries: Entry[], range: TimeRange, zone: Zone): EventRecord[] {
     const inRange = within(range, zone);
     const records: EventRecord[] = [];
@@ -81,7 +94,12 @@ export function occurrencesIn(entries: Entry[], range: TimeRange, zone: Zone): E
             continue;
         }
         const { span, exceptions } = entry;
-        const regular = startsBetween(series, range.start - (span.end - span.start) - DAY, range.end + DAY);
+        const regular = startsNear(
+            entry,
+            series,
+            range.start - (span.end - span.start) - DAY,
+            range.end + DAY,
+        );
         for (const slot of new Set([...regular, ...Object.keys(exceptions).map(Number)])) {
             if (!inRange(exceptions[slot]?.span ?? movedTo(span, slot))) continue;
             const record = occurrenceAt(entry, series, slot, zone);
