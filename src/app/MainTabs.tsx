@@ -13,7 +13,8 @@ import TimelineScreen from './TimelineScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-// The GL context dies on Android when its tab is detached, and on iOS when it is hidden instead.
+// The GL context dies on Android when its tab is detached, and on iOS when it is hidden instead. Android may
+// still lose it when the tabs change order; the scene then mounts a new Canvas.
 const DETACH_INACTIVE = Platform.OS === 'ios';
 
 function TabLayer({ children }: { children: ReactNode }) {

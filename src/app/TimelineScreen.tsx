@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BehindCard from '@/components/BehindCard/BehindCard';
 import EventCard from '@/components/EventCard/EventCard';
+import SceneHost from '@/components/SceneHost/SceneHost';
 import TimelineBanner from '@/components/TimelineBanner/TimelineBanner';
 import TimelineBar from '@/components/TimelineBar/TimelineBar';
 import TimelineSurface from '@/components/TimelineSurface/TimelineSurface';
@@ -27,7 +28,11 @@ export default function TimelineScreen() {
     return (
         <View collapsable={false} style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().sky }]}>
             <BehindCard>
-                <TimelineSurface onHoldTime={createNear} onHoldEvent={showMenu} />
+                <SceneHost>
+                    {(canvas) => (
+                        <TimelineSurface canvas={canvas} onHoldTime={createNear} onHoldEvent={showMenu} />
+                    )}
+                </SceneHost>
                 <TimelineBar onAdd={() => create(suggestedStart(restingView(), Date.now(), zone))} />
                 <TimelineBanner />
             </BehindCard>

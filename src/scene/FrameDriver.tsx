@@ -1,7 +1,10 @@
 import { useThree } from '@react-three/fiber/native';
 import { useEffect } from 'react';
 import { drawWith } from '@/runtime/frame';
+import { openings } from '@/runtime/reveal';
 import { usePalette } from '@/state/appearance';
+import { isStill } from '@/timeline/opening';
+import { keepQueueShort } from './backPressure';
 import { updateSceneUniforms } from './uniforms';
 
 export interface FrameDriverProps {
@@ -29,6 +32,7 @@ export default function FrameDriver({ onFailure, onContextLost }: FrameDriverPro
             drawWith(() => {
                 if (isDead(renderer.getContext())) return onContextLost();
                 try {
+                    keepQueueShort(renderer.getContext(), openings.every(isStill));
                     updateSceneUniforms(isDark);
                     advance(0);
                 } catch {

@@ -20,7 +20,7 @@ test('a scene that cannot start gives a message, and a retry that works', () => 
     TimelineScene.mockImplementation(() => {
         throw new Error('No GL');
     });
-    render(<SceneHost />);
+    render(<SceneHost>{(canvas) => canvas}</SceneHost>);
     expect(screen.getByText(/could not be drawn/)).toBeTruthy();
 
     TimelineScene.mockImplementation(WorkingScene);
@@ -30,7 +30,7 @@ test('a scene that cannot start gives a message, and a retry that works', () => 
 });
 
 test('a dead GL context gets a new Canvas, with no message', () => {
-    render(<SceneHost />);
+    render(<SceneHost>{(canvas) => canvas}</SceneHost>);
     act(() => TimelineScene.mock.lastCall[0].onContextLost());
     expect(mounted).toHaveBeenCalledTimes(2);
     expect(screen.queryByText(/could not be drawn/)).toBeNull();

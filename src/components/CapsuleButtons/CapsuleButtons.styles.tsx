@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
         width: MIN_TOUCH_TARGET,
         height: MIN_TOUCH_TARGET,
         borderRadius: MIN_TOUCH_TARGET / 2,
-        pointerEvents: 'none',
+        // Fingers pass through either way, but with 'none' TalkBack could not find it by touch.
+        pointerEvents: 'box-none',
     },
 });

@@ -1,12 +1,17 @@
-import { Component } from 'react';
+import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 import BodyText from '@/components/BodyText/BodyText';
 import PillButton from '@/components/PillButton/PillButton';
 import SceneCanvas from './SceneCanvas';
 import { styles } from './SceneHost.styles';
 
+interface SceneHostProps {
+    /** Puts the canvas under its gestures. A failure replaces those too, or they would take the button's taps. */
+    children: (canvas: ReactNode) => ReactNode;
+}
+
 /** Holds the 3D scene, and offers a retry if it cannot start or throws. Only a class can catch a render error. */
-export default class SceneHost extends Component<object, { failed: boolean; canvas: number }> {
+export default class SceneHost extends Component<SceneHostProps, { failed: boolean; canvas: number }> {
     state = { failed: false, canvas: 0 };
 
     static getDerivedStateFromError() {
@@ -28,8 +33,8 @@ export default class SceneHost extends Component<object, { failed: boolean; canv
                 </View>
             );
         }
-        return (
-            <SceneCanvas key={this.state.canvas} onFailure={this.fail} onContextLost={this.replaceCanvas} />
+        return this.props.children(
+            <SceneCanvas key={this.state.canvas} onFailure={this.fail} onContextLost={this.replaceCanvas} />,
         );
     }
 }

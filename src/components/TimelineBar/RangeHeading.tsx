@@ -12,12 +12,12 @@ const TAKEN_WIDTH = 164;
 const TYPICAL_SHARE = 0.92;
 /** A screen reader takes the swipe for itself, so the heading offers the same steps. */
 const DAY_ACTIONS = [
-    { name: 'increment', label: 'Next day' },
-    { name: 'decrement', label: 'Previous day' },
+    { name: 'nextDay', label: 'Next day' },
+    { name: 'previousDay', label: 'Previous day' },
 ];
 
 const stepByAction = ({ nativeEvent }: AccessibilityActionEvent) =>
-    stepDays(nativeEvent.actionName === 'increment' ? 1 : -1);
+    stepDays(nativeEvent.actionName === 'nextDay' ? 1 : -1);
 
 /** By itself, as it changes during a pan and the rest of the bar does not. */
 export default function RangeHeading() {

@@ -1,18 +1,22 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import CapsuleButtons from '@/components/CapsuleButtons/CapsuleButtons';
 import { useTabBarHeight } from '@/components/FloatingTabs/useTabBarHeight';
-import SceneHost from '@/components/SceneHost/SceneHost';
+
 import SceneLabels from '@/components/SceneLabels/SceneLabels';
 import { timelineGestures, type PressHandlers } from '@/runtime/gestures';
 import { useMouse } from '@/runtime/useMouse';
 import { setViewport } from '@/runtime/view';
 import { sizes } from '@/Tokens';
 
+interface TimelineSurfaceProps extends PressHandlers {
+    canvas: ReactNode;
+}
+
 /** The scene with its labels, under the gestures that move it. */
-export default function TimelineSurface({ onHoldTime, onHoldEvent }: PressHandlers) {
+export default function TimelineSurface({ canvas, onHoldTime, onHoldEvent }: TimelineSurfaceProps) {
     const surface = useRef<View>(null);
     const gestures = useMemo(() => timelineGestures({ onHoldTime, onHoldEvent }), [onHoldTime, onHoldEvent]);
     useMouse(surface);
@@ -40,7 +44,7 @@ export default function TimelineSurface({ onHoldTime, onHoldEvent }: PressHandle
                 style={StyleSheet.absoluteFill}
                 onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
             >
-                <SceneHost />
+                {canvas}
                 <SceneLabels />
                 <CapsuleButtons />
             </View>
