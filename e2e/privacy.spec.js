@@ -39,7 +39,7 @@ test('acceptance check 12: five minutes of every feature send, log and store not
     const tap = async (target) => {
         await target.scrollIntoViewIfNeeded();
         await touch.tap(target);
-        await settle(app, 900);
+        await settle(app, 1400);
     };
     const press = (name) => tap(button(page, name).last());
     const choose = (role, name) => tap(page.getByRole(role, { name }).last());

@@ -147,3 +147,21 @@ test('every event of a conference day can be opened by touch', async ({ open }) 
         new Set(calendar.events.map(({ title }) => title ?? '(No title)')),
     );
 });
+
+test('without GL there is a message, and Try again starts the scene once GL is back', async ({ open }) => {
+    const app = await ready(await open({ calendar: calendarOf([]) }));
+    await app.page.addInitScript(() => {
+        globalThis.workingGl = HTMLCanvasElement.prototype.getContext;
+        HTMLCanvasElement.prototype.getContext = () => null;
+    });
+    await app.clock.resume();
+    await app.page.reload();
+    await expect(app.page.getByText('The 3D view could not be drawn')).toBeVisible();
+    expect(app.violations.splice(0).filter((violation) => !violation.includes('WebGL'))).toEqual([]);
+
+    await app.page.evaluate(() => void (HTMLCanvasElement.prototype.getContext = globalThis.workingGl));
+    await app.touch.tap(app.page.getByRole('button', { name: 'Try again' }));
+    await ready(app);
+    await expect(app.page.getByText('The 3D view could not be drawn')).toHaveCount(0);
+    expect(await labelTexts(app.page, 'time')).toContain('12:00');
+});

@@ -62,6 +62,10 @@ test('React commits nothing at rest, nor in a frame that only moves things', asy
         globalThis.rewrites = 0;
         const watched = { subtree: true, childList: true, characterData: true };
         new MutationObserver(() => globalThis.rewrites++).observe(document.body, watched);
+        // A title that takes another place keeps its text, but gets a new width, alignment or leader.
+        new MutationObserver((changes) => {
+            globalThis.rewrites += changes.some(({ target }) => target.closest('[data-testid$=-label]'));
+        }).observe(document.body, { subtree: true, attributes: true });
     });
     const rewrites = () => page.evaluate(() => globalThis.rewrites);
     const commitsWhenOnlyMoving = [];

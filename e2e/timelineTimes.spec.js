@@ -31,8 +31,8 @@ test('an all-day event west of Greenwich stands on its own date only', async ({ 
 });
 
 for (const { now, days, changing, hours } of [
-    { now: '2027-03-25T00:00Z', days: [26, 27, 28, 29, 30], changing: 28, hours: 23 },
-    { now: '2027-10-28T00:00Z', days: [29, 30, 31, 1, 2], changing: 31, hours: 25 },
+    { now: '2027-03-26T11:00Z', days: [26, 27, 28, 29, 30], changing: 28, hours: 23 },
+    { now: '2027-10-29T11:00Z', days: [29, 30, 31, 1, 2], changing: 31, hours: 25 },
 ]) {
     test(`across a clock change each date shows once, and one day is ${hours} hours long`, async ({
         open,

@@ -6,7 +6,7 @@ import { useOwnWrites } from '@/state/selection';
 import { advanceCardPlace } from './cardPlace';
 import { followOpenEvents } from './followOpenEvent';
 import { runFrames, wake } from './frameLoop';
-import { refreshOnScreen } from './onScreen';
+import { refreshOverlay } from './overlay';
 import { advancePress } from './press';
 import { advanceReveal, revealForm, settleReveal } from './reveal';
 import { advanceView } from './view';
@@ -41,7 +41,7 @@ function frame(elapsedMs: number, woken: boolean): boolean {
         ambient.phase = (ambient.phase + (elapsedMs / AMBIENT_PERIOD_MS) * 2 * Math.PI) % (2 * Math.PI);
     if (woken) draw?.();
     if (gliding || revealing || giving || makingRoom || alive) wake();
-    return refreshOnScreen(elapsedMs);
+    return refreshOverlay(elapsedMs);
 }
 
 /** Runs the timeline until the returned function is called. Nothing is drawn outside that time. */

@@ -7,7 +7,7 @@ import { pick, silhouettesOf, type Touch } from '@/timeline/silhouettes';
 import { timeAt } from '@/timeline/view';
 import type { EventRecord } from '@/types/Calendar';
 import { capsuleTitledAt } from './labelSlots';
-import { setTouching } from './onScreen';
+import { setTouching } from './overlay';
 import { pressCapsule, releasePress } from './press';
 import { revealCapsule } from './reveal';
 import { coast, panBy, restingView, setView, stepDays, stopGlide } from './view';

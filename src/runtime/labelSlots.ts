@@ -21,6 +21,9 @@ export interface LabelSlot {
 
 export type LabelGroup = 'ruler' | 'captions';
 
+/** A commit has a fixed cost of about one label, so a few share it, and still leave most of the frame free. */
+const FACES_PER_FRAME = 6;
+
 export const useLabelSlots = create<{ slots: LabelSlot[] }>(() => ({ slots: [] }));
 
 /** The slots in use, most important first. */
@@ -52,10 +55,11 @@ export function moveLabels(): void {
     }
 }
 
-function freeSlot(): LabelSlot {
+/** Best of all is one that still holds the wanted text. */
+function freeSlot(wanted: LabelFace): LabelSlot {
     const { slots } = useLabelSlots.getState();
-    const free = slots.find(({ label }) => !label);
-    if (free) return free;
+    const free = slots.filter(({ label }) => !label);
+    if (free.length > 0) return free.find(({ face }) => face.getState()?.text === wanted.text) ?? free[0];
     const face = createStore<LabelFace | null>(() => null);
     const slot = { face, position: makeMutable<Point | null>(null), label: null, rendered: null, box: null };
     useLabelSlots.setState({ slots: [...slots, slot] });
@@ -63,7 +67,7 @@ function freeSlot(): LabelSlot {
 }
 
 /** Puts a plan on screen. Text that has to change does so a few labels a frame, each keeping its old text till then. */
-export function* showLabels(group: LabelGroup, labels: Label[], facesPerFrame: number): Chore {
+export function* showLabels(group: LabelGroup, labels: Label[]): Chore {
     const planned = new Map(labels.map((label) => [label.id, label]));
     const kept = new Map<string, LabelSlot>();
     for (const slot of groups[group]) {
@@ -76,20 +80,20 @@ export function* showLabels(group: LabelGroup, labels: Label[], facesPerFrame: n
 
     const changed = labels.filter((label) => kept.get(label.id)?.label !== label);
     for (const [index, label] of changed.entries()) {
-        if (index % facesPerFrame === 0) yield END_OF_FRAME;
-        const slot = kept.get(label.id) ?? freeSlot();
+        if (index % FACES_PER_FRAME === 0) yield END_OF_FRAME;
+        const slot = kept.get(label.id) ?? freeSlot(label.face);
         if (!slot.label) groups[group].push(slot);
         slot.label = label;
-        slot.face.setState(label.face, true);
+        if (!sameFace(label.face, slot.face.getState())) slot.face.setState(label.face, true);
     }
     if (changed.length > 0) yield END_OF_FRAME;
 }
 
 /** A free slot keeps its last text, out of sight, until there is time to clear it. */
-export function* clearFreeSlots(facesPerFrame: number): Chore {
+export function* clearFreeSlots(): Chore {
     const stale = useLabelSlots.getState().slots.filter(({ label, face }) => !label && face.getState());
     for (const [index, { face }] of stale.entries()) {
-        if (index % facesPerFrame === 0) yield END_OF_FRAME;
+        if (index % FACES_PER_FRAME === 0) yield END_OF_FRAME;
         face.setState(null, true);
     }
 }

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { LabelSlot } from '@/runtime/labelSlots';
-import { noteRendered } from '@/runtime/onScreen';
+import { noteRendered } from '@/runtime/overlay';
 import type { useStyles } from './SceneLabels.styles';
 
 /** Labels share the screen with the scene, so they follow the user's text size only this far. */

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLabelSlots } from '@/runtime/labelSlots';
-import { setLabelRoom } from '@/runtime/onScreen';
+import { setLabelRoom } from '@/runtime/overlay';
 import { labelOpacity } from '@/runtime/reveal';
 import { MAX_TEXT_SCALE } from './LabelText';
 import SceneLabel from './SceneLabel';

@@ -36,7 +36,8 @@ export interface Label {
 export const LABEL_LINE = 16;
 export const DETAIL_LINE = 14;
 
-export const sameFace = (a: LabelFace, b: LabelFace): boolean => JSON.stringify(a) === JSON.stringify(b);
+export const sameFace = (a: LabelFace, b: LabelFace | null): boolean =>
+    JSON.stringify(a) === JSON.stringify(b);
 
 export const boxesMeet = (a: Box, b: Box, gap = 0): boolean =>
     a.x < b.x + b.width + gap &&
