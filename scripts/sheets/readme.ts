@@ -48,8 +48,8 @@ async function stills(launch: Launch) {
     const pictures = [];
     for (const colorScheme of ['dark', 'light'] as const) {
         const app = await sample(launch, { colorScheme, deviceScaleFactor: 1.5 });
-        if (colorScheme === 'dark') await steer(app, { spanDays: 4 });
-        pictures.push(await photograph(app));
+        if (colorScheme === 'dark') await steer(app, { spanDays: 2 });
+        pictures.push(await photograph(app, 600));
         if (colorScheme === 'light') {
             await tapNextEvent(app);
             pictures.push(await photograph(app, 1000));
