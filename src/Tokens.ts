@@ -17,6 +17,7 @@ const dark = {
     sceneText: '#FFFFFF',
     rulerText: '#C4C8F7',
     sceneChip: 'rgba(9, 11, 48, 0.82)',
+    sceneHaze: 'rgba(13, 14, 66, 0.5)',
     sceneControl: 'rgba(255, 255, 255, 0.16)',
 };
 
@@ -40,6 +41,7 @@ const light: Palette = {
     sceneText: '#1A1550',
     rulerText: '#221C66',
     sceneChip: 'rgba(255, 255, 255, 0.85)',
+    sceneHaze: 'rgba(236, 234, 255, 0.22)',
     sceneControl: 'rgba(255, 255, 255, 0.66)',
 };
 

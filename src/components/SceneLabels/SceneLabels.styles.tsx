@@ -6,19 +6,20 @@ import { palettes, radii, typefaces, typeSizes } from '@/Tokens';
 export const useStyles = themed((palette) => {
     const caption = { fontSize: typeSizes.caption, lineHeight: LABEL_LINE, fontFamily: typefaces.semibold };
     const fine = { fontSize: typeSizes.fine, lineHeight: DETAIL_LINE, fontFamily: typefaces.semibold };
-    // Lifts a title off the ribs behind it.
+    // A soft patch that keeps a title readable over the ribs behind it.
     const halo = {
-        textShadowColor: palette.sceneChip,
-        textShadowRadius: 4,
-        textShadowOffset: { width: 0, height: 0 },
-    };
+        maxWidth: '100%',
+        borderRadius: 4,
+        backgroundColor: palette.sceneHaze,
+        boxShadow: `0 0 5px 3px ${palette.sceneHaze}`,
+    } as const;
     return StyleSheet.create({
         layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
         slot: { position: 'absolute', left: 0, top: 0 },
         label: { justifyContent: 'center' },
-        left: { textAlign: 'left' },
-        center: { textAlign: 'center' },
-        right: { textAlign: 'right' },
+        left: { alignSelf: 'flex-start' },
+        center: { alignSelf: 'center' },
+        right: { alignSelf: 'flex-end' },
         nowPill: { borderRadius: radii.pill, backgroundColor: palette.accent },
         datePill: { borderRadius: radii.pill, backgroundColor: palette.sceneChip },
         time: { ...caption, fontFamily: typefaces.regular, color: palette.rulerText },
