@@ -6,7 +6,7 @@ import { useOwnWrites } from '@/state/selection';
 import { advanceCardPlace } from './cardPlace';
 import { followOpenEvents } from './followOpenEvent';
 import { runFrames, wake } from './frameLoop';
-import { refreshOverlay } from './overlay';
+import { forgetTouches, refreshOverlay } from './overlay';
 import { advancePress } from './press';
 import { advanceReveal, revealForm, settleReveal } from './reveal';
 import { advanceView } from './view';
@@ -54,7 +54,7 @@ export function runTimeline(): () => void {
 
     return () => {
         stops.forEach((stop) => stop());
-
+        forgetTouches();
         settleReveal();
     };
 }

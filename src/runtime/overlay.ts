@@ -38,6 +38,9 @@ export function setTouching(gesture: string, down: boolean): void {
     requestFrame();
 }
 
+/** For when the timeline stops, as a gesture that was cut short may never report its end. */
+export const forgetTouches = (): void => touching.clear();
+
 /** A slot's new text is on screen, so it can be put in its place. */
 export function noteRendered(slot: LabelSlot, face: LabelFace | null): void {
     slot.rendered = face;

@@ -21,11 +21,10 @@ function returnToNowAfterAbsence(): () => void {
     });
 }
 
-/** Runs the timeline while it can be seen, and says whether that is now. iOS freezes on GL calls from an inactive app. */
-export function useTimelineRunning(screenFocused: boolean): boolean {
+/** Runs the timeline while it can be seen. iOS freezes on GL calls from an inactive app. */
+export function useTimelineRunning(screenFocused: boolean): void {
     const running = useSyncExternalStore(onAppActivity, isAppActive) && screenFocused;
     useEffect(followCalendar, []);
     useEffect(returnToNowAfterAbsence, []);
     useEffect(() => (running ? runTimeline() : undefined), [running]);
-    return running;
 }

@@ -1,5 +1,4 @@
 import type { Capsule } from './capsule';
-import type { Touch } from './silhouettes';
 
 export type RevealForm = 'shatter' | 'scale' | 'fade';
 
@@ -9,7 +8,7 @@ export interface Opening {
     /** Decides how it breaks. */
     seed: number;
     /** As on the capsule: 0 to 1 along its axis, and -1 to 1 across. */
-    touch: { along: number; across: Touch['across'] };
+    touch: { along: number; across: number };
     progress: number;
     /** 'hurrying' closes faster, to make way for another. 'held' is under a finger. */
     course: 'opening' | 'held' | 'closing' | 'hurrying' | 'scattering';

@@ -178,5 +178,6 @@ test('a screen reader is sent to the title, and finds nothing once the card has 
     act(() => closeReveal());
     finishMotion();
     expect(screen.queryByTestId('event-card')).toBeNull();
+    act(() => jest.advanceTimersByTime(500));
     expect(screen.getByTestId('event-card', { includeHiddenElements: true })).not.toHaveTextContent(/Design/);
 });

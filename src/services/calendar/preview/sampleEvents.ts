@@ -8,7 +8,7 @@ export const sampleCalendars: CalendarRef[] = [
     { id: 'home', title: 'Home', color: '#FF5C9A', writable: true, source: 'Sample' },
     { id: 'work', title: 'Work', color: '#1FD2F4', writable: true, source: 'Sample' },
     { id: 'health', title: 'Health', color: '#FFBE3D', writable: true, source: 'Sample' },
-    { id: 'town', title: 'Around town', color: '#1FD2F4', writable: false, source: 'Subscribed' },
+    { id: 'town', title: 'Around town', color: '#5BE39A', writable: false, source: 'Subscribed' },
 ];
 
 /** A Sunday. Every event and id is worked out from it, so a date has the same events on every visit. */
