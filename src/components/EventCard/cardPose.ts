@@ -51,16 +51,16 @@ export function brake(ms: number, from: number, to: number): number {
 function shatterPose(ms: number, { width, height, headingHeight, toCore }: CardGeometry): CardPose {
     'worklet';
     const pillHeight = Math.min(height, Math.max(PILL.minHeight, Math.min(PILL.maxHeight, headingHeight)));
-    const scale = 0.14 + 0.72 * beat(ms, ENTRY_MS, 400) + 0.14 * beat(ms, 370, 540);
-    const drop = 0.75 * beat(ms, ENTRY_MS, 415) + 0.25 * brake(ms, 350, 560);
+    const scale = 0.14 + 0.72 * beat(ms, ENTRY_MS, 378) + 0.14 * beat(ms, 370, 540);
+    const drop = 0.75 * beat(ms, ENTRY_MS, 400) + 0.25 * brake(ms, 350, 560);
     return {
         opacity: beat(ms, ENTRY_MS, 322),
         scale,
         translateY: (toCore - (pillHeight * scale) / 2) * (1 - drop),
-        narrowed: Math.max(0, (width - PILL.width) / 2) * (1 - beat(ms, 325, 388)),
+        narrowed: Math.max(0, (width - PILL.width) / 2) * (1 - beat(ms, 318, 368)),
         rolledUp: (height - pillHeight) * (1 - beat(ms, 400, 560) * 0.55 - brake(ms, 480, 790) * 0.45),
         roundness: 1 - beat(ms, 410, 620),
-        heat: 1 - beat(ms, 340, 398),
+        heat: 1 - beat(ms, 330, 380),
         outline: 1 - beat(ms, 560, 830),
         ms,
     };

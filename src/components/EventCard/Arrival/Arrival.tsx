@@ -5,7 +5,8 @@ import { brake } from '../cardPose';
 
 /** When each block appears, in milliseconds of the break-open, and from how many points below. */
 const BLOCKS = {
-    heading: { from: 372, to: 400, rise: 0 },
+    // The last frame before 400 ms must have it, however the frames fall.
+    heading: { from: 354, to: 376, rise: 0 },
     corner: { from: 470, to: 620, rise: 0 },
     time: { from: 440, to: 640, rise: 12 },
     places: { from: 490, to: 690, rise: 12 },
