@@ -2,7 +2,7 @@ import { keyOf } from '@/events/occurrence';
 import { calendarStore } from '@/services/calendar/calendarStore';
 import { useAgenda } from '@/state/agenda';
 import { showNotice } from '@/state/notice';
-import { useOwnWrites } from '@/state/selection';
+import { eventOf, useOwnWrites } from '@/state/selection';
 import type { Layout } from '@/timeline/layout';
 import { isLeaving } from '@/timeline/opening';
 import type { EventRecord } from '@/types/Calendar';
@@ -12,9 +12,6 @@ import { openings, rehome, scatterReveal, type Reveal } from './reveal';
 import { world } from './world';
 
 let followed: Layout | undefined;
-
-const eventOf = ({ subject }: Reveal): EventRecord | null =>
-    subject.kind === 'event' ? subject.event : subject.picked;
 
 function lose(reveal: Reveal) {
     if (!isLeaving(reveal)) return scatterReveal();
@@ -46,7 +43,7 @@ async function followEvent(reveal: Reveal, event: EventRecord) {
     const { schedule } = world.layout;
     const current = await currentFormOf(event, reveal.edited);
     const overtaken =
-        schedule !== world.layout.schedule || eventOf(reveal) !== event || !openings.includes(reveal);
+        schedule !== world.layout.schedule || eventOf(reveal.subject) !== event || !openings.includes(reveal);
     if (overtaken) return;
     if (current) return rehome(reveal, homeOf(current), current);
     if (!isLeaving(reveal)) showNotice('Event was removed');
@@ -62,7 +59,7 @@ export function followOpenEvents(): void {
 
     for (const reveal of openings.filter(({ course }) => course !== 'scattering')) {
         const capsule = layout.byKey.get(reveal.capsule.key);
-        const event = eventOf(reveal);
+        const event = eventOf(reveal.subject);
         if (capsule) reveal.capsule = capsule;
         if (!reloaded) continue;
         if (event) void followEvent(reveal, event);

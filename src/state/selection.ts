@@ -5,6 +5,10 @@ export type Subject =
     | { kind: 'event'; event: EventRecord }
     | { kind: 'overflow'; events: EventRecord[]; picked: EventRecord | null };
 
+/** Null for the list of a "+N" capsule. */
+export const eventOf = (subject: Subject | null): EventRecord | null =>
+    subject?.kind === 'event' ? subject.event : (subject?.picked ?? null);
+
 export interface Selection {
     /** What the card shows. It stays while the card closes. */
     subject: Subject | null;

@@ -1,10 +1,9 @@
 import { closeReveal, revealEvent } from '@/runtime/reveal';
 import { openInMaps, openLink } from '@/services/links';
 import { showNotice } from '@/state/notice';
-import { pickFromOverflow, useSelection } from '@/state/selection';
+import { eventOf, pickFromOverflow, useSelection } from '@/state/selection';
 import type { EventRecord } from '@/types/Calendar';
 import type { CardCommand } from './cardContext';
-import { eventOf } from './subject';
 
 type EventHandlers = Record<'edit' | 'copy' | 'delete', (event: EventRecord) => void>;
 

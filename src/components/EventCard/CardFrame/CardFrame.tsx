@@ -2,13 +2,12 @@ import { memo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colorOf } from '@/events/eventFacts';
 import { useAgenda } from '@/state/agenda';
-import type { Subject } from '@/state/selection';
+import { eventOf, type Subject } from '@/state/selection';
 import { OVERFLOW_COLOR } from '@/Tokens';
 import { useCard } from '../cardContext';
 import CardSurface from '../CardSurface/CardSurface';
 import EventDetails from '../EventDetails/EventDetails';
 import OverflowList from '../OverflowList/OverflowList';
-import { eventOf } from '../subject';
 import { styles } from './CardFrame.styles';
 
 interface CardFrameProps {
