@@ -24,21 +24,10 @@ const FRAMEWORK_IMPORTS = {
 };
 
 const NOT_IN_HERMES = "The phone's JavaScript engine does not have it.";
-const MISSING_GLOBALS = ['FinalizationRegistry', 'Float16Array', 'Iterator', 'Temporal'];
-const MISSING_MEMBERS = [
-    ...['toSorted', 'groupBy', 'fromAsync', 'formatRange', 'formatRangeToParts'].map((property) => ({
-        property,
-    })),
-    ...[
-        'DisplayNames',
-        'DurationFormat',
-        'ListFormat',
-        'Locale',
-        'PluralRules',
-        'RelativeTimeFormat',
-        'Segmenter',
-    ].map((property) => ({ object: 'Intl', property })),
-];
+const { globalThis: MISSING_GLOBALS, ...missingByOwner } = require('./tests/support/hermesLacks.json');
+const MISSING_MEMBERS = Object.entries(missingByOwner).flatMap(([object, names]) =>
+    names.map((property) => (object.endsWith('.prototype') ? { property } : { object, property })),
+);
 const ITERATOR_HELPER =
     'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
     '[object.callee.object.name!="Object"]' +

@@ -1,6 +1,6 @@
+const { getDefaultConfig } = require('expo/metro-config');
 const { mkdirSync } = require('node:fs');
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 const threeModule = path.join(__dirname, 'node_modules/three/build/three.module.js');

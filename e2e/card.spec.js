@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from './support/fixtures';
 import { cardOf, enlargeText, openCard, settle } from './support/card';
 import { openingOf } from './support/cardGallery';
+import { expect, test } from './support/fixtures';
 
 const SMALL = { width: 320, height: 568 };
 const ABOVE_CARD = { x: 195, y: 120 };

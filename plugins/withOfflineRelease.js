@@ -1,5 +1,5 @@
-const path = require('node:path');
 const { withDangerousMod, XML } = require('expo/config-plugins');
+const path = require('node:path');
 
 const DEVELOPMENT_ONLY = ['INTERNET', 'ACCESS_NETWORK_STATE', 'SYSTEM_ALERT_WINDOW'];
 

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { SHELL } from '../src/timeline/shellFormat';
+import { SHELL } from '../src/timeline/breakOpen/shellFormat';
 import { ROOT } from './lib/project';
 import { bakePattern } from './shells/bake';
 

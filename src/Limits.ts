@@ -22,6 +22,7 @@ export const LANE_COUNT = 4;
 export const MIN_CAPSULE_LENGTH = 0.4;
 export const MIN_TOUCH_TARGET = 44;
 export const DOUBLE_TAP_MS = 350;
+export const WHEEL_PIXELS_PER_DOUBLING = 400;
 export const MIN_RULER_SPACING = 64;
 export const RULER_STEPS = [
     15 * MINUTE,

@@ -52,7 +52,7 @@ export const heatColors = { ember: '#FF5C29', gold: '#FFC252', white: '#FFFAEB' 
 
 export const OVERFLOW_COLOR = '#CFC9FF';
 /** For a calendar that reports no usable colour. */
-export const UNSET_CALENDAR_COLOR = '#8F9BFF';
+export const UNSET_CALENDAR_COLOR = '#8E8CFF';
 
 export const radii = { card: 15, pill: 22, field: 7 } as const;
 

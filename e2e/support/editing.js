@@ -1,10 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
-import { cameraFor, project } from '../../src/timeline/camera';
-import { centerLeadingWith } from '../../src/timeline/motion';
-import { OPENING_YAW, xOf } from '../../src/timeline/view';
+import { WHEEL_PIXELS_PER_DOUBLING } from '../../src/Limits';
+import { cameraFor, project } from '../../src/timeline/camera/camera';
+import { centerLeadingWith } from '../../src/timeline/camera/motion';
+import { OPENING_YAW, xOf } from '../../src/timeline/camera/view';
 import { sizes } from '../../src/Tokens';
-
-const WHEEL_PIXELS_PER_DOUBLING = 400;
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 

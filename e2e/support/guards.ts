@@ -1,5 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 import { removeWhatHermesLacks } from '../../tests/support/hermes';
+import lacking from '../../tests/support/hermesLacks.json';
 
 const GL_COMPLAINT = /INVALID_(ENUM|VALUE|OPERATION|FRAMEBUFFER_OPERATION)|THREE\.WebGLProgram/;
 
@@ -27,6 +28,6 @@ export async function guard(context: BrowserContext, siteUrl: string): Promise<s
         return socket.close();
     });
     await context.exposeFunction('reportViolation', report);
-    await context.addInitScript(removeWhatHermesLacks);
+    await context.addInitScript(removeWhatHermesLacks, lacking);
     return violations;
 }

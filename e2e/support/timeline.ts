@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { DAY, HOUR, MINUTE } from '../../src/Limits';
-import { CORRIDOR_LENGTH, type ViewState } from '../../src/timeline/view';
+import { DAY, HOUR, MINUTE, WHEEL_PIXELS_PER_DOUBLING } from '../../src/Limits';
+import { CORRIDOR_LENGTH, type ViewState } from '../../src/timeline/camera/view';
 import type { App } from './app';
 import { settle } from './card';
 
@@ -37,7 +37,8 @@ export async function steer(app: App, { spanDays, yawDeg }: Partial<ViewState>):
     const { mouse, keyboard } = app.page;
     const view = await drawnView(app.page);
     await mouse.move(MIDDLE.x, MIDDLE.y);
-    if (spanDays !== undefined) await mouse.wheel(0, 400 * Math.log2(spanDays / view.spanDays));
+    if (spanDays !== undefined)
+        await mouse.wheel(0, WHEEL_PIXELS_PER_DOUBLING * Math.log2(spanDays / view.spanDays));
     if (yawDeg !== undefined) {
         await keyboard.down('Shift');
         await mouse.down();

@@ -1,6 +1,6 @@
+const { chromium } = require('@playwright/test');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
-const { chromium } = require('@playwright/test');
 
 /** CHROMIUM_PATH, Playwright's own build, or a Chromium on the PATH. Undefined when there is none. */
 exports.findChromium = () => {

@@ -2,7 +2,7 @@ import type { App, AppOptions } from '../../e2e/support/app';
 import { settle } from '../../e2e/support/card';
 import { photograph } from '../../e2e/support/photograph';
 import { capsulesOf, ready, steer } from '../../e2e/support/timeline';
-import type { ViewState } from '../../src/timeline/view';
+import type { ViewState } from '../../src/timeline/camera/view';
 import { writeSheet, type Jobs, type Launch } from '../lib/sheets';
 import { VARIED_DAY } from './day';
 

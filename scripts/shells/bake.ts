@@ -1,5 +1,5 @@
 import { MathUtils } from 'three';
-import { SHELL } from '../../src/timeline/shellFormat';
+import { SHELL } from '../../src/timeline/breakOpen/shellFormat';
 import { cellsOf } from './cells';
 import { landingsOf } from './halo';
 import { piecesOf, type Piece } from './pieces';

@@ -1,5 +1,5 @@
 import { Line3, Vector3 } from 'three';
-import { SHELL } from '../../src/timeline/shellFormat';
+import { SHELL } from '../../src/timeline/breakOpen/shellFormat';
 import type { Corner } from './cells';
 import { normalAt, onShell, signedArea, type Random } from './surface';
 

@@ -1,5 +1,5 @@
 import type { Vector3 } from 'three';
-import { SHELL } from '../../src/timeline/shellFormat';
+import { SHELL } from '../../src/timeline/breakOpen/shellFormat';
 import { walked, type Random } from './surface';
 
 const TURN = 2 * Math.PI;

@@ -1,5 +1,5 @@
 import { MathUtils, Vector3 } from 'three';
-import { SHELL } from '../../src/timeline/shellFormat';
+import { SHELL } from '../../src/timeline/breakOpen/shellFormat';
 
 export type Random = (from?: number, to?: number) => number;
 

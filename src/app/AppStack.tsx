@@ -2,11 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { themed } from '@/state/appearance';
 import { usePermission } from '@/state/permission';
-import EditorScreen from './EditorScreen';
-import GateScreen from './GateScreen';
 import MainTabs from './MainTabs';
 import type { StackRoutes } from './routes';
 import ScreenLayers from './ScreenLayers';
+import EditorScreen from './screens/EditorScreen';
+import GateScreen from './screens/GateScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

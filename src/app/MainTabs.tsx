@@ -3,13 +3,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import Coverable from '@/components/Coverable/Coverable';
-import CapsuleIcon from '@/components/FloatingTabs/CapsuleIcon';
-import FloatingTabs from '@/components/FloatingTabs/FloatingTabs';
+import CapsuleIcon from '@/components/shell/FloatingTabs/CapsuleIcon';
+import FloatingTabs from '@/components/shell/FloatingTabs/FloatingTabs';
+import Coverable from '@/components/ui/Coverable/Coverable';
 import { suggestPowerSaverOnLowPower } from '@/state/preferences';
-import PreferencesScreen from './PreferencesScreen';
 import type { TabRoutes } from './routes';
-import TimelineScreen from './TimelineScreen';
+import PreferencesScreen from './screens/PreferencesScreen';
+import TimelineScreen from './screens/TimelineScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import Coverable from '@/components/Coverable/Coverable';
-import NoticeBar from '@/components/NoticeBar/NoticeBar';
-import QuestionDialog from '@/components/QuestionDialog/QuestionDialog';
+import NoticeBar from '@/components/shell/NoticeBar/NoticeBar';
+import QuestionDialog from '@/components/shell/QuestionDialog/QuestionDialog';
+import Coverable from '@/components/ui/Coverable/Coverable';
 import { useQuestion } from '@/state/question';
 
 interface ScreenLayersProps {

@@ -1,14 +1,14 @@
 import { cardLimits, DAY } from '@/Limits';
 import { UNSET_CALENDAR_COLOR } from '@/Tokens';
 import type { CalendarRef, EventRecord, TimeRange } from '@/types/Calendar';
-import { meetingOf, type Meeting } from './meeting';
-import { rangeOf, titleOf } from './occurrence';
-import { placesOf, type Place } from './places';
-import { reminderTimes, reminderWords } from './reminderWords';
-import { repeatWords, type RepeatWords } from './repeatWords';
-import { shortened } from './text';
-import { daysOf, durationWords, liveStatus, whenWords, type LiveStatus } from './timeWords';
-import type { Reader } from './wording';
+import { meetingOf, type Meeting } from './invitation/meeting';
+import { placesOf, type Place } from './invitation/places';
+import { rangeOf, titleOf } from './time/occurrence';
+import type { Viewpoint } from './words/phrases';
+import { reminderTimes, reminderWords } from './words/reminderWords';
+import { repeatWords, type RepeatWords } from './words/repeatWords';
+import { shortened } from './words/text';
+import { daysOf, durationWords, liveStatus, whenWords, type LiveStatus } from './words/timeWords';
 
 export interface RulerFacts {
     range: TimeRange;
@@ -43,7 +43,7 @@ const calendarOf = (event: EventRecord, calendars: CalendarRef[]): CalendarRef |
 export const colorOf = (event: EventRecord, calendars: CalendarRef[]): string =>
     calendarOf(event, calendars)?.color ?? UNSET_CALENDAR_COLOR;
 
-function rulerFacts(event: EventRecord, { now, zone, formats }: Reader): RulerFacts {
+function rulerFacts(event: EventRecord, { now, zone, formats }: Viewpoint): RulerFacts {
     const range = rangeOf(event, zone);
     const { first, last } = daysOf(range, zone);
     const [start, end] =
@@ -63,7 +63,7 @@ export function factsOf(
     event: EventRecord,
     calendars: CalendarRef[],
     weekStart: number,
-    reader: Reader,
+    viewpoint: Viewpoint,
 ): EventFacts {
     const calendar = calendarOf(event, calendars);
     const meeting = meetingOf(event);
@@ -73,12 +73,12 @@ export function factsOf(
         calendarName: shortened(calendar?.title ?? '', CALENDAR_NAME_LENGTH),
         mark: MARKS[event.status],
         readOnly: !calendar?.writable,
-        when: whenWords(event, reader),
-        live: liveStatus(event, reader),
-        ruler: rulerFacts(event, reader),
+        when: whenWords(event, viewpoint),
+        live: liveStatus(event, viewpoint),
+        ruler: rulerFacts(event, viewpoint),
         meeting,
         places: placesOf(event, meeting),
-        repeat: repeatWords(event, weekStart, reader),
-        reminders: reminderWords(event, reader),
+        repeat: repeatWords(event, weekStart, viewpoint),
+        reminders: reminderWords(event, viewpoint),
     };
 }

@@ -1,11 +1,11 @@
 import { Canvas } from '@react-three/fiber/native';
 import { memo } from 'react';
-import BreakOpen from './breakOpen/BreakOpen';
-import Capsules from './Capsules';
-import Corridor from './Corridor';
-import FrameDriver, { type FrameDriverProps } from './FrameDriver';
-import Ribs from './Ribs';
-import Sky from './Sky';
+import BreakOpenMeshes from './breakOpen/BreakOpenMeshes';
+import Capsules from './capsules/Capsules';
+import Corridor from './corridor/Corridor';
+import Ribs from './corridor/Ribs';
+import Sky from './corridor/Sky';
+import FrameDriver, { type FrameDriverProps } from './drawing/FrameDriver';
 
 // Edges are smoothed in the shaders, and the sky covers every pixel.
 const RENDERER = { antialias: false, autoClearColor: false };
@@ -30,7 +30,7 @@ function TimelineScene(props: FrameDriverProps) {
             <Corridor />
             <Ribs />
             <Capsules />
-            <BreakOpen />
+            <BreakOpenMeshes />
         </Canvas>
     );
 }

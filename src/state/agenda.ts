@@ -1,8 +1,8 @@
 import { create } from 'zustand';
-import { fallsIn } from '@/events/occurrence';
+import { fallsIn } from '@/events/time/occurrence';
 import { onResume } from '@/services/appActivity';
 import { calendarStore } from '@/services/calendar/calendarStore';
-import { covers } from '@/timeline/view';
+import { covers } from '@/timeline/camera/view';
 import type { CalendarRef, EventRecord, TimeRange } from '@/types/Calendar';
 import { usePreferences } from './preferences';
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
+import { onSystemMotionChange, systemReducesMotion } from '@/services/accessibility';
 import { onLowPower } from '@/services/power';
 import { readSettings, writeSettings, type StoredSettings } from '@/services/storedSettings';
-import { onSystemMotionChange, systemReducesMotion } from '@/services/systemMotion';
 import type { Settings } from '@/types/Settings';
 import { showNotice } from './notice';
 import { useRegion } from './region';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { createFormats, type Formats } from '@/events/formats';
-import { createZone, type Zone } from '@/events/zone';
+import { createFormats, type Formats } from '@/events/time/formats';
+import { createZone, type Zone } from '@/events/time/zone';
 import { readDeviceLocale, type DeviceLocale } from '@/services/locale';
 
 export interface Region {

@@ -8,4 +8,5 @@ export interface EditorTask {
     calendars: CalendarRef[];
     /** The event that Save changes. Without one, Save creates an event. */
     target?: { event: EventRecord; scope: Scope };
+    copyOf?: EventRecord;
 }

@@ -2,12 +2,12 @@ import { launch, press, resume, settle, WORK } from '../support/appShell';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
+import { useBreakOpen } from '@/state/breakOpen';
 import { showNotice } from '@/state/notice';
-import { useSelection } from '@/state/selection';
 
 afterEach(async () => {
     jest.useRealTimers();
-    useSelection.setState(useSelection.getInitialState());
+    useBreakOpen.setState(useBreakOpen.getInitialState());
     await AsyncStorage.clear();
 });
 
@@ -49,9 +49,9 @@ test('while a card is open the tab bar is out of reach and the status bar is lig
         screen.UNSAFE_getByType(StatusBar).props.barStyle,
     ];
     expect(chrome()).toEqual([true, 'dark-content']);
-    await settle(() => useSelection.setState({ phase: 'opening' }));
+    await settle(() => useBreakOpen.setState({ phase: 'opening' }));
     expect(chrome()).toEqual([false, 'light-content']);
-    await settle(() => useSelection.setState({ phase: 'closing' }));
+    await settle(() => useBreakOpen.setState({ phase: 'closing' }));
     expect(chrome()).toEqual([true, 'dark-content']);
 });
 

@@ -21,7 +21,7 @@ test('lint stops imports that run up, the network, logging and what Hermes lacks
     const expected = {
         "import '@/state/region';": 'import/no-restricted-paths',
         "import '../services/locale';": 'import/no-restricted-paths',
-        "import '@/events/zone';": null,
+        "import '@/events/time/zone';": null,
         "import 'react';": 'no-restricted-imports',
         "import 'expo-haptics';": 'no-restricted-imports',
         "fetch('/');": 'no-restricted-globals',

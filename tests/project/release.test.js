@@ -1,7 +1,7 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DomUtils, parseDocument } from 'htmlparser2';
 import { expo, ROOT } from '../../scripts/lib/project';
 
 let project;

@@ -1,4 +1,4 @@
-import { runFrames, wake } from '@/runtime/frameLoop';
+import { runFrames, wake } from '@/runtime/loop/frameLoop';
 import { usePreferences } from '@/state/preferences';
 
 let now = 0;

@@ -1,15 +1,15 @@
-import { keyOf } from '@/events/occurrence';
+import { keyOf } from '@/events/time/occurrence';
 import { DAY, HOUR } from '@/Limits';
-import { runTimeline } from '@/runtime/frame';
-import { useOnScreen } from '@/runtime/onScreen';
-import { closeEdited, closeReveal, openings, revealEvent } from '@/runtime/reveal';
-import { panBy, setView } from '@/runtime/view';
-import { world } from '@/runtime/world';
+import { eventSaved, closeBreakOpen, breakOpens, openEvent } from '@/runtime/breakOpen/openEvent';
+import { runTimeline } from '@/runtime/loop/frame';
+import { panBy, setView } from '@/runtime/view/steering';
+import { world } from '@/runtime/view/world';
 import { calendarStore as store } from '@/services/calendar/calendarStore';
 import { followCalendar, useAgenda } from '@/state/agenda';
+import { useBreakOpen } from '@/state/breakOpen';
 import { useNotice } from '@/state/notice';
+import { useOnScreen } from '@/state/onScreen';
 import { usePreferences } from '@/state/preferences';
-import { useSelection } from '@/state/selection';
 import { CALENDAR, eventAt, NOON, OPENING_VIEW } from '../support/timeline';
 
 jest.mock('@/services/calendar/calendarStore', () => ({
@@ -41,7 +41,7 @@ beforeEach(() => {
     stops = [followCalendar(), runTimeline()];
 });
 afterEach(async () => {
-    closeReveal();
+    closeBreakOpen();
     stops.forEach((stop) => stop());
     await pass(5000);
     jest.restoreAllMocks();
@@ -109,7 +109,7 @@ describe('the open event', () => {
     async function openReview() {
         await pass(500);
         const event = useAgenda.getState().events.find(({ id }) => id === 'review');
-        revealEvent(event);
+        openEvent(event);
         await pass(1000);
         return event;
     }
@@ -121,21 +121,21 @@ describe('the open event', () => {
         await openReview();
         store.putEvent(eventAt('review', hours, 1));
         await pass(100);
-        expect(useSelection.getState()).toMatchObject({
+        expect(useBreakOpen.getState()).toMatchObject({
             phase: 'open',
             subject: { event: { startDate: eventAt('', hours, 1).startDate } },
         });
-        expect(openings[0].capsule.start).toBe(NOON + hours * HOUR);
+        expect(breakOpens[0].capsule.start).toBe(NOON + hours * HOUR);
     });
 
     test('removed, it scatters and says so', async () => {
         await openReview();
         store.removeEvent('review');
         await pass(300);
-        expect(openings[0]).toMatchObject({ course: 'scattering', progress: 1 });
+        expect(breakOpens[0]).toMatchObject({ course: 'scattering', progress: 1 });
         expect(useNotice.getState().notice.message).toBe('Event was removed');
         await pass(1000);
-        expect([openings, useSelection.getState().phase]).toEqual([[], 'closed']);
+        expect([breakOpens, useBreakOpen.getState().phase]).toEqual([[], 'closed']);
     });
 
     test('when the store cannot tell where it went, it stays open', async () => {
@@ -143,16 +143,16 @@ describe('the open event', () => {
         jest.spyOn(store, 'locate').mockRejectedValue(new Error('Busy'));
         store.removeEvent('review');
         await pass(1000);
-        expect([useSelection.getState().phase, useNotice.getState().notice]).toEqual(['open', null]);
+        expect([useBreakOpen.getState().phase, useNotice.getState().notice]).toEqual(['open', null]);
     });
 
     test('given a new id by our own edit, it still returns to its capsule', async () => {
         const event = await openReview();
         const split = eventAt('tail', 4, 1, { title: 'review' });
-        closeEdited({ ...event, startDate: split.startDate });
+        eventSaved(event, { ...event, startDate: split.startDate });
         store.removeEvent('review');
         store.putEvent(split);
         await pass(100);
-        expect(openings[0]).toMatchObject({ course: 'closing', capsule: { key: keyOf(split) } });
+        expect(breakOpens[0]).toMatchObject({ course: 'closing', capsule: { key: keyOf(split) } });
     });
 });

@@ -1,4 +1,4 @@
-import { keepQueueShort } from '@/scene/backPressure';
+import { keepQueueShort } from '@/scene/drawing/backPressure';
 
 test('the phone waits for its GPU every eighth frame, but never while a capsule is in flight', () => {
     const context = { flushEXP: jest.fn() };

@@ -21,7 +21,7 @@ jest.mock('@react-native-async-storage/async-storage', () => {
 });
 jest.mock('@/services/locale', () => ({ readDeviceLocale: () => mockLocale }));
 jest.mock('@/services/appActivity', () => ({ onResume: mockListen('resume') }));
-jest.mock('@/services/systemMotion', () => ({
+jest.mock('@/services/accessibility', () => ({
     systemReducesMotion: async () => false,
     onSystemMotionChange: mockListen('motion'),
 }));

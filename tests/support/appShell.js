@@ -32,9 +32,9 @@ jest.mock('@/services/calendar/calendarStore', () => ({
     },
 }));
 // The scene needs GL. This takes its place, and hands the test the calls that its gestures make.
-jest.mock('@/app/TimelineScreen', () => {
+jest.mock('@/app/screens/TimelineScreen', () => {
     const { Text } = require('react-native');
-    const { useEventActions } = require('@/app/useEventActions');
+    const { useEventActions } = require('@/app/flows/useEventActions');
     return function Timeline() {
         Object.assign(mockPhone, { actions: useEventActions() });
         return <Text>The timeline</Text>;

@@ -1,6 +1,6 @@
 import { draftOf } from '@/events/editing/draft';
 import { withStart } from '@/events/editing/draftTimes';
-import { createZone } from '@/events/zone';
+import { createZone } from '@/events/time/zone';
 
 const zone = createZone('Europe/Berlin');
 

@@ -1,32 +1,17 @@
 /**
  * Takes away what the phone's JavaScript engine does not have, so that code which needs it fails in a test.
- * It is also sent to the browser as text, so it refers to nothing outside itself.
+ * `lacking` is hermesLacks.json. This is also sent to the browser as text, so it refers to nothing outside itself.
  */
-export function removeWhatHermesLacks(): void {
+export function removeWhatHermesLacks(lacking: Record<string, string[]>): void {
+    const objectAt = (path: string) =>
+        path.split('.').reduce<object>((owner, name) => Reflect.get(owner, name), globalThis);
     const iterator: object = Object.getPrototypeOf(Object.getPrototypeOf([].values()));
     const missing: [object, string[]][] = [
-        [globalThis, ['FinalizationRegistry', 'Float16Array', 'Iterator', 'Temporal']],
-        [Array, ['fromAsync']],
-        [Array.prototype, ['toSorted']],
+        ...Object.entries(lacking).map(([path, names]): [object, string[]] => [objectAt(path), names]),
+        // Lint cannot tell these by their names.
         [Object.getPrototypeOf(Uint8Array.prototype), ['toSorted']],
-        [Object, ['groupBy']],
-        [Map, ['groupBy']],
         [iterator, Object.getOwnPropertyNames(iterator)],
-        [
-            Intl,
-            [
-                'DisplayNames',
-                'DurationFormat',
-                'ListFormat',
-                'Locale',
-                'PluralRules',
-                'RelativeTimeFormat',
-                'Segmenter',
-                'supportedValuesOf',
-            ],
-        ],
-        [Intl.DateTimeFormat.prototype, ['formatRange', 'formatRangeToParts']],
-        [Intl.NumberFormat.prototype, ['formatRange', 'formatRangeToParts', 'formatToParts']],
+        [Intl.NumberFormat.prototype, [...lacking['Intl.DateTimeFormat.prototype'], 'formatToParts']],
     ];
     for (const [owner, names] of missing) for (const name of names) Reflect.deleteProperty(owner, name);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { createZone } from '@/events/zone';
+import { createZone } from '@/events/time/zone';
 import { DAY, HOUR, MINUTE } from '@/Limits';
-import { buildSchedule } from '@/timeline/schedule';
+import { buildSchedule } from '@/timeline/layout/schedule';
 
 export const NOON = Date.parse('2027-06-09T12:00Z');
 export const UTC = createZone('UTC');

@@ -1,3 +1,4 @@
 import { removeWhatHermesLacks } from './hermes';
+import lacking from './hermesLacks.json';
 
-removeWhatHermesLacks();
+removeWhatHermesLacks(lacking);

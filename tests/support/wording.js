@@ -1,8 +1,8 @@
-import { createFormats } from '@/events/formats';
-import { createZone } from '@/events/zone';
+import { createFormats } from '@/events/time/formats';
+import { createZone } from '@/events/time/zone';
 
 /** By default, someone in Berlin at 10:35 on Tuesday 11 May 2027. */
-export function readerAt(now = '2027-05-11T10:35+02:00', options = {}) {
+export function viewpointAt(now = '2027-05-11T10:35+02:00', options = {}) {
     const { timeZone = 'Europe/Berlin', locale = 'en-GB', clock24 = true } = options;
     const zone = createZone(timeZone);
     return { now: Date.parse(now), zone, formats: createFormats(locale, clock24, zone) };

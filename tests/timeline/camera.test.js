@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { cameraFor, floorAt, project, stretchOnScreen } from '@/timeline/camera';
-import { layOut } from '@/timeline/layout';
-import { middleOf, pick, silhouettesOf } from '@/timeline/silhouettes';
-import { timedTracks } from '@/timeline/tracks';
+import { cameraFor, floorAt, project, stretchOnScreen } from '@/timeline/camera/camera';
+import { middleOf, pick, silhouettesOf } from '@/timeline/camera/silhouettes';
+import { layOut } from '@/timeline/layout/layout';
+import { timedTracks } from '@/timeline/layout/tracks';
 import {
     anyEvents,
     anyView,

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { createFormats } from '@/events/formats';
-import { cameraFor, project } from '@/timeline/camera';
+import { createFormats } from '@/events/time/formats';
+import { cameraFor, project } from '@/timeline/camera/camera';
+import { silhouettesOf } from '@/timeline/camera/silhouettes';
+import { xOf } from '@/timeline/camera/view';
 import { boxesMeet } from '@/timeline/labels/label';
 import { planCaptions, planRuler } from '@/timeline/labels/planLabels';
-import { layOut } from '@/timeline/layout';
-import { rulerStep, ticksIn } from '@/timeline/ruler';
-import { silhouettesOf } from '@/timeline/silhouettes';
-import { xOf } from '@/timeline/view';
+import { rulerStep, ticksIn } from '@/timeline/labels/ruler';
+import { layOut } from '@/timeline/layout/layout';
 import {
     anyEvents,
     anyView,

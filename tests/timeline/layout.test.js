@@ -1,8 +1,8 @@
-import { keyOf } from '@/events/occurrence';
+import { keyOf } from '@/events/time/occurrence';
 import { DAY, HOUR } from '@/Limits';
-import { CUT_OFF, shapeOf } from '@/timeline/capsule';
-import { capsuleHolding, layOut } from '@/timeline/layout';
-import { around } from '@/timeline/view';
+import { around } from '@/timeline/camera/view';
+import { CUT_OFF, shapeOf } from '@/timeline/layout/capsule';
+import { capsuleHolding, layOut } from '@/timeline/layout/layout';
 import { anyEvents, anyView, check, eventAt, OPENING_VIEW, scheduleOf } from '../support/timeline';
 
 const layoutOf = (events, view = OPENING_VIEW, previous) => layOut(scheduleOf(events), view, previous);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { createZone } from '@/events/zone';
+import { createZone } from '@/events/time/zone';
 import { DAY, HOUR } from '@/Limits';
-import { cameraFor, project } from '@/timeline/camera';
+import { cameraFor, project } from '@/timeline/camera/camera';
 import {
     centerForMorning,
     centerLeadingWith,
@@ -11,8 +11,8 @@ import {
     timeDragged,
     turned,
     zoomed,
-} from '@/timeline/motion';
-import { timeAt, unitsPerMs } from '@/timeline/view';
+} from '@/timeline/camera/motion';
+import { timeAt, unitsPerMs } from '@/timeline/camera/view';
 import { anyView, check, NOON, OPENING_VIEW, PHONE, scheduleOf, UTC } from '../support/timeline';
 
 const anyFinger = fc.record({ x: fc.integer({ min: 0, max: 390 }), y: fc.integer({ min: 75, max: 774 }) });

@@ -1,9 +1,9 @@
-import { createFormats } from '@/events/formats';
-import { createZone } from '@/events/zone';
+import { createFormats } from '@/events/time/formats';
+import { createZone } from '@/events/time/zone';
 import { DAY, HOUR, MINUTE } from '@/Limits';
-import { cameraFor } from '@/timeline/camera';
-import { rulerStep, ticksIn } from '@/timeline/ruler';
-import { rangeHeading } from '@/timeline/wording';
+import { cameraFor } from '@/timeline/camera/camera';
+import { rangeHeading } from '@/timeline/labels/labelWords';
+import { rulerStep, ticksIn } from '@/timeline/labels/ruler';
 import { NOON, OPENING_VIEW, PHONE, UTC } from '../support/timeline';
 
 const dayIn = (zone, date, nextDate) => ({ start: zone.at(date), end: zone.at(nextDate) });

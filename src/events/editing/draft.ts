@@ -1,6 +1,6 @@
 import type { EventFields } from '@/types/Calendar';
 import type { EditorTask } from '@/types/EditorTask';
-import type { Zone } from '../zone';
+import type { Zone } from '../time/zone';
 import { alarmsOf, type DraftReminder } from './draftReminders';
 import { draftRepeatOf, ruleOfDraft, type DraftRepeat, type RepeatAnchor } from './draftRepeat';
 import { momentOf, type DraftTimes } from './draftTimes';

@@ -9,7 +9,7 @@ export type DraftReminder =
     | { typed: string };
 
 // 0 - minutes, because -0 is not a number that a calendar should be sent.
-export const alarmOf = (minutes: number): Alarm => ({ relativeOffsetMinutes: 0 - minutes });
+export const alarmBefore = (minutes: number): Alarm => ({ relativeOffsetMinutes: 0 - minutes });
 
 export const isValidLead = (text: string): boolean =>
     isWholeBetween(text, 0, editorLimits.maxReminderMinutes);
@@ -23,7 +23,7 @@ export function leadOf({ relativeOffsetMinutes, absoluteDate, trigger }: Alarm):
 /** A time that is in the list twice is stored once. */
 export function alarmsOf(reminders: DraftReminder[]): Alarm[] {
     const alarms = reminders.map((entry) =>
-        'alarm' in entry ? entry.alarm : alarmOf(wholeNumberOf(entry.typed)),
+        'alarm' in entry ? entry.alarm : alarmBefore(wholeNumberOf(entry.typed)),
     );
     const leads = alarms.map(leadOf);
     return alarms.filter((_, index) => leads[index] === null || leads.indexOf(leads[index]) === index);

@@ -1,6 +1,6 @@
 import type { Frequency, PlainDate, RecurrenceRule } from '@/types/Calendar';
-import { addDays, weekdayOf } from '../plainDate';
 import { weekdaysAfterMove } from '../repeat/weekdays';
+import { addDays, weekdayOf } from '../time/plainDate';
 import { wholeNumberOf } from './wholeNumber';
 
 /** Numbers are held as typed, so that a wrong one can be shown and mended. */

@@ -1,8 +1,8 @@
 import { HOUR } from '@/Limits';
 import type { EventFields, PlainDate, TimeRange } from '@/types/Calendar';
-import { addDays, daysBetween } from '../plainDate';
-import { daysOf } from '../timeWords';
-import type { Zone } from '../zone';
+import { addDays, daysBetween } from '../time/plainDate';
+import type { Zone } from '../time/zone';
+import { daysOf } from '../words/timeWords';
 
 export interface DraftTimes extends Pick<EventFields, 'startDate' | 'endDate' | 'allDay'> {
     /** The times from before "All day" was switched on, so that switching it off brings them back. */

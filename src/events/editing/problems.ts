@@ -1,7 +1,7 @@
 import { editorLimits } from '@/Limits';
 import type { EventFields } from '@/types/Calendar';
-import { addDays, weekdayOf } from '../plainDate';
 import { daysUntilWeekday } from '../repeat/weekdays';
+import { addDays, weekdayOf } from '../time/plainDate';
 import { anchorOf, changesOf, repeatLockOf, type Editing } from './draft';
 import { isValidLead } from './draftReminders';
 import { repeatEndOf, weekdaysOf } from './draftRepeat';

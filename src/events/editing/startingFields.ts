@@ -1,8 +1,8 @@
 import { HOUR } from '@/Limits';
 import type { EventFields, EventRecord } from '@/types/Calendar';
-import { titleOf } from '../occurrence';
+import { titleOf } from '../time/occurrence';
+import { alarmBefore } from './draftReminders';
 import { instantDates } from './draftTimes';
-import { alarmOf } from './draftReminders';
 
 export const blankFields = (start: number, calendarId: string, reminder: number | null): EventFields => ({
     calendarId,
@@ -12,7 +12,7 @@ export const blankFields = (start: number, calendarId: string, reminder: number 
     location: null,
     notes: null,
     recurrence: null,
-    alarms: reminder === null ? [] : [alarmOf(reminder)],
+    alarms: reminder === null ? [] : [alarmBefore(reminder)],
 });
 
 export function copiedFields(event: EventRecord, calendarId: string): EventFields {

@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { safeLink } from '../links';
+import { safeLink } from '../invitation/links';
 
 /** A stretch of notes in one style. */
 export interface Run {

@@ -1,6 +1,6 @@
 import { cardLimits } from '@/Limits';
-import { findLinks } from '../links';
-import { headOf, isRightToLeft } from '../text';
+import { findLinks } from '../invitation/links';
+import { firstCharacters, isRightToLeft } from '../words/text';
 import { isHtml, readHtml, type Run } from './html';
 
 /** Lines that are read in one direction. */
@@ -69,7 +69,7 @@ function fittingLength(text: string, budget: Budget): number {
     // Blank lines go with the line after them, and are not counted.
     const lines = text.split(/(?<!\n)\n/, budget.lines).join('\n').length;
     if (lines <= budget.characters) return lines;
-    const head = headOf(text, budget.characters);
+    const head = firstCharacters(text, budget.characters);
     const wordEnd = Math.max(head.lastIndexOf(' '), head.lastIndexOf('\n'));
     return wordEnd > head.length - WORD_REACH ? wordEnd : head.length;
 }

@@ -1,6 +1,6 @@
 import { DAY } from '@/Limits';
 import type { PlainDate, RecurrenceRule } from '@/types/Calendar';
-import { wallOfDate } from '../plainDate';
+import { wallOfDate } from '../time/plainDate';
 import { UserError } from '../UserError';
 import { dayOf, daysAhead, ruleTextOf, shiftedRule } from './rule';
 import type { Series } from './series';

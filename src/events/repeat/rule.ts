@@ -1,6 +1,6 @@
 import { DAY, editorLimits } from '@/Limits';
 import type { Frequency, PlainDate, RecurrenceRule } from '@/types/Calendar';
-import { addDays, dateOfWall, wallOfDate } from '../plainDate';
+import { addDays, dateOfWall, wallOfDate } from '../time/plainDate';
 import { partsOf, stampOf, textOf, untilOf, type RuleParts } from './ruleParts';
 import type { Series } from './series';
 import { clockOf, type Clock, type Span } from './span';

@@ -1,8 +1,8 @@
 import { DAY } from '@/Limits';
 import type { EventFields, TimeRange } from '@/types/Calendar';
-import { fallsIn } from '../occurrence';
-import { dateOfWall } from '../plainDate';
-import type { Zone } from '../zone';
+import { fallsIn } from '../time/occurrence';
+import { dateOfWall } from '../time/plainDate';
+import type { Zone } from '../time/zone';
 
 export type Dates = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
 

@@ -1,4 +1,4 @@
-import type { Shader } from '../ShaderMesh';
+import type { Shader } from '../drawing/ShaderMesh';
 import { BEATS } from './beats.glsl';
 
 /**

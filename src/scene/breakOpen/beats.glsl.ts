@@ -1,4 +1,4 @@
-import { BURST_MS, OPEN_MS } from '@/timeline/opening';
+import { BURST_MS, OPEN_MS } from '@/timeline/breakOpen/course';
 import { float } from '../glsl/float';
 
 /** What every part of the break-open is driven by. All easing happens here and after, on a linear clock. */

@@ -1,4 +1,4 @@
-import type { Shader } from '../ShaderMesh';
+import type { Shader } from '../drawing/ShaderMesh';
 import { BEATS } from './beats.glsl';
 
 /** Three parts, told apart by z: the core (0), the shock ring (1) and the flash (2). */

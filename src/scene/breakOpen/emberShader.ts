@@ -1,6 +1,6 @@
-import { SHELL } from '@/timeline/shellFormat';
-import { batchGlsl } from '../instancing';
-import type { Shader } from '../ShaderMesh';
+import { SHELL } from '@/timeline/breakOpen/shellFormat';
+import { batchGlsl } from '../drawing/instancing';
+import type { Shader } from '../drawing/ShaderMesh';
 import { BEATS } from './beats.glsl';
 import { FRAGMENTS } from './fragments.glsl';
 

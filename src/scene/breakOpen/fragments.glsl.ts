@@ -1,4 +1,4 @@
-import { SHELL } from '@/timeline/shellFormat';
+import { SHELL } from '@/timeline/breakOpen/shellFormat';
 import { float } from '../glsl/float';
 
 /** Reads the baked shell and moves its pieces. For vertex shaders; `shellFormat.ts` describes the texture. */

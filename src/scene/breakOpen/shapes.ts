@@ -1,6 +1,6 @@
 import { PlaneGeometry, RingGeometry } from 'three';
-import { SHELL } from '@/timeline/shellFormat';
-import { batched, joined } from '../instancing';
+import { SHELL } from '@/timeline/breakOpen/shellFormat';
+import { batched, joined } from '../drawing/instancing';
 import { EMBER_COUNT } from './emberShader';
 
 /** A strip whose x is 0 or 1, and whose y runs from 0 to 1. Reversed, its triangles face the other way. */

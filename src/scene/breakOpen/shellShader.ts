@@ -1,8 +1,8 @@
-import { SHELL } from '@/timeline/shellFormat';
+import { SHELL } from '@/timeline/breakOpen/shellFormat';
+import { batchGlsl } from '../drawing/instancing';
+import type { Shader } from '../drawing/ShaderMesh';
 import { float } from '../glsl/float';
 import { GLOSS } from '../glsl/gloss';
-import { batchGlsl } from '../instancing';
-import type { Shader } from '../ShaderMesh';
 import { BEATS } from './beats.glsl';
 import { FRAGMENTS } from './fragments.glsl';
 

@@ -1,4 +1,4 @@
-import { FLOOR_HALF_WIDTH } from '@/timeline/tracks';
+import { FLOOR_HALF_WIDTH } from '@/timeline/layout/tracks';
 import { float } from './float';
 
 const CENTER_Y = 1.15;

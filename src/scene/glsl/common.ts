@@ -1,4 +1,4 @@
-import { FADE_END, FADE_START } from '@/timeline/view';
+import { FADE_END, FADE_START } from '@/timeline/camera/view';
 import { float } from './float';
 
 /**

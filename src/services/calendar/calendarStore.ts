@@ -1,16 +1,16 @@
 import { Platform } from 'react-native';
 import type { CalendarStore } from '@/types/CalendarStore';
-import { createAndroidPhone } from './android/androidPhone';
-import { libraryOnlyPhone } from './android/libraryOnlyPhone';
-import { iosPhone } from './ios/iosPhone';
+import { createAndroidBackend } from './android/androidBackend';
+import { libraryOnlyBackend } from './android/libraryOnlyBackend';
+import { iosBackend } from './ios/iosBackend';
 import { bridge } from './system/bridge';
 import { createSystemStore } from './system/createSystemStore';
 
-const android = bridge ? createAndroidPhone(bridge) : libraryOnlyPhone;
+const android = bridge ? createAndroidBackend(bridge) : libraryOnlyBackend;
 
 export const isSampleCalendar: boolean = false;
 
 export const calendarStore: CalendarStore = createSystemStore(
-    Platform.OS === 'ios' ? iosPhone : android,
+    Platform.OS === 'ios' ? iosBackend : android,
     bridge,
 );

@@ -1,9 +1,8 @@
 import { datesOf, type Span } from '@/events/repeat/span';
+import { UNSET_CALENDAR_COLOR } from '@/Tokens';
 import type { CalendarRef, EventRecord } from '@/types/Calendar';
 import type { SavedStart } from '@/types/CalendarStore';
 import type { Details } from './writeRules';
-
-const DEFAULT_COLOR = '#8E8CFF';
 
 type Missing = null | undefined;
 
@@ -29,7 +28,7 @@ export function calendarOf(
     return {
         id: given.id,
         title: given.title || given.source || 'Calendar',
-        color: given.color && /^#[0-9a-f]{6}$/i.test(given.color) ? given.color : DEFAULT_COLOR,
+        color: given.color && /^#[0-9a-f]{6}$/i.test(given.color) ? given.color : UNSET_CALENDAR_COLOR,
         writable: given.writable,
         source: given.source ?? '',
     };

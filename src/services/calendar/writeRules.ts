@@ -77,4 +77,5 @@ export const changesNothing = (edit: Edit): boolean =>
     !changesTiming(edit) && Object.keys(edit.details).length === 0;
 
 /** The start that the series' rule gives an occurrence, in the form of a Span. */
-export const slotOf = (event: EventRecord): number => Date.parse(event.originalStart ?? event.startDate);
+export const originalStartOf = (event: EventRecord): number =>
+    Date.parse(event.originalStart ?? event.startDate);

@@ -1,6 +1,6 @@
 import { IANAZone } from 'luxon';
 import { fixedClock, type Clock } from '@/events/repeat/span';
-import { createZone, type Zone } from '@/events/zone';
+import { createZone, type Zone } from '@/events/time/zone';
 import { MINUTE } from '@/Limits';
 import { readDeviceLocale } from '../locale';
 

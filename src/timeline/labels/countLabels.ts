@@ -1,7 +1,7 @@
-import { textWidth } from '@/events/textWidth';
+import { textWidth } from '@/events/words/textWidth';
 import { typeSizes } from '@/Tokens';
-import { project } from '../camera';
-import { timeAt } from '../view';
+import { project } from '../camera/camera';
+import { timeAt } from '../camera/view';
 import { LABEL_LINE, type Label } from './label';
 import type { LabelScene, Room } from './labelScene';
 

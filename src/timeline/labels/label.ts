@@ -1,4 +1,4 @@
-import type { Point } from '../camera';
+import type { Point } from '../camera/camera';
 import type { Placement } from './titlePlacements';
 
 export interface Box extends Point {

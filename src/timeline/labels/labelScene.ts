@@ -1,11 +1,11 @@
-import type { Formats } from '@/events/formats';
-import type { Zone } from '@/events/zone';
-import type { Camera } from '../camera';
-import type { Tick } from '../ruler';
-import type { Silhouette } from '../silhouettes';
-import type { ViewState } from '../view';
+import type { Formats } from '@/events/time/formats';
+import type { Zone } from '@/events/time/zone';
+import type { Camera } from '../camera/camera';
+import type { Silhouette } from '../camera/silhouettes';
+import type { ViewState } from '../camera/view';
 import type { Box } from './label';
 import type { Occupancy } from './occupancy';
+import type { Tick } from './ruler';
 
 /** All that the placing of labels depends on. */
 export interface LabelScene {

@@ -1,4 +1,4 @@
-import type { Point, Viewport } from '../camera';
+import type { Point, Viewport } from '../camera/camera';
 import type { Box } from './label';
 
 const CELL = 4;

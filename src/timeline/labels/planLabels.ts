@@ -1,6 +1,6 @@
-import { project, stretchOnScreen } from '../camera';
-import { FLOOR_HALF_WIDTH } from '../tracks';
-import { FADE_END, xOf } from '../view';
+import { project, stretchOnScreen } from '../camera/camera';
+import { FADE_END, xOf } from '../camera/view';
+import { FLOOR_HALF_WIDTH } from '../layout/tracks';
 import { countLabels } from './countLabels';
 import type { Label } from './label';
 import type { LabelScene, Room } from './labelScene';

@@ -1,15 +1,15 @@
 import { MathUtils } from 'three';
-import { textWidth } from '@/events/textWidth';
+import { textWidth } from '@/events/words/textWidth';
 import { MIN_RULER_SPACING } from '@/Limits';
 import { typeSizes } from '@/Tokens';
 import type { PlainDate } from '@/types/Calendar';
-import { project, stretchOnScreen, type Point } from '../camera';
-import { RULER_Z, type Tick } from '../ruler';
-import { FLOOR_HALF_WIDTH } from '../tracks';
-import { xOf } from '../view';
+import { project, stretchOnScreen, type Point } from '../camera/camera';
+import { xOf } from '../camera/view';
+import { FLOOR_HALF_WIDTH } from '../layout/tracks';
 import { boxesMeet, LABEL_LINE, type Box, type Label } from './label';
 import type { LabelScene } from './labelScene';
 import type { Occupancy } from './occupancy';
+import { RULER_Z, type Tick } from './ruler';
 
 type RulerKind = 'time' | 'date' | 'now';
 

@@ -1,13 +1,13 @@
 import { MathUtils } from 'three';
-import { titleOf } from '@/events/occurrence';
-import { textWidth } from '@/events/textWidth';
+import { titleOf } from '@/events/time/occurrence';
+import { textWidth } from '@/events/words/textWidth';
 import { typeSizes } from '@/Tokens';
-import { project } from '../camera';
-import type { Silhouette } from '../silhouettes';
-import { timeAt } from '../view';
-import { whenOf } from '../wording';
+import { project } from '../camera/camera';
+import type { Silhouette } from '../camera/silhouettes';
+import { timeAt } from '../camera/view';
 import { DETAIL_LINE, LABEL_LINE, type Box, type Label } from './label';
 import type { LabelScene, Room } from './labelScene';
+import { whenOf } from './labelWords';
 import { CLOSE_PLACEMENTS, FAR_PLACEMENTS, WIDEST_TITLE, type Placement } from './titlePlacements';
 
 const MAX_TITLES = 20;

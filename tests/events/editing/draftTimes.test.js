@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { instantDates, momentOf, withAllDay, withEnd, withStart } from '@/events/editing/draftTimes';
-import { createZone } from '@/events/zone';
+import { createZone } from '@/events/time/zone';
 import { DAY, MINUTE } from '@/Limits';
 
 const berlin = createZone('Europe/Berlin');

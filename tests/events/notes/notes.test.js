@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { Parser } from 'htmlparser2';
 import { LinkifyIt } from 'linkify-it';
-import { meetingOf } from '@/events/meeting';
+import { meetingOf } from '@/events/invitation/meeting';
 import { readNotes } from '@/events/notes/notes';
 import { cardLimits } from '@/Limits';
 

@@ -1,6 +1,6 @@
-import { rangeOf } from '@/events/occurrence';
-import { addDays } from '@/events/plainDate';
-import { createZone } from '@/events/zone';
+import { rangeOf } from '@/events/time/occurrence';
+import { addDays } from '@/events/time/plainDate';
+import { createZone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import { createSampleStore } from '@/services/calendar/preview/sampleStore';
 import { calendars, HOME, setUp, WORK } from '../../support/phones';

@@ -59,7 +59,7 @@ const lineOf = ({ calendarId, title, startDate, endDate, notes, alarms }) =>
         alarms.map((alarm) => alarm.relativeOffsetMinutes).sort(),
     ]);
 const linesOf = (events) => events.map(lineOf).sort();
-const slotOf = (event) => Date.parse(event.originalStart ?? event.startDate);
+const originalStartOf = (event) => Date.parse(event.originalStart ?? event.startDate);
 
 /** Removes each expected line once, and gives what is left. */
 function without(lines, expected) {
@@ -96,7 +96,9 @@ function expectOutcome({ step, event, changes, scope }, before, after, saved) {
     const inScope = before.filter(
         (other) =>
             other === event ||
-            (scope === 'following' && other.id === event.id && slotOf(other) > slotOf(event)),
+            (scope === 'following' &&
+                other.id === event.id &&
+                originalStartOf(other) > originalStartOf(event)),
     );
     const rest = without(linesOf(after), linesOf(before.filter((other) => !inScope.includes(other))));
     const edited = lineOf({ ...event, ...changes });
@@ -210,7 +212,7 @@ async function play(world, step, label, tally) {
     tally[`${step.kind} ${scope}`] = true;
     if (!phone) return;
     world.outOfScope = linesOf(
-        before.filter((other) => other.id !== event?.id || slotOf(other) < slotOf(event)),
+        before.filter((other) => other.id !== event?.id || originalStartOf(other) < originalStartOf(event)),
     );
     await expectSafeUnderFailure(world, write, start, {
         calls,

@@ -1,4 +1,4 @@
-import { createZone } from '@/events/zone';
+import { createZone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 
 const CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];

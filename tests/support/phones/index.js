@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { createAndroidPhone } from '@/services/calendar/android/androidPhone';
-import { libraryOnlyPhone } from '@/services/calendar/android/libraryOnlyPhone';
-import { iosPhone } from '@/services/calendar/ios/iosPhone';
+import { createAndroidBackend } from '@/services/calendar/android/androidBackend';
+import { libraryOnlyBackend } from '@/services/calendar/android/libraryOnlyBackend';
+import { iosBackend } from '@/services/calendar/ios/iosBackend';
 import { createMemoryStore } from '@/services/calendar/memory/createMemoryStore';
 import { createSystemStore } from '@/services/calendar/system/createSystemStore';
 import { zoneNamed } from './expand';
@@ -31,9 +31,9 @@ export function setZone(name) {
 }
 
 function storeOver(phone, kind) {
-    if (kind === 'iOS') return createSystemStore(iosPhone, phone.bridge);
-    if (kind === 'Android, no bridge') return createSystemStore(libraryOnlyPhone, null);
-    return createSystemStore(createAndroidPhone(phone.bridge), phone.bridge);
+    if (kind === 'iOS') return createSystemStore(iosBackend, phone.bridge);
+    if (kind === 'Android, no bridge') return createSystemStore(libraryOnlyBackend, null);
+    return createSystemStore(createAndroidBackend(phone.bridge), phone.bridge);
 }
 
 export const rule = (frequency, more) => ({

@@ -118,9 +118,9 @@ export class Batch {
     }
 
     /** The provider copies the series' guests, reminders and sync data to the exception. */
-    insertException(series: EventRow, slot: number, more: Values = {}): number {
+    insertException(series: EventRow, original: number, more: Values = {}): number {
         const values = {
-            originalInstanceTime: String(slot),
+            originalInstanceTime: String(original),
             duration: durationOf(series.timing.span),
             ...more,
         };
@@ -128,8 +128,8 @@ export class Batch {
     }
 
     /** The insert takes no end date and keeps the series' last date, so the timing follows as an update. */
-    insertEditedException(series: EventRow, slot: number, edit: Edit, timing: Timing): void {
-        const ref = this.insertException(series, slot);
+    insertEditedException(series: EventRow, original: number, edit: Edit, timing: Timing): void {
+        const ref = this.insertException(series, original);
         const values = {
             ...detailValues(edit.details),
             ...timingValues(timing),

@@ -1,13 +1,13 @@
 import { daysAhead, ruleOf, shiftedRule, unreadableRule } from '@/events/repeat/rule';
 import type { Series } from '@/events/repeat/series';
 import { startDateOf, type Span } from '@/events/repeat/span';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import type { EventRecord, RecurrenceRule, TimeRange } from '@/types/Calendar';
 import { noRepeat, recordOf, type StoredDetails } from '../records';
 import { clockNamed } from '../zones';
 import { oneOf, type Provider, type Row } from './provider';
-import { alarmOf, type Reminder } from './reminders';
+import { alarmOfReminder, type Reminder } from './reminders';
 import { lengthOfDuration, skippedOf, type Timing } from './timing';
 
 export const STATUS_CANCELLED = '2';
@@ -59,7 +59,7 @@ export interface EventRow {
     /** In the series' own zone. */
     recurrence: RecurrenceRule | null;
     /** For an exception, the start that it stands for. */
-    slot: number | null;
+    original: number | null;
 }
 
 function eventRowOf(columns: EventRow['columns'], reminders: Reminder[]): EventRow {
@@ -81,7 +81,8 @@ function eventRowOf(columns: EventRow['columns'], reminders: Reminder[]): EventR
         timing: { span, zoneName, rule: rrule || null, skipped },
         series,
         recurrence: unreadable ? unreadableRule : series && ruleOf(series),
-        slot: original_id && originalInstanceTime && !rrule && !rdate ? Number(originalInstanceTime) : null,
+        original:
+            original_id && originalInstanceTime && !rrule && !rdate ? Number(originalInstanceTime) : null,
     };
 }
 
@@ -103,16 +104,16 @@ const detailsOf = ({ columns, reminders }: EventRow): StoredDetails => ({
     title: columns.title ?? '',
     location: columns.eventLocation || null,
     notes: columns.description || null,
-    alarms: reminders.map(({ minutes }) => alarmOf(minutes)),
+    alarms: reminders.map(({ minutes }) => alarmOfReminder(minutes)),
     url: null,
     status: STATUSES[String(columns.eventStatus)] ?? 'confirmed',
 });
 
 export function occurrenceOf(row: EventRow, span: Span, zone: Zone): EventRecord {
-    const { id, columns, series, recurrence, slot } = row;
-    if (slot !== null) {
+    const { id, columns, series, recurrence, original } = row;
+    if (original !== null) {
         // Not every writer sets originalAllDay, and a timed start must never be cut to its date.
-        const originalStart = startDateOf(slot, columns.originalAllDay === '1' && slot % DAY === 0);
+        const originalStart = startDateOf(original, columns.originalAllDay === '1' && original % DAY === 0);
         const repeat = { recurrence: null, recurring: true, originalStart };
         return recordOf(String(columns.original_id), detailsOf(row), span, repeat);
     }
@@ -132,10 +133,10 @@ export async function readInstances(provider: Provider, calendarId: string, { st
     }));
 }
 
-export async function hasInstance(provider: Provider, row: EventRow, slot: number): Promise<boolean> {
+export async function hasInstance(provider: Provider, row: EventRow, original: number): Promise<boolean> {
     const instances = await readInstances(provider, String(row.columns.calendar_id), {
-        start: slot,
-        end: slot,
+        start: original,
+        end: original,
     });
-    return instances.some(({ rowId, start }) => rowId === row.id && start === slot);
+    return instances.some(({ rowId, start }) => rowId === row.id && start === original);
 }

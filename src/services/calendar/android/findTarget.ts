@@ -1,11 +1,11 @@
 import { endsBefore } from '@/events/repeat/series';
 import { movedTo, type Span } from '@/events/repeat/span';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import type { EventRecord } from '@/types/Calendar';
 import type { Refusals } from '@/types/CalendarStore';
 import { messages } from '../messages';
-import { untouchable, type Target } from '../system/Phone';
-import { refusalsOf, refuse, slotOf } from '../writeRules';
+import { untouchable, type Target } from '../system/CalendarBackend';
+import { refusalsOf, refuse, originalStartOf } from '../writeRules';
 import { Batch } from './batch';
 import { hasInstance, occurrenceOf, readRows, type EventRow } from './eventRows';
 import { oneOf, type Operation, type Provider } from './provider';
@@ -42,7 +42,7 @@ async function commit<Result>(provider: Provider, fill: (batch: Batch) => Result
 function singleTarget(provider: Provider, row: EventRow, guests: boolean, zone: Zone): Target {
     return {
         record: occurrenceOf(row, row.timing.span, zone),
-        refusals: refusalsOf(null, row.slot === null ? null : messages.changedByItself),
+        refusals: refusalsOf(null, row.original === null ? null : messages.changedByItself),
         async update(edit) {
             if (guests && edit.details.calendarId) refuse(messages.guests);
             return (await commit(provider, (batch) => editSingle(batch, row, edit, zone))).result;
@@ -51,11 +51,11 @@ function singleTarget(provider: Provider, row: EventRow, guests: boolean, zone: 
     };
 }
 
-function seriesRefusals({ master, series, slot, own }: InSeries, guests: boolean): Refusals {
+function seriesRefusals({ master, series, original, own }: InSeries, guests: boolean): Refusals {
     const custom = master.recurrence?.foreign === '' ? messages.customRepeat : null;
     const byExdate = takesExceptions(master) ? null : custom;
     // Other apps leave exceptions behind when they end a series. A cut there would lengthen it.
-    const uncuttable = custom ?? (own && endsBefore(series, slot) ? messages.changedByItself : null);
+    const uncuttable = custom ?? (own && endsBefore(series, original) ? messages.changedByItself : null);
     const copyDropsGuests = guests ? messages.guests : null;
     return {
         edit: {
@@ -73,13 +73,13 @@ function seriesTarget(
     guests: boolean,
     zone: Zone,
 ): Target {
-    const { master, own, slot } = at;
+    const { master, own, original } = at;
 
     /** Not every provider honours an EXDATE. If the occurrence is still there, the write is taken back. */
     async function commitThis<Result>(failure: string, fill: (batch: Batch) => Result): Promise<Result> {
         const { result, insertedIds } = await commit(provider, fill);
         if (own || takesExceptions(master)) return result;
-        if (await hasInstance(provider, master, slot).catch(() => false)) {
+        if (await hasInstance(provider, master, original).catch(() => false)) {
             const values = { ...timingValues(master.timing), exdate: master.columns.exdate };
             await provider.apply([
                 { kind: 'update', path: 'events', values, where: '_id = ?', args: [master.id] },
@@ -110,10 +110,10 @@ function seriesTarget(
 export async function findTarget(provider: Provider, event: EventRecord, zone: Zone): Promise<Target | null> {
     const rows = await readRows(provider, '(_id = ? OR original_id = ?)', [event.id, event.id]);
     if (rows.length === 0) return null;
-    const slot = slotOf(event);
+    const original = originalStartOf(event);
     const master = rows.find(({ id }) => id === event.id);
-    const exceptions = rows.filter((row) => row !== master && row.slot !== null);
-    const own = exceptions.find((row) => row.slot === slot && !isCancelled(row));
+    const exceptions = rows.filter((row) => row !== master && row.original !== null);
+    const own = exceptions.find((row) => row.original === original && !isCancelled(row));
     const guests = await haveGuests(provider, rows);
 
     if (!master?.recurrence) {
@@ -121,12 +121,12 @@ export async function findTarget(provider: Provider, event: EventRecord, zone: Z
         const row = event.originalStart ? own : master;
         return row ? singleTarget(provider, row, guests, zone) : null;
     }
-    if (!own && !(await hasInstance(provider, master, slot))) return null;
+    if (!own && !(await hasInstance(provider, master, original))) return null;
     const record = own
         ? occurrenceOf(own, own.timing.span, zone)
-        : occurrenceOf(master, movedTo(master.timing.span, slot), zone);
+        : occurrenceOf(master, movedTo(master.timing.span, original), zone);
     const { series } = master;
     // The provider makes no exception to a series that has only a list of dates.
     if (!series) return untouchable(record, messages.customRepeat);
-    return seriesTarget(provider, { master, series, exceptions, slot, own }, record, guests, zone);
+    return seriesTarget(provider, { master, series, exceptions, original, own }, record, guests, zone);
 }

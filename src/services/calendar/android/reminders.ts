@@ -10,7 +10,7 @@ const SYSTEM_DEFAULT_MINUTES = -1;
 /** The phone itself raises only this method and the default one. */
 const METHOD_ALERT = '1';
 
-export const alarmOf = (minutes: number): Alarm =>
+export const alarmOfReminder = (minutes: number): Alarm =>
     minutes === SYSTEM_DEFAULT_MINUTES
         ? { relativeOffsetMinutes: 0, trigger: 'systemDefault' }
         : { relativeOffsetMinutes: 0 - minutes };

@@ -2,7 +2,7 @@ import { beginSeries } from '@/events/repeat/begin';
 import { ruleBefore, type Series } from '@/events/repeat/series';
 import type { Span } from '@/events/repeat/span';
 import { split } from '@/events/repeat/split';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import { changesTiming, type Edit } from '../writeRules';
 import { clockNamed } from '../zones';
 import { zoneAfter, type Batch } from './batch';
@@ -14,7 +14,7 @@ export interface InSeries {
     master: EventRow;
     series: Series;
     exceptions: EventRow[];
-    slot: number;
+    original: number;
     /** The exception for this occurrence, if it has one. */
     own: EventRow | undefined;
 }
@@ -52,15 +52,15 @@ export function editSingle(batch: Batch, row: EventRow, edit: Edit, zone: Zone):
     return timing.span;
 }
 
-function skip(batch: Batch, { master, slot }: InSeries): void {
-    batch.update(master, {}, { ...master.timing, skipped: [...master.timing.skipped, slot] });
+function skip(batch: Batch, { master, original }: InSeries): void {
+    batch.update(master, {}, { ...master.timing, skipped: [...master.timing.skipped, original] });
 }
 
 export function editThis(batch: Batch, at: InSeries, edit: Edit, zone: Zone): Span {
-    const { master, own, slot } = at;
+    const { master, own, original } = at;
     if (own) return editSingle(batch, own, edit, zone);
     if (takesExceptions(master)) {
-        batch.insertEditedException(master, slot, edit, once(master, edit.to, zone));
+        batch.insertEditedException(master, original, edit, once(master, edit.to, zone));
     } else {
         batch.insertCopy(master, edit.details, once(master, edit.to, zone));
         skip(batch, at);
@@ -69,7 +69,7 @@ export function editThis(batch: Batch, at: InSeries, edit: Edit, zone: Zone): Sp
 }
 
 export function deleteThis(batch: Batch, at: InSeries): void {
-    const { master, own, slot } = at;
+    const { master, own, original } = at;
     const cancelled = { eventStatus: STATUS_CANCELLED };
     if (!takesExceptions(master)) {
         if (own) batch.delete(own);
@@ -78,23 +78,23 @@ export function deleteThis(batch: Batch, at: InSeries): void {
         // Deleting the exception would bring the original occurrence back.
         batch.update(own, {}, undefined, cancelled);
     } else {
-        batch.insertException(master, slot, cancelled);
+        batch.insertException(master, original, cancelled);
     }
 }
 
-const exceptionsFrom = ({ exceptions, slot }: InSeries) =>
-    exceptions.filter((row) => Number(row.slot) >= slot);
+const exceptionsFrom = ({ exceptions, original }: InSeries) =>
+    exceptions.filter((row) => Number(row.original) >= original);
 
 export function deleteFollowing(batch: Batch, at: InSeries): void {
-    const { master, series, slot } = at;
-    const rule = ruleBefore(series, slot);
+    const { master, series, original } = at;
+    const rule = ruleBefore(series, original);
     (rule ? exceptionsFrom(at) : at.exceptions).forEach((row) => batch.delete(row));
     if (rule) batch.update(master, {}, { ...master.timing, rule });
     else batch.delete(master);
 }
 
 export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone): Span {
-    const { master, own, slot: cut } = at;
+    const { master, own, original: cut } = at;
     const fromFirst = cut <= at.series.first.start;
     if (edit.rule === null) {
         const timing = once(own ?? master, edit.to, zone);
@@ -109,7 +109,7 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
 
     const series = { ...at.series, zone: clockNamed(zoneAfter(master, zone.name)) };
     const later = exceptionsFrom(at);
-    const laterSlots = later.map((row) => Number(row.slot));
+    const laterSlots = later.map((row) => Number(row.original));
     const laterSkipped = master.timing.skipped.filter((start) => start > cut);
     const originals = [...laterSkipped, ...laterSlots];
     const { tail, apart, carried } = split(

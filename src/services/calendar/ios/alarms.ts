@@ -4,7 +4,11 @@ import type { Alarm } from '@/types/Calendar';
 /** The library reads a place's position as `coord`, and writes it as `coords`. */
 type ReadPlace = AlarmLocation & { coord?: AlarmLocation['coords'] };
 
-export function alarmOf({ relativeOffset = 0, absoluteDate, structuredLocation }: LibraryAlarm): Alarm {
+export function alarmOfLibrary({
+    relativeOffset = 0,
+    absoluteDate,
+    structuredLocation,
+}: LibraryAlarm): Alarm {
     const relativeOffsetMinutes = Math.round(relativeOffset) || 0;
     if (structuredLocation) return { relativeOffsetMinutes, trigger: 'location' };
     return absoluteDate ? { relativeOffsetMinutes, absoluteDate } : { relativeOffsetMinutes };

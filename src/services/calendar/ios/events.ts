@@ -1,11 +1,11 @@
 import { ExpoCalendar, type ExpoCalendarEvent } from 'expo-calendar';
 import { startDateOf, type Span } from '@/events/repeat/span';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
 import { noRepeat, recordOf, type Repeat } from '../records';
 import { detailsOf, timeOf } from '../system/library';
-import { alarmOf } from './alarms';
+import { alarmOfLibrary } from './alarms';
 import { recurrenceOf, ruleTextOfLibrary } from './rules';
 
 type LibraryDates = Pick<ExpoCalendarEvent, 'startDate' | 'endDate' | 'allDay'>;
@@ -41,7 +41,7 @@ function repeatOf(event: ExpoCalendarEvent, span: Span, zone: Zone): Repeat {
 
 export function occurrenceOf(event: ExpoCalendarEvent, calendarId: string, zone: Zone): EventRecord {
     const span = spanOfLibrary(event, zone);
-    const details = detailsOf(event, calendarId, (event.alarms ?? []).map(alarmOf));
+    const details = detailsOf(event, calendarId, (event.alarms ?? []).map(alarmOfLibrary));
     return recordOf(event.id, details, span, repeatOf(event, span, zone));
 }
 

@@ -1,11 +1,11 @@
 import type { ExpoCalendarEvent } from 'expo-calendar';
 import { getEventAsync, type Event } from 'expo-calendar/legacy';
 import type { Span } from '@/events/repeat/span';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import type { EventRecord } from '@/types/Calendar';
 import { reachAround } from '../nearestOccurrence';
 import { timeOf } from '../system/library';
-import { slotOf } from '../writeRules';
+import { originalStartOf } from '../writeRules';
 import { listLibraryEvents, occurrenceOf, spanOfLibrary } from './events';
 
 export interface Found {
@@ -36,7 +36,9 @@ export async function findOccurrence(event: EventRecord, zone: Zone): Promise<Fo
         for (const handle of await listLibraryEvents(stored.calendarId, reachAround(near))) {
             if (handle.id !== event.id) continue;
             const record = occurrenceOf(handle, stored.calendarId, zone);
-            const isSame = event.recurring ? slotOf(record) === slotOf(event) : !record.recurring;
+            const isSame = event.recurring
+                ? originalStartOf(record) === originalStartOf(event)
+                : !record.recurring;
             if (isSame) return { handle, record, first: spanOfLibrary(stored, zone) };
         }
     }

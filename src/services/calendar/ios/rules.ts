@@ -4,7 +4,7 @@ import { dayOf, ruleOf, WEEKDAY_CODES } from '@/events/repeat/rule';
 import { partsOf, stampOf, textOf, untilOf } from '@/events/repeat/ruleParts';
 import type { Series } from '@/events/repeat/series';
 import type { Span } from '@/events/repeat/span';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import type { RecurrenceRule } from '@/types/Calendar';
 import { timeOf } from '../system/library';
 

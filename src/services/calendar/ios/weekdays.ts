@@ -2,7 +2,7 @@ import type { ExpoCalendarEvent } from 'expo-calendar';
 import { weekdayOfDay } from '@/events/repeat/begin';
 import { dayOf } from '@/events/repeat/rule';
 import type { Span } from '@/events/repeat/span';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import type { RecurrenceRule } from '@/types/Calendar';
 import { listLibraryEvents, spanOfLibrary } from './events';

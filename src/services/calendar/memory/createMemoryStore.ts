@@ -1,7 +1,7 @@
 import { startsAt } from '@/events/repeat/series';
 import { spanOf } from '@/events/repeat/span';
+import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
-import type { Zone } from '@/events/zone';
 import type { CalendarRef, EventRecord } from '@/types/Calendar';
 import type { CalendarStore, Permission, SavedStart } from '@/types/CalendarStore';
 import { messages } from '../messages';
@@ -14,27 +14,27 @@ import {
     refusalsOf,
     refuse,
     requireWritable,
-    slotOf,
+    originalStartOf,
     wholeSeconds,
 } from '../writeRules';
 import { deviceZone } from '../zones';
 import {
-    entryOf,
+    storedEventOf,
     occurrenceAt,
     occurrencesIn,
     seriesOf,
     singleRecordOf,
-    type Entry,
+    type StoredEvent,
     type GivenEvent,
-} from './entry';
+} from './storedEvent';
 import {
     editFollowing,
     editOccurrence,
     editSingle,
-    headOf,
+    seriesBefore,
     withException,
     type Rewrite,
-} from './entryWrites';
+} from './storedWrites';
 
 export interface MemoryOptions {
     permission?: Permission;
@@ -60,8 +60,8 @@ export interface MemoryStore extends CalendarStore {
     putEvent(event: GivenEvent): void;
     removeEvent(id: string): void;
     notify(): void;
-    entries(): Entry[];
-    setEntries(entries: Entry[]): void;
+    entries(): StoredEvent[];
+    setEntries(entries: StoredEvent[]): void;
 }
 
 export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
@@ -69,22 +69,22 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
     const listeners = new Set<() => void>();
     const firstZone = zone();
     let { permission = 'granted', calendars = [] } = options;
-    let entries = (options.events ?? []).map((event) => entryOf(event, firstZone));
+    let entries = (options.events ?? []).map((event) => storedEventOf(event, firstZone));
     let delay = 0;
     let writeFailure: string | null = null;
     let failingCalendars: string[] = [];
     let idCount = 0;
 
     const notify = () => [...listeners].forEach((listener) => listener());
-    const entryWith = (id: string) => entries.find((entry) => entry.id === id);
+    const storedWith = (id: string) => entries.find((stored) => stored.id === id);
 
     function newId(): string {
         const id = `event-${++idCount}`;
-        return entryWith(id) ? newId() : id;
+        return storedWith(id) ? newId() : id;
     }
 
-    function replace(id: string, replacements: Entry[]) {
-        entries = [...entries.filter((entry) => entry.id !== id), ...replacements];
+    function replace(id: string, replacements: StoredEvent[]) {
+        entries = [...entries.filter((stored) => stored.id !== id), ...replacements];
         notify();
     }
 
@@ -109,24 +109,24 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
         });
 
     function find(event: EventRecord): EventRecord | null {
-        const entry = entryWith(event.id);
-        if (!entry) return null;
-        const series = seriesOf(entry);
-        if (!series) return singleRecordOf(entry);
-        const slot = slotOf(event);
-        return startsAt(series, slot) ? occurrenceAt(entry, series, slot, zone()) : null;
+        const stored = storedWith(event.id);
+        if (!stored) return null;
+        const series = seriesOf(stored);
+        if (!series) return singleRecordOf(stored);
+        const original = originalStartOf(event);
+        return startsAt(series, original) ? occurrenceAt(stored, series, original, zone()) : null;
     }
 
     function refusals(event: EventRecord) {
         const writable = isWritable(calendars, event.calendarId);
-        const unreadable = event.recurring && entryWith(event.id)?.unreadable;
+        const unreadable = event.recurring && storedWith(event.id)?.unreadable;
         return refusalsOf(writable ? null : messages.readOnly, unreadable ? messages.customRepeat : null);
     }
 
     function target(event: EventRecord) {
-        const [entry, current] = [entryWith(event.id), find(event)];
-        if (!entry || current?.recurring !== event.recurring) throw new UserError(messages.gone);
-        return { entry, current, series: seriesOf(entry), slot: slotOf(current) };
+        const [stored, current] = [storedWith(event.id), find(event)];
+        if (!stored || current?.recurring !== event.recurring) throw new UserError(messages.gone);
+        return { stored, current, series: seriesOf(stored), original: originalStartOf(current) };
     }
 
     return {
@@ -142,45 +142,45 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
             read(() => {
                 const failedCalendarIds = calendarIds.filter((id) => failingCalendars.includes(id));
                 const wanted = new Set(calendarIds.filter((id) => !failingCalendars.includes(id)));
-                const theirs = entries.filter((entry) => wanted.has(entry.details.calendarId));
+                const theirs = entries.filter((stored) => wanted.has(stored.details.calendarId));
                 return { events: occurrencesIn(theirs, range, zone()), failedCalendarIds };
             }),
         locate: (event) =>
             read(() => {
                 if (failingCalendars.includes(event.calendarId)) refuse(messages.notRead);
-                const own = entries.filter((entry) => entry.id === event.id);
+                const own = entries.filter((stored) => stored.id === event.id);
                 return (
                     find(event) ??
-                    nearestOccurrence(event, occurrencesIn(own, reachAround(slotOf(event)), zone()))
+                    nearestOccurrence(event, occurrencesIn(own, reachAround(originalStartOf(event)), zone()))
                 );
             }),
         refusals: (event) => read(() => refusals(event)),
         create: (fields) =>
             write(() => {
                 requireWritable(calendars, fields.calendarId);
-                const entry = entryOf({ ...fields, id: newId(), recurrence: null }, zone());
+                const stored = storedEventOf({ ...fields, id: newId(), recurrence: null }, zone());
                 const span = wholeSeconds(spanOf(fields));
                 const edit = { details: {}, from: span, to: span, rule: fields.recurrence };
-                return commit(entry.id, editSingle(entry, edit, zone()));
+                return commit(stored.id, editSingle(stored, edit, zone()));
             }),
         update: (event, changes, scope) =>
             write(() => {
-                const { entry, current, series, slot } = target(event);
+                const { stored, current, series, original } = target(event);
                 refuse(refusals(current).edit[scope]);
                 const edit = editOf(current, event, changes, scope);
                 if (edit.details.calendarId) requireWritable(calendars, edit.details.calendarId);
                 if (changesNothing(edit)) return savedStartOf(edit.to);
-                if (!series) return commit(entry.id, editSingle(entry, edit, zone()));
-                if (scope === 'this') return commit(entry.id, editOccurrence(entry, slot, edit));
-                return commit(entry.id, editFollowing(entry, series, slot, edit, zone(), newId));
+                if (!series) return commit(stored.id, editSingle(stored, edit, zone()));
+                if (scope === 'this') return commit(stored.id, editOccurrence(stored, original, edit));
+                return commit(stored.id, editFollowing(stored, series, original, edit, zone(), newId));
             }),
         delete: (event, scope) =>
             write(() => {
-                const { entry, current, series, slot } = target(event);
+                const { stored, current, series, original } = target(event);
                 refuse(refusals(current).delete[scope]);
-                if (!series) replace(entry.id, []);
-                else if (scope === 'this') replace(entry.id, [withException(entry, slot, null)]);
-                else replace(entry.id, headOf(entry, series, slot));
+                if (!series) replace(stored.id, []);
+                else if (scope === 'this') replace(stored.id, [withException(stored, original, null)]);
+                else replace(stored.id, seriesBefore(stored, series, original));
             }),
         openInSystemCalendar: () => Promise.reject(new UserError('The preview has no calendar app to open.')),
         subscribe(onChange) {
@@ -196,7 +196,7 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
             calendars = value;
             notify();
         },
-        putEvent: (event) => replace(event.id, [entryOf(event, zone())]),
+        putEvent: (event) => replace(event.id, [storedEventOf(event, zone())]),
         removeEvent: (id) => replace(id, []),
         notify,
         entries: () => entries,

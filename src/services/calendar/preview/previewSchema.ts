@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { FREQUENCIES } from '@/events/repeat/rule';
-import type { Zone } from '@/events/zone';
+import type { Zone } from '@/events/time/zone';
 import type { MemoryOptions } from '../memory/createMemoryStore';
 import { calendarOf } from '../records';
 

@@ -1,7 +1,7 @@
-import { addDays, daysBetween, weekdayOf } from '@/events/plainDate';
-import type { Zone } from '@/events/zone';
+import { addDays, daysBetween, weekdayOf } from '@/events/time/plainDate';
+import type { Zone } from '@/events/time/zone';
 import type { CalendarRef, PlainDate } from '@/types/Calendar';
-import type { GivenEvent } from '../memory/entry';
+import type { GivenEvent } from '../memory/storedEvent';
 import { allDayPlans, dayPlans, mornings, rush, type Plan } from './samplePlans';
 
 export const sampleCalendars: CalendarRef[] = [

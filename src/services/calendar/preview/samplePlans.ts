@@ -1,4 +1,4 @@
-import type { GivenEvent } from '../memory/entry';
+import type { GivenEvent } from '../memory/storedEvent';
 
 type Extras = Partial<Pick<GivenEvent, 'location' | 'notes' | 'alarms' | 'url' | 'status'>>;
 export type Plan = [start: string, minutes: number, title: string, calendarId: string, extras?: Extras];

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import type { CalendarStore } from '@/types/CalendarStore';
+import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
-import type { Zone } from '@/events/zone';
+import type { CalendarStore } from '@/types/CalendarStore';
 import { createMemoryStore } from '../memory/createMemoryStore';
-import type { Entry } from '../memory/entry';
+import type { StoredEvent } from '../memory/storedEvent';
 import { alarmsSchema, statusSchema } from './previewSchema';
 import { sampleCalendars, sampleEvents } from './sampleEvents';
 
@@ -66,7 +66,7 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
         if (text === loaded) return;
         loaded = text;
         const stored = v.safeParse(changesSchema, text);
-        const own: Entry[] = stored.success ? stored.output.entries : [];
+        const own: StoredEvent[] = stored.success ? stored.output.entries : [];
         replaced = new Set(stored.success ? stored.output.replaced : []);
         store.setEntries([...[...sample].filter(({ id }) => !replaced.has(id)), ...own]);
     }
@@ -78,9 +78,9 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
         const after = new Set(store.entries());
         const gone = new Set([
             ...replaced,
-            ...[...sample].filter((entry) => !after.has(entry)).map(({ id }) => id),
+            ...[...sample].filter((stored) => !after.has(stored)).map(({ id }) => id),
         ]);
-        const entries = [...after].filter((entry) => !sample.has(entry));
+        const entries = [...after].filter((stored) => !sample.has(stored));
         const text = JSON.stringify({ format: FORMAT, replaced: [...gone], entries });
         try {
             storage.setItem(STORAGE_KEY, text);

@@ -1,8 +1,8 @@
 import { getCalendarPermissions, requestCalendarPermissions } from 'expo-calendar';
 import { beginSeries } from '@/events/repeat/begin';
 import { spanOf, within } from '@/events/repeat/span';
+import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
-import type { Zone } from '@/events/zone';
 import { DAY } from '@/Limits';
 import type { EventRecord } from '@/types/Calendar';
 import type { CalendarStore, Listing, Permission } from '@/types/CalendarStore';
@@ -16,13 +16,13 @@ import {
     refusalsOf,
     refuse,
     requireWritable,
-    slotOf,
+    originalStartOf,
     wholeSeconds,
 } from '../writeRules';
 import { deviceZone } from '../zones';
 import type { Bridge } from './bridge';
+import type { CalendarBackend, Target } from './CalendarBackend';
 import { createOnce } from './createOnce';
-import type { Phone, Target } from './Phone';
 
 /** How far an event that cannot be fetched by its id is looked for. */
 const SEARCH_REACH = 31 * DAY;
@@ -30,9 +30,9 @@ const SEARCH_REACH = 31 * DAY;
 const getPermission = async (): Promise<Permission> => (await getCalendarPermissions()).status;
 const accessWasLost = async () => (await getPermission().catch(() => 'granted')) !== 'granted';
 
-export function createSystemStore(phone: Phone, bridge: Bridge | null): CalendarStore {
+export function createSystemStore(backend: CalendarBackend, bridge: Bridge | null): CalendarStore {
     const listeners = new Set<() => void>();
-    const create = createOnce(phone);
+    const create = createOnce(backend);
     let lastInQueue: Promise<unknown> = Promise.resolve();
 
     /** Calls take turns, so a write acts on what it has just read. A native error never reaches the user. */
@@ -52,24 +52,25 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
         queued(failure, work).finally(() => [...listeners].forEach((listener) => listener()));
 
     async function targetOf(event: EventRecord, zone: Zone): Promise<Target> {
-        const target = await phone.find(event, zone);
+        const target = await backend.find(event, zone);
         // The user chose a scope for what they saw. If it has since become a series, that choice is void.
         if (!target || target.record.recurring !== event.recurring) throw new UserError(messages.gone);
-        const { calendars } = await phone.calendars();
+        const { calendars } = await backend.calendars();
         const writable = isWritable(calendars, target.record.calendarId);
         return writable ? target : { ...target, refusals: refusalsOf(messages.readOnly) };
     }
 
     async function search(event: EventRecord, zone: Zone): Promise<EventRecord | null> {
-        const { calendars } = await phone.calendars();
+        const { calendars } = await backend.calendars();
         if (!calendars.some(({ id }) => id === event.calendarId)) return null;
-        const slot = slotOf(event);
-        const range = { start: slot - SEARCH_REACH, end: slot + SEARCH_REACH };
-        const nearby = await phone.list(event.calendarId, range, zone);
+        const original = originalStartOf(event);
+        const range = { start: original - SEARCH_REACH, end: original + SEARCH_REACH };
+        const nearby = await backend.list(event.calendarId, range, zone);
         if (!event.recurring) return nearby.find(({ id }) => id === event.id) ?? null;
         // iOS may give an occurrence an id of its own when it is first changed by itself.
         const changed = nearby.find(
-            (other) => other.originalStart && slotOf(other) === slot && other.title === event.title,
+            (other) =>
+                other.originalStart && originalStartOf(other) === original && other.title === event.title,
         );
         return changed ?? nearestOccurrence(event, nearby);
     }
@@ -77,10 +78,10 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
     return {
         getPermission,
         request: async () => (await requestCalendarPermissions()).status,
-        listCalendars: () => read(async () => (await phone.calendars()).calendars),
+        listCalendars: () => read(async () => (await backend.calendars()).calendars),
         defaultCalendarId: () =>
             read(async () => {
-                const { calendars, preferredId } = await phone.calendars();
+                const { calendars, preferredId } = await backend.calendars();
                 const writable = calendars.filter((calendar) => calendar.writable);
                 return (writable.find(({ id }) => id === preferredId) ?? writable[0])?.id ?? null;
             }),
@@ -90,7 +91,7 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
                 const listing: Listing = { events: [], failedCalendarIds: [] };
                 for (const id of calendarIds) {
                     try {
-                        const events = await phone.list(id, range, zone);
+                        const events = await backend.list(id, range, zone);
                         for (const event of events) if (inRange(spanOf(event))) listing.events.push(event);
                     } catch (error) {
                         if (await accessWasLost()) throw error;
@@ -100,12 +101,12 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
                 return listing;
             }),
         locate: (event) =>
-            read(async (zone) => (await phone.find(event, zone))?.record ?? search(event, zone)),
+            read(async (zone) => (await backend.find(event, zone))?.record ?? search(event, zone)),
         refusals: (event) => read(async (zone) => (await targetOf(event, zone)).refusals),
         create: (fields) =>
             write(messages.notSaved, async (zone) => {
                 const { calendarId, title, location, notes, alarms, recurrence } = fields;
-                requireWritable((await phone.calendars()).calendars, calendarId);
+                requireWritable((await backend.calendars()).calendars, calendarId);
                 const given = wholeSeconds(spanOf(fields));
                 const series = recurrence && beginSeries(given, recurrence, zone);
                 const span = series?.first ?? given;
@@ -118,14 +119,14 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
                 refuse(target.refusals.edit[scope]);
                 const edit = editOf(target.record, event, changes, scope);
                 const { calendarId } = edit.details;
-                if (calendarId) requireWritable((await phone.calendars()).calendars, calendarId);
+                if (calendarId) requireWritable((await backend.calendars()).calendars, calendarId);
                 return savedStartOf(changesNothing(edit) ? edit.to : await target.update(edit, scope));
             }),
         delete: (event, scope) =>
             write(messages.notDeleted, async (zone) => {
                 const target = await targetOf(event, zone);
                 refuse(target.refusals.delete[scope]);
-                const isGone = async () => !(await phone.find(event, zone));
+                const isGone = async () => !(await backend.find(event, zone));
                 try {
                     await target.delete(scope);
                 } catch (error) {
@@ -135,7 +136,7 @@ export function createSystemStore(phone: Phone, bridge: Bridge | null): Calendar
                 if (!(await isGone().catch(() => true))) refuse(messages.notDeleted);
             }),
         async openInSystemCalendar(event) {
-            const show = await queued(messages.notOpened, (zone) => phone.viewer(event, zone));
+            const show = await queued(messages.notOpened, (zone) => backend.viewer(event, zone));
             await show().catch((cause: unknown) =>
                 Promise.reject(new UserError(messages.notOpened, { cause })),
             );

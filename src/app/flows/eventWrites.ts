@@ -1,0 +1,31 @@
+import { startOf } from '@/events/time/occurrence';
+import { eventRemoved, eventSaved } from '@/runtime/breakOpen/openEvent';
+import { showTime } from '@/runtime/view/steering';
+import { calendarStore } from '@/services/calendar/calendarStore';
+import { duringOwnWrite } from '@/state/breakOpen';
+import { setCalendarShown } from '@/state/preferences';
+import { useRegion } from '@/state/region';
+import type { EventFields, EventRecord } from '@/types/Calendar';
+import type { SavedStart, Scope } from '@/types/CalendarStore';
+import type { EditorTask } from '@/types/EditorTask';
+
+async function write({ fields, target }: EditorTask, changes: Partial<EventFields>): Promise<SavedStart> {
+    if (!target) return calendarStore.create({ ...fields, ...changes });
+    return Object.keys(changes).length ? calendarStore.update(target.event, changes, target.scope) : fields;
+}
+
+/** Writes the event, then turns the timeline to it. */
+export const saveEvent = (task: EditorTask, changes: Partial<EventFields>): Promise<void> =>
+    duringOwnWrite(async () => {
+        const saved = await write(task, changes);
+        if (task.target) eventSaved(task.target.event, { ...task.target.event, ...changes, ...saved });
+        else if (task.copyOf) eventSaved(task.copyOf);
+        setCalendarShown(changes.calendarId ?? task.fields.calendarId, true);
+        showTime(startOf(saved, useRegion.getState().zone));
+    });
+
+export const deleteEvent = (event: EventRecord, scope: Scope): Promise<void> =>
+    duringOwnWrite(async () => {
+        await calendarStore.delete(event, scope);
+        eventRemoved(event);
+    });

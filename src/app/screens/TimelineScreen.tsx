@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import EventCard from '@/components/card/EventCard/EventCard';
+import BehindCard from '@/components/timeline/BehindCard/BehindCard';
+import SceneHost from '@/components/timeline/SceneHost/SceneHost';
+import TimelineBanner from '@/components/timeline/TimelineBanner/TimelineBanner';
+import TimelineBar from '@/components/timeline/TimelineBar/TimelineBar';
+import TimelineSurface from '@/components/timeline/TimelineSurface/TimelineSurface';
+import { useTimelineRunning } from '@/runtime/loop/useTimelineRunning';
+import { restingView } from '@/runtime/view/steering';
+import { usePalette } from '@/state/appearance';
+import { useRegion } from '@/state/region';
+import { snapped, suggestedStart } from '@/timeline/camera/motion';
+import { useEventActions } from '../flows/useEventActions';
+
+const SNAP_MINUTES = 15;
+
+export default function TimelineScreen() {
+    useTimelineRunning(useIsFocused());
+    const { create, edit, copy, remove, showMenu } = useEventActions();
+    const zone = useRegion((state) => state.zone);
+    const createNear = useCallback(
+        (time: number) => create(snapped(time, SNAP_MINUTES, zone)),
+        [create, zone],
+    );
+
+    return (
+        <View collapsable={false} style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().sky }]}>
+            <BehindCard>
+                <SceneHost>
+                    {(canvas) => (
+                        <TimelineSurface canvas={canvas} onHoldTime={createNear} onHoldEvent={showMenu} />
+                    )}
+                </SceneHost>
+                <TimelineBar onAdd={() => create(suggestedStart(restingView(), Date.now(), zone))} />
+                <TimelineBanner />
+            </BehindCard>
+            <EventCard onEdit={edit} onCopy={copy} onDelete={remove} />
+        </View>
+    );
+}

@@ -1,0 +1,29 @@
+import { closeBreakOpen, openEvent, pickEvent } from '@/runtime/breakOpen/openEvent';
+import { openInMaps, openLink } from '@/services/otherApps';
+import { eventOf, useBreakOpen } from '@/state/breakOpen';
+import { showNotice } from '@/state/notice';
+import type { EventRecord } from '@/types/Calendar';
+import type { CardCommand } from '../cardContext';
+
+type EventHandlers = Record<'edit' | 'copy' | 'delete', (event: EventRecord) => void>;
+
+export function runCommand(command: CardCommand, handlers: EventHandlers): void {
+    switch (command.kind) {
+        case 'close':
+            return closeBreakOpen();
+        case 'step':
+            return openEvent(command.event);
+        case 'pick':
+            return pickEvent(command.event);
+        case 'link':
+            return void openLink(command.href).catch(() => showNotice('No app here can open that link'));
+        case 'maps':
+            return void openInMaps(command.place).catch(() =>
+                showNotice('No maps app could open that place'),
+            );
+        default: {
+            const event = eventOf(useBreakOpen.getState().subject);
+            if (event) handlers[command.kind](event);
+        }
+    }
+}

@@ -1,0 +1,27 @@
+import { createContext, use, type RefObject } from 'react';
+import type { View } from 'react-native';
+import type { EventRecord } from '@/types/Calendar';
+import type { CardMotionValues } from './motion/useCardMotion';
+
+export type CardCommand =
+    | { kind: 'edit' | 'copy' | 'delete' | 'close' }
+    | { kind: 'step'; event: EventRecord }
+    | { kind: 'pick'; event: EventRecord | null }
+    | { kind: 'link'; href: string }
+    | { kind: 'maps'; place: string };
+
+/** What every part of the card may need. It stays the same from one event to the next. */
+export interface CardServices {
+    motion: CardMotionValues;
+    width: number;
+    titleRef: RefObject<View | null>;
+    run(command: CardCommand): void;
+}
+
+export const CardContext = createContext<CardServices | null>(null);
+
+export function useCard(): CardServices {
+    const services = use(CardContext);
+    if (!services) throw new Error('This component belongs inside EventCard');
+    return services;
+}

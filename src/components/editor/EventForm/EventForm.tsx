@@ -1,0 +1,70 @@
+import { useRef, useState } from 'react';
+import { View, type ScrollView } from 'react-native';
+import FormPage from '@/components/ui/FormPage/FormPage';
+import PillButton from '@/components/ui/PillButton/PillButton';
+import { problemsOf, type Problems } from '@/events/editing/problems';
+import { announce } from '@/services/accessibility';
+import DetailsSection from './DetailsSection';
+import RemindersSection from './RemindersSection';
+import RepeatSection from './RepeatSection';
+import type { SectionProps } from './sectionProps';
+import TimesSection from './TimesSection';
+import TitleSection from './TitleSection';
+
+interface EventFormProps extends Omit<SectionProps, 'problems'> {
+    saving: boolean;
+    /** Called only when no field is at fault. */
+    onSave: () => void;
+    onCancel: () => void;
+}
+
+const SECTIONS = [
+    { Section: TitleSection, fields: ['title'] },
+    { Section: TimesSection, fields: ['end'] },
+    { Section: RepeatSection, fields: ['interval', 'weekdays', 'repeatEnd', 'count'] },
+    { Section: RemindersSection, fields: ['reminders'] },
+    { Section: DetailsSection, fields: ['location', 'notes'] },
+] as const;
+
+export default function EventForm({ editing, saving, onChange, onSave, onCancel }: EventFormProps) {
+    const scroller = useRef<ScrollView>(null);
+    const [triedToSave, setTriedToSave] = useState(false);
+    const sectionViews = useRef<(View | null)[]>([]);
+    const problems = problemsOf(editing);
+    // A field that is being typed in is often empty for a moment, so those messages wait for Save.
+    const { end, weekdays, repeatEnd } = problems;
+    const shown: Problems = triedToSave ? problems : { end, weekdays, repeatEnd };
+
+    function trySave() {
+        setTriedToSave(true);
+        const atFault = SECTIONS.findIndex(({ fields }) => fields.some((field) => problems[field]));
+        if (atFault < 0) return onSave();
+        announce(Object.values(problems)[0]);
+        sectionViews.current[atFault]?.measure((_, y) =>
+            scroller.current?.scrollTo({ y: y - 8, animated: false }),
+        );
+    }
+
+    return (
+        <FormPage
+            title={editing.task.target ? 'Edit event' : 'New event'}
+            scrollRef={scroller}
+            actions={
+                <>
+                    <PillButton label="Cancel" disabled={saving} onPress={onCancel} />
+                    <PillButton accent label="Save" disabled={saving} onPress={trySave} />
+                </>
+            }
+        >
+            {SECTIONS.map(({ Section }, index) => (
+                <View
+                    key={index}
+                    collapsable={false}
+                    ref={(view) => void (sectionViews.current[index] = view)}
+                >
+                    <Section editing={editing} problems={shown} onChange={onChange} />
+                </View>
+            ))}
+        </FormPage>
+    );
+}

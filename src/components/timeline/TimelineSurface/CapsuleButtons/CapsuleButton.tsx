@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { MIN_TOUCH_TARGET } from '@/Limits';
+import { openCapsule } from '@/runtime/breakOpen/openEvent';
+import { world } from '@/runtime/view/world';
+import { styles } from './CapsuleButtons.styles';
+import { capsuleViews } from './useFocusReturn';
+
+interface CapsuleButtonProps {
+    capsuleKey: string;
+    name: string;
+    x: number;
+    y: number;
+}
+
+const ACTIONS = [{ name: 'activate' }];
+
+function CapsuleButton({ capsuleKey, name, x, y }: CapsuleButtonProps) {
+    const open = () => {
+        const capsule = world.layout.byKey.get(capsuleKey);
+        if (capsule) openCapsule(capsule);
+    };
+    const register = (view: View | null) => {
+        if (view) capsuleViews.set(capsuleKey, view);
+        else capsuleViews.delete(capsuleKey);
+    };
+    return (
+        <View
+            ref={register}
+            accessible
+            role="button"
+            aria-label={name}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={open}
+            onAccessibilityTap={open}
+            {...{ onClick: open }}
+            style={[styles.button, { left: x - MIN_TOUCH_TARGET / 2, top: y - MIN_TOUCH_TARGET / 2 }]}
+        />
+    );
+}
+
+export default memo(CapsuleButton);

@@ -1,0 +1,119 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { MathUtils } from 'three';
+import { floorAt, type Point } from '@/timeline/camera/camera';
+import { isFlick, timeDragged, turned, zoomed } from '@/timeline/camera/motion';
+import { pick, silhouettesOf, type Touch } from '@/timeline/camera/silhouettes';
+import { timeAt } from '@/timeline/camera/view';
+import type { Capsule } from '@/timeline/layout/capsule';
+import type { EventRecord } from '@/types/Calendar';
+import { openCapsule } from '../breakOpen/openEvent';
+import { pressCapsule, releasePress } from '../breakOpen/press';
+import { setTouching } from '../labels/labelPacing';
+import { capsuleTitledAt } from '../labels/labelPool';
+import { coast, panBy, restingView, setView, stepDays, stopGlide } from './steering';
+import { world } from './world';
+
+export interface PressHandlers {
+    onHoldTime: (time: number) => void;
+    onHoldEvent: (event: EventRecord) => void;
+}
+
+const TAP_SLOP = 10;
+/** A finger that has been still this long has no speed. On web, its last speed would still be reported. */
+const RESTED_MS = 120;
+
+const newTouch = (at: Point) => ({
+    heading: restingView(),
+    stoppedGlide: false,
+    twoFingers: false,
+    start: at,
+    last: at,
+    movedAt: 0,
+});
+
+function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
+    const capsule = capsuleTitledAt(point);
+    return capsule ? { capsule } : pick(silhouettesOf(world.layout, world.view, world.camera), point);
+}
+
+export const zoomAt = (point: Point, scale: number): void =>
+    setView(zoomed(world.view, scale, floorAt(world.camera, point).x));
+
+/** A clockwise turn of the fingers turns the corridor clockwise, which is a smaller yaw. */
+export const turnBy = (clockwiseDegrees: number): void => setView(turned(world.view, -clockwiseDegrees));
+
+/** Every callback runs on the JS thread, where the scene lives; as worklets they would change copies. */
+export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
+    // One object, not a variable: Babel gives each gesture callback its own copy of the variables around it.
+    const touch = newTouch({ x: 0, y: 0 });
+
+    const pan = Gesture.Pan()
+        .runOnJS(true)
+        .maxPointers(1)
+        .minDistance(TAP_SLOP)
+        .onBegin(({ x, y }) => {
+            Object.assign(touch, newTouch({ x, y }));
+            touch.stoppedGlide = stopGlide();
+            setTouching('pan', true);
+            const hit = !touch.stoppedGlide && capsuleAt({ x, y });
+            if (hit) pressCapsule(hit.capsule);
+        })
+        .onStart(releasePress)
+        .onFinalize(() => {
+            releasePress();
+            setTouching('pan', false);
+        })
+        .onUpdate(({ x, y, numberOfPointers }) => {
+            // iOS may keep a pan going under a second finger.
+            touch.twoFingers ||= numberOfPointers > 1;
+            if (touch.twoFingers) return;
+            const { last } = touch;
+            const midway = { x: (x + last.x) / 2, y: (y + last.y) / 2 };
+            panBy(timeDragged(world.view, world.camera, midway, { x: x - last.x, y: y - last.y }));
+            touch.last = { x, y };
+            touch.movedAt = performance.now();
+        })
+        .onEnd(({ velocityX, velocityY }, succeeded) => {
+            const { start, last, heading, twoFingers, movedAt } = touch;
+            if (!succeeded || twoFingers || performance.now() - movedAt > RESTED_MS) return;
+            const timePerSecond = timeDragged(world.view, world.camera, last, { x: velocityX, y: velocityY });
+            const travel = Math.hypot(last.x - start.x, last.y - start.y);
+            if (isFlick(travel, Math.hypot(velocityX, velocityY)))
+                stepDays(Math.sign(timePerSecond), heading);
+            else coast(timePerSecond);
+        });
+
+    // On Android these two go on after one finger lifts, with the focal point jumping to the other.
+    const pinch = Gesture.Pinch()
+        .runOnJS(true)
+        .onBegin(() => setTouching('pinch', true))
+        .onFinalize(() => setTouching('pinch', false))
+        .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+            if (numberOfPointers < 2 || !(scaleChange > 0)) return;
+            touch.twoFingers = true;
+            zoomAt({ x: focalX, y: focalY }, scaleChange);
+        });
+    const twist = Gesture.Rotation()
+        .runOnJS(true)
+        .onChange(({ rotationChange, numberOfPointers }) => {
+            if (numberOfPointers >= 2) turnBy(MathUtils.radToDeg(rotationChange));
+        });
+
+    const hold = Gesture.LongPress()
+        .runOnJS(true)
+        .onStart((point) => {
+            const hit = capsuleAt(point);
+            if (!hit) onHoldTime(timeAt(world.view, floorAt(world.camera, point).x));
+            else if (hit.capsule.overflow) openCapsule(hit.capsule, hit.touch);
+            else onHoldEvent(hit.capsule.entries[0].event);
+        });
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(TAP_SLOP)
+        .onEnd((point, succeeded) => {
+            const hit = succeeded && !touch.stoppedGlide && capsuleAt(point);
+            if (hit) openCapsule(hit.capsule, hit.touch);
+        });
+
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch, twist), hold, tap);
+}

@@ -1,0 +1,67 @@
+import { keepLoaded, useAgenda } from '@/state/agenda';
+import { thisMinute } from '@/state/minute';
+import { usePreferences } from '@/state/preferences';
+import { useRegion } from '@/state/region';
+import { cameraFor, type Camera, type Viewport } from '@/timeline/camera/camera';
+import { centerLeadingWith } from '@/timeline/camera/motion';
+import { around, drawnRange, OPENING_YAW, type ViewState } from '@/timeline/camera/view';
+import { rulerStep, ticksIn, type Tick } from '@/timeline/labels/ruler';
+import { layOut, stillServes, type Layout } from '@/timeline/layout/layout';
+import { buildSchedule } from '@/timeline/layout/schedule';
+
+/** What a frame shows. Each part is replaced when it changes, never altered, so readers compare by identity. */
+export interface World {
+    view: ViewState;
+    viewport: Viewport;
+    camera: Camera;
+    layout: Layout;
+    ticks: Tick[];
+    /** The current minute. */
+    now: number;
+}
+
+/** The visible span, and one more on each side. */
+const BUFFER_SPANS = 1.5;
+const OPENING_FRAMING = { spanDays: 1, yawDeg: OPENING_YAW };
+
+/** Remembers the result for the last arguments. */
+function latest<Inputs extends unknown[], Result>(compute: (...inputs: Inputs) => Result) {
+    let last: { inputs: Inputs; result: Result } | undefined;
+    return (...inputs: Inputs): Result => {
+        if (!last?.inputs.every((input, index) => input === inputs[index]))
+            last = { inputs, result: compute(...inputs) };
+        return last.result;
+    };
+}
+
+const currentCamera = latest(cameraFor);
+const currentSchedule = latest(buildSchedule);
+const currentTicks = latest(ticksIn);
+
+function derive(view: ViewState, viewport: Viewport, previous?: Layout): World {
+    const { events, calendars } = useAgenda.getState();
+    const { zone } = useRegion.getState();
+    const camera = currentCamera(view.yawDeg, viewport);
+    const schedule = currentSchedule(events, calendars, zone);
+    const layout =
+        previous && stillServes(previous, schedule, view) ? previous : layOut(schedule, view, previous);
+    const ticks = currentTicks(
+        layout.window,
+        rulerStep(view, camera),
+        zone,
+        usePreferences.getState().weekStart,
+    );
+    return { view, viewport, camera, layout, ticks, now: thisMinute() };
+}
+
+/** It lives outside React and the Canvas, because a phone may remount the Canvas at any time. */
+export const world: World = derive(
+    { ...OPENING_FRAMING, centerTime: centerLeadingWith(Date.now(), OPENING_FRAMING) },
+    { width: 390, height: 844, safeTop: 0, sceneTop: 0, sceneBottom: 844 },
+);
+
+/** Brings everything that follows from the view, the viewport and the loaded events up to date. */
+export function refreshWorld(): void {
+    keepLoaded(drawnRange(world.view), around(world.view, BUFFER_SPANS));
+    Object.assign(world, derive(world.view, world.viewport, world.layout));
+}

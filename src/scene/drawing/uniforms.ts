@@ -1,0 +1,64 @@
+import { MathUtils, Matrix4, Vector4 } from 'three';
+import { HOUR } from '@/Limits';
+import { backdropMs, breakOpenForm } from '@/runtime/breakOpen/openEvent';
+import { ambient } from '@/runtime/loop/frame';
+import { world } from '@/runtime/view/world';
+import { usePreferences } from '@/state/preferences';
+import { useRegion } from '@/state/region';
+import { OPENING_YAW, unitsPerMs, xOf } from '@/timeline/camera/view';
+import { radiusCap } from '@/timeline/layout/capsule';
+
+/** Close together, because Android promises only 16 bits of depth. */
+const NEAR = 1;
+const FAR = 48;
+/** When the corridor has dimmed, and how far. With no halo to look at, more of it stays in sight. */
+const DIMMING = { shatter: { ms: 260, depth: 1 }, plain: { ms: 620, depth: 0.72 } };
+
+/** Shared by every material; `glsl/common.ts` says what each holds. */
+export const sceneUniforms = {
+    uView: { value: new Matrix4() },
+    uProjection: { value: new Matrix4() },
+    uScreen: { value: new Vector4() },
+    uMood: { value: new Vector4() },
+    uClock: { value: new Vector4() },
+    uRadiusCap: { value: 0 },
+};
+
+/** Shaders count hours from the layout's window: as a 32-bit float, an epoch time is only good to two minutes. */
+export const hoursOf = (time: number): number => (time - world.layout.window.start) / HOUR;
+
+export const isRich = (): boolean => usePreferences.getState().displayMode === 'richVisuals';
+
+export function updateSceneUniforms(dark: boolean): void {
+    const { camera, view, now } = world;
+    const { width, height, sceneTop } = camera.viewport;
+    const { x, y } = camera.center;
+    const atNear = NEAR / camera.focal;
+    const hourOfDay = (useRegion.getState().zone.toWall(view.centerTime) / HOUR) % 24;
+    const { ms, depth } = DIMMING[breakOpenForm() === 'shatter' ? 'shatter' : 'plain'];
+    const dim = MathUtils.smoothstep(backdropMs(), 0, ms) * depth;
+
+    sceneUniforms.uView.value = camera.view;
+    sceneUniforms.uProjection.value.makePerspective(
+        -x * atNear,
+        (width - x) * atNear,
+        y * atNear,
+        (y - height) * atNear,
+        NEAR,
+        FAR,
+    );
+    sceneUniforms.uScreen.value.set(
+        width,
+        height,
+        sceneTop,
+        MathUtils.clamp(view.yawDeg / OPENING_YAW, -1, 1),
+    );
+    sceneUniforms.uMood.value.set(Number(dark), Number(isRich()), ambient.phase, dim);
+    sceneUniforms.uClock.value.set(
+        hoursOf(view.centerTime),
+        unitsPerMs(view) * HOUR,
+        MathUtils.clamp(xOf(view, now), -99, 99),
+        hourOfDay,
+    );
+    sceneUniforms.uRadiusCap.value = radiusCap(view);
+}

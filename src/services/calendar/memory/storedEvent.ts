@@ -1,0 +1,116 @@
+import { ruleOf, ruleTextOf, daysAhead, shiftedRule, unreadableRule } from '@/events/repeat/rule';
+import { startsBetween, type Series } from '@/events/repeat/series';
+import { movedTo, spanOf, startDateOf, within, type Span } from '@/events/repeat/span';
+import type { Zone } from '@/events/time/zone';
+import { DAY } from '@/Limits';
+import type { EventFields, EventRecord, TimeRange } from '@/types/Calendar';
+import { noRepeat, recordOf, type StoredDetails } from '../records';
+import { clockNamed } from '../zones';
+
+export interface Content {
+    details: StoredDetails;
+    span: Span;
+}
+
+/** A single event or a whole series, as plain data. It is replaced and never changed. */
+export interface StoredEvent extends Content {
+    id: string;
+    rule: string | null;
+    /** The rule is shown as one that cannot be read. */
+    unreadable?: boolean;
+    zoneName: string;
+    /** Occurrences that were changed by themselves, or deleted (null), by the start that the rule gives them. */
+    exceptions: Record<number, Content | null>;
+}
+
+/** A single event, or a series by its first occurrence. */
+export type GivenEvent = Pick<EventRecord, 'id' | 'calendarId' | 'startDate' | 'endDate'> &
+    Partial<Omit<EventFields, 'title'> & Pick<EventRecord, 'url' | 'status'> & { title: string | null }>;
+
+export function storedEventOf(event: GivenEvent, zone: Zone): StoredEvent {
+    const { id, calendarId, startDate, endDate, allDay = false, recurrence } = event;
+    const { location = null, notes = null, alarms = [], url = null, status = 'confirmed' } = event;
+    const span = spanOf({ startDate, endDate, allDay });
+    return {
+        id,
+        details: { calendarId, title: event.title ?? '', location, notes, alarms, url, status },
+        span,
+        rule: recurrence ? recurrence.foreign || ruleTextOf(recurrence, span, zone) : null,
+        unreadable: recurrence?.foreign === '',
+        zoneName: zone.name,
+        exceptions: {},
+    };
+}
+
+export const seriesOf = ({ span, rule, zoneName }: StoredEvent): Series | null =>
+    rule === null ? null : { first: span, rule, zone: clockNamed(zoneName) };
+
+const singleRecords = new WeakMap<StoredEvent, EventRecord>();
+
+export function singleRecordOf(stored: StoredEvent): EventRecord {
+    let record = singleRecords.get(stored);
+    if (!record)
+        singleRecords.set(stored, (record = recordOf(stored.id, stored.details, stored.span, noRepeat)));
+    return record;
+}
+
+/** The occurrence for a start that the rule gives, or null if it was deleted. */
+export function occurrenceAt(
+    stored: StoredEvent,
+    series: Series,
+    original: number,
+    zone: Zone,
+): EventRecord | null {
+    const exception = stored.exceptions[original];
+    if (exception === null) return null;
+    if (exception) {
+        const originalStart = startDateOf(original, stored.span.allDay);
+        return recordOf(stored.id, exception.details, exception.span, {
+            recurrence: null,
+            recurring: true,
+            originalStart,
+        });
+    }
+    const span = movedTo(stored.span, original);
+    const rule = stored.unreadable ? unreadableRule : ruleOf(series);
+    const recurrence = shiftedRule(rule, daysAhead(span, series.zone, zone));
+    return recordOf(stored.id, stored.details, span, { recurring: true, recurrence });
+}
+
+const expansions = new WeakMap<StoredEvent, { from: number; to: number; starts: number[] }>();
+const EXPANDED_BEYOND = 45 * DAY;
+
+/** Expanding a rule is slow and a pan asks again and again, so each series is expanded well beyond the request. */
+function startsNear(stored: StoredEvent, series: Series, from: number, to: number): number[] {
+    let known = expansions.get(stored);
+    if (!known || from < known.from || to > known.to) {
+        const wide = { from: from - EXPANDED_BEYOND, to: to + EXPANDED_BEYOND };
+        expansions.set(stored, (known = { ...wide, starts: startsBetween(series, wide.from, wide.to) }));
+    }
+    return known.starts.filter((start) => start >= from && start <= to);
+}
+
+export function occurrencesIn(entries: StoredEvent[], range: TimeRange, zone: Zone): EventRecord[] {
+    const inRange = within(range, zone);
+    const records: EventRecord[] = [];
+    for (const stored of entries) {
+        const series = seriesOf(stored);
+        if (!series) {
+            if (inRange(stored.span)) records.push(singleRecordOf(stored));
+            continue;
+        }
+        const { span, exceptions } = stored;
+        const regular = startsNear(
+            stored,
+            series,
+            range.start - (span.end - span.start) - DAY,
+            range.end + DAY,
+        );
+        for (const original of new Set([...regular, ...Object.keys(exceptions).map(Number)])) {
+            if (!inRange(exceptions[original]?.span ?? movedTo(span, original))) continue;
+            const record = occurrenceAt(stored, series, original, zone);
+            if (record) records.push(record);
+        }
+    }
+    return records;
+}

@@ -1,0 +1,37 @@
+import type { Formats } from '@/events/time/formats';
+import { titleOf } from '@/events/time/occurrence';
+import type { Zone } from '@/events/time/zone';
+import { DAY } from '@/Limits';
+import type { PlainDate, TimeRange } from '@/types/Calendar';
+import type { Capsule } from '../layout/capsule';
+
+/** "Tue 11 – Wed 12 May", with the month once where it can be, and the year when it is not this one. */
+export function rangeHeading(range: TimeRange, now: number, zone: Zone, formats: Formats): string {
+    const [first, last] = [zone.dateOf(range.start), zone.dateOf(range.end - 1)];
+    const thisYear = zone.dateOf(now).slice(0, 4);
+    const needsYear = !first.startsWith(thisYear) || !last.startsWith(thisYear);
+    const named = (date: PlainDate, style: 'day' | 'dayMonth' | 'dayMonthYear') =>
+        `${formats.date(date, 'weekday')} ${formats.date(date, style)}`.replaceAll(' ', '\u00A0');
+    const full = needsYear ? 'dayMonthYear' : 'dayMonth';
+
+    if (first === last) return named(first, full);
+    if (first.slice(0, 4) !== last.slice(0, 4)) return `${named(first, full)} – ${named(last, full)}`;
+    const dayComesFirst = formats.date(first, 'dayMonth').startsWith(formats.date(first, 'day'));
+    const sameMonth = first.slice(0, 7) === last.slice(0, 7);
+    const firstStyle = sameMonth && dayComesFirst ? 'day' : 'dayMonth';
+    const lastStyle = sameMonth && !dayComesFirst && !needsYear ? 'day' : full;
+    return `${named(first, firstStyle)} – ${named(last, lastStyle)}`;
+}
+
+/** The line under a title. A clock time alone would mislead for an event that began days ago. */
+export function whenOf({ entries, start, end }: Capsule, zone: Zone, formats: Formats): string {
+    if (entries[0].event.allDay) return 'All day';
+    return end - start > DAY ? `to ${formats.date(zone.dateOf(end - 1), 'dayMonth')}` : formats.time(start);
+}
+
+/** What a screen reader calls a capsule. */
+export function capsuleName({ overflow, entries, start }: Capsule, formats: Formats): string {
+    if (overflow) return `+${entries.length} more events`;
+    const { event } = entries[0];
+    return `${titleOf(event)}, ${event.allDay ? 'All day' : formats.time(start)}`;
+}

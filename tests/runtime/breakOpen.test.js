@@ -1,0 +1,168 @@
+import { impactAsync } from 'expo-haptics';
+import fc from 'fast-check';
+import * as owner from '@/runtime/breakOpen/openEvent';
+import { useBreakOpen } from '@/state/breakOpen';
+import { usePreferences } from '@/state/preferences';
+import { CARD_ENTRY } from '@/timeline/breakOpen/stage';
+import { capsuleOf } from '@/timeline/layout/layout';
+import { check, eventAt, scheduleOf } from '../support/timeline';
+
+jest.mock('expo-haptics', () => ({
+    ImpactFeedbackStyle: { Heavy: 'firm', Light: 'light' },
+    impactAsync: jest.fn(),
+}));
+
+const capsules = scheduleOf([...'abcd'].map((id, index) => eventAt(id, index, 1))).timed.map((entry) =>
+    capsuleOf(entry),
+);
+const haptics = () => impactAsync.mock.calls.flat();
+const shownId = () => useBreakOpen.getState().subject?.event.id;
+
+/** Runs frames until nothing moves, and says how long that took. */
+function finish(frameMs = 10) {
+    let ms = frameMs;
+    while (owner.advanceBreakOpens(frameMs)) ms += frameMs;
+    return ms;
+}
+
+function reset() {
+    owner.closeBreakOpen();
+    owner.settleBreakOpens();
+    usePreferences.setState({ displayMode: 'richVisuals', reduceMotion: false });
+    impactAsync.mockReset().mockResolvedValue();
+}
+beforeEach(reset);
+
+test.each([10, 33])('with frames of %d ms it opens in about 850 ms and closes in about 550', (frameMs) => {
+    owner.openCapsule(capsules[0]);
+    expect(Math.abs(finish(frameMs) - 850)).toBeLessThanOrEqual(frameMs);
+    expect(useBreakOpen.getState().phase).toBe('open');
+    owner.closeBreakOpen();
+    expect(Math.abs(finish(frameMs) - 550)).toBeLessThanOrEqual(frameMs);
+    expect(useBreakOpen.getState()).toEqual({ phase: 'closed', subject: null });
+});
+
+test('one firm haptic comes at the burst, and a light one at the seal', () => {
+    owner.openCapsule(capsules[0]);
+    owner.advanceBreakOpens(279);
+    expect(haptics()).toEqual([]);
+    owner.advanceBreakOpens(2);
+    expect(haptics()).toEqual(['firm']);
+    finish();
+    owner.closeBreakOpen();
+    finish();
+    expect(haptics()).toEqual(['firm', 'light']);
+});
+
+test('scrubbing back and forth over the burst gives no more haptics', () => {
+    owner.openCapsule(capsules[0]);
+    finish();
+    for (const progress of [0.1, 0.9, 0, 0.9, 0.2]) {
+        owner.scrubBreakOpen(progress);
+        owner.advanceBreakOpens(16);
+    }
+    owner.releaseBreakOpen(5);
+    finish();
+    expect(useBreakOpen.getState().phase).toBe('open');
+    expect(haptics()).toEqual(['firm']);
+});
+
+test('a failing haptic harms nothing', async () => {
+    impactAsync.mockRejectedValue(new Error('No vibrator'));
+    owner.openCapsule(capsules[0]);
+    finish();
+    await Promise.resolve();
+    expect(useBreakOpen.getState().phase).toBe('open');
+});
+
+test.each([
+    [0.9, 0, 'open'],
+    [0.9, -2, 'closed'],
+    [0.6, 0, 'closed'],
+    [0.6, 2, 'open'],
+])('let go at %d with speed %d, it ends %s', (progress, speed, phase) => {
+    owner.openCapsule(capsules[0]);
+    finish();
+    owner.scrubBreakOpen(progress);
+    owner.releaseBreakOpen(speed);
+    finish();
+    expect(useBreakOpen.getState().phase).toBe(phase);
+});
+
+test('another capsule opens at once, and gets the card only while the card is out of sight', () => {
+    owner.openCapsule(capsules[0]);
+    finish();
+    owner.openCapsule(capsules[1]);
+    owner.advanceBreakOpens(16);
+    expect(owner.breakOpens.map(({ progress }) => progress > 0)).toEqual([true, true]);
+    while (shownId() === 'a') owner.advanceBreakOpens(16);
+    expect(owner.breakOpens.every(({ progress }) => progress <= CARD_ENTRY)).toBe(true);
+});
+
+test.each([owner.eventRemoved, owner.eventSaved])('a late %p leaves another open event alone', (answer) => {
+    owner.openCapsule(capsules[0]);
+    finish();
+    owner.closeBreakOpen();
+    owner.openCapsule(capsules[1]);
+    finish();
+    answer(capsules[0].entries[0].event);
+    finish();
+    expect([shownId(), useBreakOpen.getState().phase]).toEqual(['b', 'open']);
+});
+
+test('Reduce motion overrides the display mode', () => {
+    usePreferences.setState({ displayMode: 'powerSaver' });
+    expect(owner.breakOpenForm()).toBe('scale');
+    usePreferences.setState({ reduceMotion: true });
+    expect(owner.breakOpenForm()).toBe('fade');
+});
+
+const anyInterruption = fc.oneof(
+    fc.constantFrom(...capsules).map((capsule) => () => owner.openCapsule(capsule)),
+    fc.constant(owner.closeBreakOpen),
+    fc.constantFrom(...capsules).map((capsule) => () => owner.eventRemoved(capsule.entries[0].event)),
+    fc.constantFrom(-3, 0, 3).map((speed) => () => owner.releaseBreakOpen(speed)),
+    fc
+        .constantFrom('powerSaver', 'richVisuals')
+        .map((displayMode) => () => usePreferences.setState({ displayMode })),
+);
+const anyJump = fc.oneof(
+    fc.constantFrom(0, 0.3, 0.8).map((progress) => () => owner.scrubBreakOpen(progress)),
+    fc.constant(owner.settleBreakOpens),
+);
+const sequenceOf = (action) =>
+    fc.array(fc.tuple(action, fc.constantFrom(0, 16, 60, 200, 500)), { maxLength: 30, size: 'max' });
+
+test('any sequence of interruptions ends whole or open, with no debris', () => {
+    check(sequenceOf(fc.oneof(anyInterruption, anyJump)), (steps) => {
+        reset();
+        for (const [act, ms] of steps) {
+            act();
+            owner.advanceBreakOpens(ms);
+            expect(owner.breakOpens.length).toBeLessThanOrEqual(owner.MAX_BREAK_OPENS);
+        }
+        owner.releaseBreakOpen(0);
+        finish();
+        const open = owner.breakOpens[0];
+        expect(owner.breakOpens.map(({ progress, scatter }) => [progress, scatter])).toEqual(
+            open ? [[1, 0]] : [],
+        );
+        expect(useBreakOpen.getState().phase).toBe(open ? 'open' : 'closed');
+        expect(shownId()).toBe(open?.capsule.entries[0].event.id);
+        expect([owner.cardProgress.get(), owner.chromeOpacity.get()]).toEqual(open ? [1, 0] : [0, 1]);
+    });
+});
+
+test('an interruption turns a capsule round without moving it', () => {
+    check(sequenceOf(anyInterruption), (steps) => {
+        reset();
+        for (const [act, ms] of steps) {
+            const before = owner.breakOpens.map((opening) => [opening, opening.progress]);
+            act();
+            for (const [opening, progress] of before) expect(opening.progress).toBe(progress);
+            if (before.length < owner.MAX_BREAK_OPENS)
+                expect(owner.breakOpens).toEqual(expect.arrayContaining(before.map(([opening]) => opening)));
+            owner.advanceBreakOpens(ms);
+        }
+    });
+});
