@@ -14,6 +14,21 @@ export interface CalendarRef {
     color: string;
     writable: boolean;
     source: string;
+    /** Somebody else's calendar: the replies on it are theirs, not the user's. */
+    colleague?: boolean;
+}
+
+/** 'none' is not answered yet. */
+export type Reply = 'yes' | 'no' | 'maybe' | 'none';
+
+export interface Person {
+    name: string | null;
+    email: string | null;
+    isMe: boolean;
+}
+
+export interface Guest extends Person {
+    reply: Reply;
 }
 
 export type Frequency = 'daily' | 'weekly' | 'monthly' | 'yearly';
@@ -69,4 +84,10 @@ export interface EventRecord extends EventFields {
     recurring: boolean;
     url: string | null;
     status: 'confirmed' | 'tentative' | 'cancelled';
+    /** Only on an event with guests. */
+    organizer?: Person;
+    /** Only on somebody else's invitation. */
+    reply?: Reply;
+    /** The zone that a timed event was written in: an IANA id, or an offset such as GMT+05:30. */
+    timeZone?: string;
 }
