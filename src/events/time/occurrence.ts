@@ -5,9 +5,10 @@ import type { Zone } from './zone';
 
 type Timed = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
 
-/** Occurrences of a series share an id, so the start is part of their identity. */
-export const keyOf = (event: Pick<EventRecord, 'id' | 'instanceStart' | 'originalStart'>): string =>
-    `${event.id}@${event.originalStart ?? event.instanceStart}`;
+/** Occurrences of a series share an id, and so can events of two calendars. */
+export const keyOf = (
+    event: Pick<EventRecord, 'calendarId' | 'id' | 'instanceStart' | 'originalStart'>,
+): string => `${event.calendarId}/${event.id}@${event.originalStart ?? event.instanceStart}`;
 
 export const titleOf = (event: Pick<EventFields, 'title'>): string => event.title.trim() || '(No title)';
 
