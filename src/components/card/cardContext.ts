@@ -1,6 +1,7 @@
 import { createContext, use, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { EventRecord } from '@/types/Calendar';
+import type { CardScroll } from './motion/cardGestures';
 import type { CardMotionValues } from './motion/useCardMotion';
 
 export type CardCommand =
@@ -13,6 +14,7 @@ export type CardCommand =
 /** What every part of the card may need. It stays the same from one event to the next. */
 export interface CardServices {
     motion: CardMotionValues;
+    scroll: CardScroll;
     width: number;
     titleRef: RefObject<View | null>;
     run(command: CardCommand): void;

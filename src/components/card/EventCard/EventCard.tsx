@@ -12,7 +12,7 @@ import { sizes } from '@/Tokens';
 import type { EventRecord } from '@/types/Calendar';
 import { CardContext, type CardServices } from '../cardContext';
 import { rehearseWording } from '../EventDetails/blankCard';
-import { tapOutsideGesture } from '../motion/cardGestures';
+import { cardScroll, tapOutsideGesture } from '../motion/cardGestures';
 import { useCardMotion } from '../motion/useCardMotion';
 import CardFrame from './CardFrame/CardFrame';
 import { runCommand } from './commands';
@@ -44,9 +44,11 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
     const motion = useCardMotion({ width, bottom, screenHeight: screen.height, coreY });
 
     const titleRef = useRef<View>(null);
+    const scroll = useMemo(() => cardScroll(), []);
     const services = useMemo<CardServices>(
         () => ({
             motion,
+            scroll,
             width,
             titleRef,
             run(command) {
@@ -55,7 +57,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
                     runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
             },
         }),
-        [motion, width, onEdit, onCopy, onDelete],
+        [motion, scroll, width, onEdit, onCopy, onDelete],
     );
 
     const page = pageOf(subject);

@@ -7,6 +7,7 @@ import { usePreferences } from '@/state/preferences';
 import type { EventRecord } from '@/types/Calendar';
 import Arrival from '../Arrival/Arrival';
 import CardHeading from '../CardHeading/CardHeading';
+import CardScroller from '../CardScroller/CardScroller';
 import CardSheet from '../CardSheet/CardSheet';
 import { useViewpoint } from '../useViewpoint';
 import { blankFacts } from './blankCard';
@@ -35,41 +36,42 @@ export default function EventDetails({ event, fromList }: EventDetailsProps) {
     const { repeat, reminders, readOnly } = facts;
     return (
         <CardSheet
-            page={event ? keyOf(event) : ''}
             canGoBack={fromList}
             footer={<CardActions joinLink={facts.meeting?.href} readOnly={readOnly} />}
         >
-            <CardHeading
-                title={facts.title}
-                color={facts.color}
-                byline={facts.calendarName}
-                mark={facts.mark}
-                cancelled={event?.status === 'cancelled'}
-                buttons={fromList ? 2 : 1}
-            />
-            <TimePanel facts={facts} />
-            <PlaceRows meeting={facts.meeting} places={facts.places} />
-            <Arrival block="schedule">
-                {repeat && (
-                    <DetailRow icon="repeat-outline">
-                        <RowText main={repeat.pattern} detail={repeat.detail} />
-                    </DetailRow>
-                )}
-                {reminders.length > 0 && (
-                    <DetailRow icon="notifications-outline">
-                        <RowText main={reminders.join('\n')} />
-                    </DetailRow>
-                )}
-            </Arrival>
-            <Arrival block="notes">
-                <NotesRow source={event && (event.notes ?? '')} />
-                {event && <OverlapsRow event={event} viewpoint={viewpoint} />}
-                {readOnly && (
-                    <DetailRow icon="lock-closed-outline">
-                        <BodyText tone="mutedText">This calendar is read-only</BodyText>
-                    </DetailRow>
-                )}
-            </Arrival>
+            <CardScroller page={event ? keyOf(event) : ''}>
+                <CardHeading
+                    title={facts.title}
+                    color={facts.color}
+                    byline={facts.calendarName}
+                    mark={facts.mark}
+                    cancelled={event?.status === 'cancelled'}
+                    buttons={fromList ? 2 : 1}
+                />
+                <TimePanel facts={facts} />
+                <PlaceRows meeting={facts.meeting} places={facts.places} />
+                <Arrival block="schedule">
+                    {repeat && (
+                        <DetailRow icon="repeat-outline">
+                            <RowText main={repeat.pattern} detail={repeat.detail} />
+                        </DetailRow>
+                    )}
+                    {reminders.length > 0 && (
+                        <DetailRow icon="notifications-outline">
+                            <RowText main={reminders.join('\n')} />
+                        </DetailRow>
+                    )}
+                </Arrival>
+                <Arrival block="notes">
+                    <NotesRow source={event && (event.notes ?? '')} />
+                    {event && <OverlapsRow event={event} viewpoint={viewpoint} />}
+                    {readOnly && (
+                        <DetailRow icon="lock-closed-outline">
+                            <BodyText tone="mutedText">This calendar is read-only</BodyText>
+                        </DetailRow>
+                    )}
+                </Arrival>
+            </CardScroller>
         </CardSheet>
     );
 }

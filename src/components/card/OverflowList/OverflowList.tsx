@@ -6,6 +6,7 @@ import type { EventRecord } from '@/types/Calendar';
 import Arrival from '../Arrival/Arrival';
 import { useCard } from '../cardContext';
 import CardHeading from '../CardHeading/CardHeading';
+import CardScroller from '../CardScroller/CardScroller';
 import CardSheet from '../CardSheet/CardSheet';
 import EventLines from '../EventLines/EventLines';
 import { useViewpoint } from '../useViewpoint';
@@ -28,22 +29,24 @@ export default function OverflowList({ events }: OverflowListProps) {
         ...new Set([sorted[0], sorted[sorted.length - 1]].map((event) => zone.dateOf(startOf(event, zone)))),
     ];
     return (
-        <CardSheet page="list">
-            <CardHeading
-                title={counted(events.length, 'more event')}
-                color={OVERFLOW_COLOR}
-                byline={capitalised(days.map((day) => dayWords(day, viewpoint)).join(' – '))}
-                buttons={1}
-            />
-            <Arrival block="time" style={styles.list}>
-                <EventLines
-                    events={sorted}
-                    first={8}
-                    day={days.length === 1 ? days[0] : null}
-                    viewpoint={viewpoint}
-                    onPick={(event) => run({ kind: 'pick', event })}
+        <CardSheet>
+            <CardScroller page="list">
+                <CardHeading
+                    title={counted(events.length, 'more event')}
+                    color={OVERFLOW_COLOR}
+                    byline={capitalised(days.map((day) => dayWords(day, viewpoint)).join(' – '))}
+                    buttons={1}
                 />
-            </Arrival>
+                <Arrival block="time" style={styles.list}>
+                    <EventLines
+                        events={sorted}
+                        first={8}
+                        day={days.length === 1 ? days[0] : null}
+                        viewpoint={viewpoint}
+                        onPick={(event) => run({ kind: 'pick', event })}
+                    />
+                </Arrival>
+            </CardScroller>
         </CardSheet>
     );
 }

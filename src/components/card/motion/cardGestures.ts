@@ -22,15 +22,27 @@ interface Grip {
     geometry: CardGeometry;
 }
 
-/** A drag down takes the card. Any other drag is left to scrolling and to selecting text. */
-export function dragDownGesture({ geometry, dragged }: CardMotionValues) {
-    const finger: { grip?: Grip } = {};
+/** What ties the page's scroll view to the card's own gestures. */
+export function cardScroll() {
+    const page = { atTop: true };
+    return { page, gesture: Gesture.Native(), reportAtTop: (atTop: boolean) => void (page.atTop = atTop) };
+}
+
+export type CardScroll = ReturnType<typeof cardScroll>;
+
+/** A drag down from the page's top takes the card. Any other drag is left to scrolling and to selecting text. */
+export function dragDownGesture({ geometry, dragged }: CardMotionValues, scroll: CardScroll) {
+    // Never by enabled(): iOS turns a pan on again when the finger lifts.
+    const finger: { grip?: Grip; beganAtTop?: boolean } = {};
     return Gesture.Pan()
         .runOnJS(true)
         .activeOffsetY(SLOP)
         .failOffsetY(-SLOP)
         .failOffsetX([-3 * SLOP, 3 * SLOP])
+        .simultaneousWithExternalGesture(scroll.gesture)
+        .onBegin(() => (finger.beganAtTop = scroll.page.atTop))
         .onUpdate(({ absoluteY }) => {
+            if (!finger.beganAtTop) return;
             if (!finger.grip && cardProgress.get() < GRIP_PROGRESS && !dragged.get()) return;
             const grip = (finger.grip ??= {
                 y: absoluteY,
