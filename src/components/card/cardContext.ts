@@ -1,15 +1,8 @@
 import { createContext, use, type RefObject } from 'react';
 import type { View } from 'react-native';
-import type { EventRecord } from '@/types/Calendar';
+import type { CardCommand } from './EventCard/commands';
 import type { CardScroll } from './motion/cardGestures';
 import type { CardMotionValues } from './motion/useCardMotion';
-
-export type CardCommand =
-    | { kind: 'edit' | 'copy' | 'delete' | 'close' }
-    | { kind: 'step'; event: EventRecord }
-    | { kind: 'pick'; event: EventRecord | null }
-    | { kind: 'link'; href: string }
-    | { kind: 'maps'; place: string };
 
 /** What every part of the card may need. It stays the same from one event to the next. */
 export interface CardServices {

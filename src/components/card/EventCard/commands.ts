@@ -3,7 +3,13 @@ import { openInMaps, openLink } from '@/services/otherApps';
 import { eventOf, useBreakOpen } from '@/state/breakOpen';
 import { showNotice } from '@/state/notice';
 import type { EventRecord } from '@/types/Calendar';
-import type { CardCommand } from '../cardContext';
+
+export type CardCommand =
+    | { kind: 'edit' | 'copy' | 'delete' | 'close' }
+    | { kind: 'step'; event: EventRecord }
+    | { kind: 'pick'; event: EventRecord | null }
+    | { kind: 'link'; href: string }
+    | { kind: 'maps'; place: string };
 
 type EventHandlers = Record<'edit' | 'copy' | 'delete', (event: EventRecord) => void>;
 
