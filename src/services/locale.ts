@@ -3,6 +3,8 @@ import { weekStartOf } from './firstWeekday';
 
 export interface DeviceLocale {
     languageTag: string;
+    /** The country that the phone is set to, such as "GB". */
+    region: string | null;
     timeZone: string;
     uses24HourClock: boolean;
     /** Sunday is 0. */
@@ -14,9 +16,10 @@ const hasTwelveHourCustom = (languageTag: string) =>
 
 export function readDeviceLocale(): DeviceLocale {
     const [calendar] = getCalendars();
-    const [{ languageTag }] = getLocales();
+    const [{ languageTag, regionCode }] = getLocales();
     return {
         languageTag,
+        region: regionCode,
         timeZone: calendar.timeZone ?? 'UTC',
         uses24HourClock: calendar.uses24hourClock ?? !hasTwelveHourCustom(languageTag),
         weekStart: calendar.firstWeekday === null ? 1 : weekStartOf(calendar.firstWeekday),
