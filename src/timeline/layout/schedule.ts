@@ -22,7 +22,7 @@ export function entryOf(event: EventRecord, color: string | undefined, zone: Zon
 }
 
 // Ties are broken fully, so that the order in which calendars answer never shows.
-const byStartThenLongest = (a: Entry, b: Entry) =>
+export const byStartThenLongest = (a: Entry, b: Entry): number =>
     a.start - b.start || b.end - a.end || (a.key < b.key ? -1 : 1);
 
 export function buildSchedule(
