@@ -1,7 +1,7 @@
 import { DAY } from '@/Limits';
 import type { EventFields, EventRecord, TimeRange } from '@/types/Calendar';
 import { wallOfDate } from './plainDate';
-import type { Zone } from './zone';
+import { knownZone, type Zone } from './zone';
 
 type Timed = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
 
@@ -21,6 +21,14 @@ export function rangeOf(event: Timed, zone: Zone): TimeRange {
     const end = event.allDay ? zone.fromWall(wallOfDate(event.endDate) + DAY) : Date.parse(event.endDate);
     return { start, end: end > start ? end : start };
 }
+
+/** The zone that a timed event was written in, if the phone knows it. */
+export const ownZoneOf = ({ allDay, timeZone }: Pick<EventRecord, 'allDay' | 'timeZone'>): Zone | null =>
+    allDay || !timeZone ? null : knownZone(timeZone);
+
+/** A cancelled or declined event keeps nobody from anything. */
+export const isOff = ({ status, reply }: Pick<EventRecord, 'status' | 'reply'>): boolean =>
+    status === 'cancelled' || reply === 'no';
 
 /** Whether an event is in a range. One of no length is in the range that holds its start. */
 export const fallsIn = (event: TimeRange, range: TimeRange): boolean =>

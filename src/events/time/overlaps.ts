@@ -1,9 +1,9 @@
 import type { EventRecord } from '@/types/Calendar';
-import { keyOf, rangeOf } from './occurrence';
+import { isOff, keyOf, rangeOf } from './occurrence';
 import type { Zone } from './zone';
 
-// A birthday or a cancelled call keeps nobody from anything.
-const takesTime = (event: EventRecord) => !event.allDay && event.status !== 'cancelled';
+// A birthday is no reason to miss a meeting.
+export const takesTime = (event: EventRecord): boolean => !event.allDay && !isOff(event);
 
 /** The events that compete with this one for time, earliest first. Back-to-back is no overlap. */
 export function overlapsOf(event: EventRecord, events: EventRecord[], zone: Zone): EventRecord[] {

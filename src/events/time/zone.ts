@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { FixedOffsetZone, IANAZone } from 'luxon';
 import { DAY, MINUTE } from '@/Limits';
 import type { PlainDate } from '@/types/Calendar';
 import { dateOfWall, wallOfDate } from './plainDate';
@@ -15,8 +15,16 @@ export interface Zone {
     at(date: PlainDate, minutes?: number): number;
 }
 
+/** Android also names a zone by its offset, as in "GMT+05:30", which Hermes does not know. */
+function rulesOf(name: string): IANAZone | FixedOffsetZone {
+    const offset = /^GMT([+-])(\d\d?):?(\d\d)?$/.exec(name);
+    if (!offset) return IANAZone.create(name);
+    const [, sign, hours, minutes = 0] = offset;
+    return FixedOffsetZone.instance(Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)));
+}
+
 export function createZone(name: string): Zone {
-    const rules = IANAZone.create(name);
+    const rules = rulesOf(name);
     const lookUp = (time: number) => Math.round(rules.offset(time) * MINUTE);
 
     // A look-up goes through Intl, which is too slow to do for each event.
@@ -48,4 +56,12 @@ export function createZone(name: string): Zone {
         minutesOf: (time) => Math.floor((((toWall(time) % DAY) + DAY) % DAY) / MINUTE),
         at: (date, minutes = 0) => fromWall(wallOfDate(date) + minutes * MINUTE),
     };
+}
+
+const zones = new Map<string, Zone | null>();
+
+/** The same Zone for the same name, or null if the phone knows no such zone. */
+export function knownZone(name: string): Zone | null {
+    if (!zones.has(name)) zones.set(name, rulesOf(name).isValid ? createZone(name) : null);
+    return zones.get(name) ?? null;
 }

@@ -1,10 +1,11 @@
 import type { EventRecord, PlainDate, RecurrenceRule } from '@/types/Calendar';
 import { WEEKDAY_CODES, weekdaysText } from '../repeat/rule';
 import { partsOf, type RuleParts } from '../repeat/ruleParts';
-import { startOf } from '../time/occurrence';
+import { ownZoneOf, startOf } from '../time/occurrence';
 import { weekdayOf, weekOrder } from '../time/plainDate';
 import { dateWords, listed, type Viewpoint } from './phrases';
 import { WEEKDAY_NAMES } from './weekdayNames';
+import { zoneWords } from './zoneWords';
 
 export interface RepeatWords {
     pattern: string;
@@ -141,15 +142,21 @@ function partsOfRule({ foreign, frequency, interval, daysOfWeek }: RecurrenceRul
 
 /** A rule with any part that these words would leave out is a "Custom repeat". */
 export function repeatWords(
-    event: Pick<EventRecord, 'recurrence' | 'recurring' | 'startDate' | 'allDay'>,
+    event: Pick<EventRecord, 'recurrence' | 'recurring' | 'startDate' | 'allDay' | 'timeZone'>,
     weekStart: number,
     viewpoint: Viewpoint,
 ): RepeatWords | null {
     const rule = event.recurrence;
     if (!rule) return event.recurring ? { pattern: 'Part of a series', detail: '' } : null;
-    const start = viewpoint.zone.dateOf(startOf(event, viewpoint.zone));
-    const pattern = patternOf(partsOfRule(rule), start, weekStart, viewpoint);
+    const start = startOf(event, viewpoint.zone);
+    const here = viewpoint.zone.dateOf(start);
+    // The store moves plain weekdays into the phone's zone. Any other rule counts the days of its own.
+    const isMoved = rule.foreign === undefined && ['daily', 'weekly'].includes(rule.frequency);
+    const ownZone = isMoved ? null : ownZoneOf(event);
+    const date = ownZone?.dateOf(start) ?? here;
+    const pattern = patternOf(partsOfRule(rule), date, weekStart, viewpoint);
     const details = [
+        pattern && ownZone && date !== here && zoneWords(ownZone),
         pattern?.skips,
         rule.occurrence && (rule.occurrence === 1 ? 'once' : `${rule.occurrence} times`),
         rule.endDate && `until ${dateWords(rule.endDate, viewpoint)}`,

@@ -37,19 +37,31 @@ export function durationWords(event: Timed, zone: Zone): string {
     if (event.allDay) return counted(daysBetween(first, last) + 1, 'day');
     const length = range.end - range.start;
     if (length === 0) return '';
-    return lengthWords(length < DAY ? Math.max(length, MINUTE) : Math.round(length / HOUR) * HOUR);
+    return lengthWords(Math.max(length, MINUTE));
 }
 
-/** The further off a time is, the rounder the words for the wait. */
-function waitWords(time: number, { now, zone }: Viewpoint): string {
-    const wait = Math.ceil((time - now) / MINUTE) * MINUTE;
+/** The further apart two times are, the rounder the words for the wait between them. */
+function waitWords(from: number, to: number, zone: Zone): string {
+    const wait = Math.ceil((to - from) / MINUTE) * MINUTE;
     if (wait < 3 * HOUR) return lengthWords(wait);
-    if (wait < DAY) return counted(Math.round(wait / HOUR), 'hour');
-    const days = Math.max(1, daysBetween(zone.dateOf(now), zone.dateOf(time)));
+    if (wait < DAY - HOUR / 2) return counted(Math.round(wait / HOUR), 'hour');
+    const days = Math.max(1, daysBetween(zone.dateOf(from), zone.dateOf(to)));
     if (days < 14) return counted(days, 'day');
     if (days < 60) return counted(Math.round(days / 7), 'week');
     const months = Math.round(days / 30.44);
     return months < 24 ? counted(months, 'month') : counted(Math.round(months / 12), 'year');
+}
+
+const agoWords = (verb: string, time: number, { now, zone }: Viewpoint) =>
+    now - time < MINUTE ? `just ${verb}` : `${verb} ${waitWords(time, now, zone)} ago`;
+
+/** For this long, somebody who looks is more likely late than waiting for the end. */
+const FIRST_MINUTES = 15 * MINUTE;
+
+function runningWords({ start, end }: TimeRange, viewpoint: Viewpoint): string {
+    const { now, zone } = viewpoint;
+    const isFresh = now - start < Math.min(FIRST_MINUTES, end - now);
+    return isFresh ? agoWords('started', start, viewpoint) : `ends in ${waitWords(now, end, zone)}`;
 }
 
 export interface LiveStatus {
@@ -65,10 +77,11 @@ export function liveStatus(
     if (event.status === 'cancelled') return null;
     const { now, zone } = viewpoint;
     const range = rangeOf(event, zone);
-    if (now < range.start) return { words: `in ${waitWords(range.start, viewpoint)}`, stage: 'ahead' };
+    if (now < range.start) return { words: `in ${waitWords(now, range.start, zone)}`, stage: 'ahead' };
     if (range.start === range.end && now < range.end + MINUTE) return { words: 'now', stage: 'running' };
-    if (now >= range.end) return { words: 'ended', stage: 'over' };
-    if (!event.allDay) return { words: `ends in ${waitWords(range.end, viewpoint)}`, stage: 'running' };
+    if (now >= range.end)
+        return { words: event.allDay ? 'ended' : agoWords('ended', range.end, viewpoint), stage: 'over' };
+    if (!event.allDay) return { words: runningWords(range, viewpoint), stage: 'running' };
 
     const { first, last } = daysOf(range, zone);
     const day = daysBetween(first, zone.dateOf(now)) + 1;

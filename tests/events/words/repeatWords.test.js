@@ -69,3 +69,20 @@ test('an occurrence changed by itself is part of a series, and a single event sa
     expect(repeatWords(eventWith({ recurring: true }), 1, viewpointAt()).pattern).toBe('Part of a series');
     expect(repeatWords(eventWith({}), 1, viewpointAt())).toBeNull();
 });
+
+test('a rule that counts the days of another zone names it, when the phone is on another day', () => {
+    const inTokyo = viewpointAt(undefined, { timeZone: 'Asia/Tokyo' });
+    const readInTokyo = (start, rule) => {
+        const recurrence = { frequency: 'monthly', interval: 1, daysOfWeek: null, ...rule };
+        const event = eventFrom(start, start, { recurrence, timeZone: 'Europe/Berlin' });
+        const { pattern, detail } = repeatWords(event, 1, inTokyo);
+        return pattern + detail;
+    };
+    const lastFriday = { foreign: 'FREQ=MONTHLY;BYDAY=-1FR' };
+    expect(readInTokyo('2027-05-28T21:30', lastFriday)).toBe('Every month on the last Friday, Berlin time');
+    expect(readInTokyo('2027-05-28T09:30', lastFriday)).toBe('Every month on the last Friday');
+    expect(readInTokyo('2027-05-31T21:30')).toBe(
+        'Every month on the 31st, Berlin time, skipping shorter months',
+    );
+    expect(readInTokyo('2027-05-28T21:30', { frequency: 'weekly' })).toBe('Every week on Saturday');
+});
