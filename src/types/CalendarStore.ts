@@ -1,4 +1,4 @@
-import type { CalendarRef, EventFields, EventRecord, TimeRange } from './Calendar';
+import type { CalendarRef, EventFields, EventRecord, Guest, TimeRange } from './Calendar';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -9,6 +9,8 @@ export interface Listing {
     events: EventRecord[];
     /** Calendars that could not be read. The others' events are still listed. */
     failedCalendarIds: string[];
+    /** A sentence for the user, if events were left out. */
+    notice: string | null;
 }
 
 /** For each scope, a sentence that says why the write is not safe here, or null when it is. */
@@ -28,6 +30,8 @@ export interface CalendarStore {
     listEvents(calendarIds: string[], range: TimeRange): Promise<Listing>;
     /** The occurrence as it is now, wherever it has moved, or null if it is gone. Rejects if it cannot tell. */
     locate(event: EventRecord): Promise<EventRecord | null>;
+    /** Everyone who is invited, the user too. Empty if there is nobody, or if the event is gone. */
+    listGuests(event: EventRecord): Promise<Guest[]>;
     refusals(event: EventRecord): Promise<Refusals>;
     create(fields: EventFields): Promise<SavedStart>;
     /** Writes only the given fields. */

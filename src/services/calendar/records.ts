@@ -6,14 +6,17 @@ import type { Details } from './writeRules';
 
 type Missing = null | undefined;
 
-export type StoredDetails = Details & Pick<EventRecord, 'url' | 'status'>;
+export type StoredDetails = Details &
+    Pick<EventRecord, 'url' | 'status' | 'organizer' | 'reply' | 'timeZone'>;
 export type Repeat = Pick<EventRecord, 'recurrence' | 'recurring' | 'originalStart'>;
 
 export const noRepeat: Repeat = { recurrence: null, recurring: false };
 
 export function recordOf(id: string, details: StoredDetails, span: Span, repeat: Repeat): EventRecord {
     const dates = datesOf(span);
-    return { id, ...details, ...dates, instanceStart: dates.startDate, ...repeat };
+    const record = { id, ...details, ...dates, instanceStart: dates.startDate, ...repeat };
+    if (span.allDay) delete record.timeZone;
+    return record;
 }
 
 export function savedStartOf(span: Span): SavedStart {

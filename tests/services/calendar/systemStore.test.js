@@ -27,7 +27,11 @@ describe.each(['iOS', 'Android, synced'])('%s', (kind) => {
         const { store, phone, create, time } = setUp(kind);
         for (const calendarId of [HOME, WORK]) await create('05-04 10:00', { calendarId });
         const range = { start: time('05-04'), end: time('05-05') };
-        expect(await store.listEvents([], range)).toEqual({ events: [], failedCalendarIds: [] });
+        expect(await store.listEvents([], range)).toEqual({
+            events: [],
+            failedCalendarIds: [],
+            notice: null,
+        });
         phone.calls = [];
         phone.fault = (_, number) => (number === 1 ? 'before' : null);
         expect(await store.listEvents([HOME, WORK], range)).toMatchObject({

@@ -143,7 +143,7 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
                 const failedCalendarIds = calendarIds.filter((id) => failingCalendars.includes(id));
                 const wanted = new Set(calendarIds.filter((id) => !failingCalendars.includes(id)));
                 const theirs = entries.filter((stored) => wanted.has(stored.details.calendarId));
-                return { events: occurrencesIn(theirs, range, zone()), failedCalendarIds };
+                return { events: occurrencesIn(theirs, range, zone()), failedCalendarIds, notice: null };
             }),
         locate: (event) =>
             read(() => {
@@ -154,6 +154,7 @@ export function createMemoryStore(options: MemoryOptions = {}): MemoryStore {
                     nearestOccurrence(event, occurrencesIn(own, reachAround(originalStartOf(event)), zone()))
                 );
             }),
+        listGuests: (event) => read(() => storedWith(event.id)?.guests ?? []),
         refusals: (event) => read(() => refusals(event)),
         create: (fields) =>
             write(() => {

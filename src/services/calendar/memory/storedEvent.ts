@@ -3,7 +3,7 @@ import { startsBetween, type Series } from '@/events/repeat/series';
 import { movedTo, spanOf, startDateOf, within, type Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
-import type { EventFields, EventRecord, TimeRange } from '@/types/Calendar';
+import type { EventFields, EventRecord, Guest, TimeRange } from '@/types/Calendar';
 import { noRepeat, recordOf, type StoredDetails } from '../records';
 import { clockNamed } from '../zones';
 
@@ -19,25 +19,63 @@ export interface StoredEvent extends Content {
     /** The rule is shown as one that cannot be read. */
     unreadable?: boolean;
     zoneName: string;
+    guests?: Guest[];
     /** Occurrences that were changed by themselves, or deleted (null), by the start that the rule gives them. */
     exceptions: Record<number, Content | null>;
 }
 
 /** A single event, or a series by its first occurrence. */
 export type GivenEvent = Pick<EventRecord, 'id' | 'calendarId' | 'startDate' | 'endDate'> &
-    Partial<Omit<EventFields, 'title'> & Pick<EventRecord, 'url' | 'status'> & { title: string | null }>;
+    Partial<Omit<EventFields, 'title'> & Pick<EventRecord, 'url' | 'status' | 'timeZone'>> & {
+        title?: string | null;
+        organizer?: GivenPerson;
+        guests?: (GivenPerson & Partial<Pick<Guest, 'reply' | 'isMe'>>)[];
+    };
+
+type GivenPerson = Partial<Pick<Guest, 'name' | 'email'>>;
+
+/** The user organises when there is no organiser, or when the guest who is the user has the organiser's address. */
+function invitationOf(
+    given: GivenPerson | undefined,
+    guests: Guest[],
+): Pick<EventRecord, 'organizer' | 'reply'> {
+    const me = guests.find(({ isMe }) => isMe);
+    if (!given)
+        return guests.length
+            ? { organizer: { name: me?.name ?? null, email: me?.email ?? null, isMe: true } }
+            : {};
+    const { name = null, email = null } = given;
+    const isMe = email !== null && email.toLowerCase() === me?.email?.toLowerCase();
+    return { organizer: { name, email, isMe }, ...(me && !isMe && { reply: me.reply }) };
+}
 
 export function storedEventOf(event: GivenEvent, zone: Zone): StoredEvent {
     const { id, calendarId, startDate, endDate, allDay = false, recurrence } = event;
     const { location = null, notes = null, alarms = [], url = null, status = 'confirmed' } = event;
     const span = spanOf({ startDate, endDate, allDay });
+    const { timeZone, organizer } = event;
+    const clock = timeZone ? clockNamed(timeZone) : zone;
+    const guests = (event.guests ?? []).map(
+        ({ name = null, email = null, reply = 'none', isMe = false }) => ({ name, email, reply, isMe }),
+    );
     return {
         id,
-        details: { calendarId, title: event.title ?? '', location, notes, alarms, url, status },
+        details: {
+            calendarId,
+            title: event.title ?? '',
+            location,
+            notes,
+            alarms,
+            url,
+            status,
+            ...(timeZone && { timeZone }),
+            ...invitationOf(organizer, guests),
+        },
+        ...(guests.length > 0 && { guests }),
         span,
-        rule: recurrence ? recurrence.foreign || ruleTextOf(recurrence, span, zone) : null,
+        rule: recurrence ? recurrence.foreign || ruleTextOf(recurrence, span, clock) : null,
         unreadable: recurrence?.foreign === '',
-        zoneName: zone.name,
+        zoneName: clock.name,
         exceptions: {},
     };
 }

@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import * as v from 'valibot';
 import { FREQUENCIES } from '@/events/repeat/rule';
 import type { Zone } from '@/events/time/zone';
@@ -23,6 +24,16 @@ export const alarmsSchema = v.array(
     }),
 );
 export const statusSchema = v.picklist(['confirmed', 'tentative', 'cancelled']);
+
+export const replySchema = v.picklist(['yes', 'no', 'maybe', 'none']);
+export const personSchema = v.object({
+    name: optionalText,
+    email: optionalText,
+    isMe: v.nullish(v.boolean(), false),
+});
+export const guestsSchema = v.array(
+    v.object({ ...personSchema.entries, reply: v.nullish(replySchema, 'none') }),
+);
 
 const calendarSchema = v.pipe(
     v.object({
@@ -66,6 +77,11 @@ const eventSchema = (zone: Zone) =>
             alarms: v.nullish(alarmsSchema, []),
             url: optionalText,
             status: v.nullish(statusSchema, 'confirmed'),
+            timeZone: v.optional(
+                v.pipe(v.string(), v.check(IANAZone.isValidZone, 'Expected an IANA time zone')),
+            ),
+            organizer: v.optional(personSchema),
+            guests: v.optional(guestsSchema),
         }),
         v.check(
             ({ allDay, startDate, endDate }) => !allDay || !`${startDate}${endDate}`.includes('T'),

@@ -4,7 +4,7 @@ import { UserError } from '@/events/UserError';
 import type { CalendarStore } from '@/types/CalendarStore';
 import { createMemoryStore } from '../memory/createMemoryStore';
 import type { StoredEvent } from '../memory/storedEvent';
-import { alarmsSchema, statusSchema } from './previewSchema';
+import { alarmsSchema, guestsSchema, personSchema, replySchema, statusSchema } from './previewSchema';
 import { sampleCalendars, sampleEvents } from './sampleEvents';
 
 const STORAGE_KEY = 'sampleCalendarChanges';
@@ -19,6 +19,9 @@ const content = {
         alarms: alarmsSchema,
         url: v.nullable(v.string()),
         status: statusSchema,
+        timeZone: v.optional(v.string()),
+        organizer: v.optional(personSchema),
+        reply: v.optional(replySchema),
     }),
     span: v.object({ start: v.number(), end: v.number(), allDay: v.boolean() }),
 };
@@ -36,6 +39,7 @@ const changesSchema = v.pipe(
                 id: v.string(),
                 rule: v.nullable(v.string()),
                 zoneName: v.string(),
+                guests: v.optional(guestsSchema),
                 exceptions: v.record(v.string(), v.nullable(v.object(content))),
             }),
         ),

@@ -88,7 +88,7 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
         listEvents: (calendarIds, range) =>
             read(async (zone) => {
                 const inRange = within(range, zone);
-                const listing: Listing = { events: [], failedCalendarIds: [] };
+                const listing: Listing = { events: [], failedCalendarIds: [], notice: null };
                 for (const id of calendarIds) {
                     try {
                         const events = await backend.list(id, range, zone);
@@ -102,6 +102,7 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
             }),
         locate: (event) =>
             read(async (zone) => (await backend.find(event, zone))?.record ?? search(event, zone)),
+        listGuests: async () => [],
         refusals: (event) => read(async (zone) => (await targetOf(event, zone)).refusals),
         create: (fields) =>
             write(messages.notSaved, async (zone) => {
