@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import CapsuleIcon from '@/components/shell/FloatingTabs/CapsuleIcon';
 import FloatingTabs from '@/components/shell/FloatingTabs/FloatingTabs';
 import Coverable from '@/components/ui/Coverable/Coverable';
+import { followCalendar } from '@/state/agenda';
 import { suggestPowerSaverOnLowPower } from '@/state/preferences';
 import type { TabRoutes } from './routes';
 import PreferencesScreen from './screens/PreferencesScreen';
@@ -22,6 +23,7 @@ function TabLayer({ children }: { children: ReactNode }) {
 }
 
 export default function MainTabs() {
+    useEffect(() => followCalendar(), []);
     useEffect(() => suggestPowerSaverOnLowPower(), []);
     return (
         <Tabs.Navigator

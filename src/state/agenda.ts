@@ -2,13 +2,15 @@ import { create } from 'zustand';
 import { fallsIn } from '@/events/time/occurrence';
 import { onResume } from '@/services/appActivity';
 import { calendarStore } from '@/services/calendar/calendarStore';
-import { covers } from '@/timeline/camera/view';
+import { around, covers, drawnRange, type ViewState } from '@/timeline/camera/view';
 import type { CalendarRef, EventRecord, TimeRange } from '@/types/Calendar';
 import { usePreferences } from './preferences';
 
 export interface Agenda {
     /** Every calendar, hidden ones included. */
     calendars: CalendarRef[];
+    /** False until the store has first listed them. */
+    calendarsKnown: boolean;
     /** The loaded events of the visible calendars. */
     events: EventRecord[];
     /** What `events` covers. Null until the first answer. */
@@ -17,53 +19,69 @@ export interface Agenda {
     failure: string | null;
 }
 
-export const useAgenda = create<Agenda>(() => ({ calendars: [], events: [], range: null, failure: null }));
+export const useAgenda = create<Agenda>(() => ({
+    calendars: [],
+    calendarsKnown: false,
+    events: [],
+    range: null,
+    failure: null,
+}));
+
+/** The visible span, and one more on each side. */
+const BUFFER_SPANS = 1.5;
+const NOT_LOADED = { failure: "Couldn't load your calendars" };
 
 let wanted: TimeRange | null = null;
+let asked: TimeRange | null = null;
 let fetching = false;
 let outdated = false;
 
-async function load(range: TimeRange): Promise<Agenda> {
-    const calendars = await calendarStore.listCalendars();
+async function eventsIn(range: TimeRange, calendars: CalendarRef[]): Promise<Partial<Agenda>> {
     const { hiddenCalendarIds } = usePreferences.getState();
     const visibleIds = calendars.map(({ id }) => id).filter((id) => !hiddenCalendarIds.includes(id));
     const { events, failedCalendarIds } = await calendarStore.listEvents(visibleIds, range);
-    if (failedCalendarIds.length === 0) return { calendars, events, range, failure: null };
+    if (failedCalendarIds.length === 0) return { events, range, failure: null };
 
     const lastKnown = useAgenda
         .getState()
         .events.filter(({ calendarId }) => failedCalendarIds.includes(calendarId));
     const titles = calendars.filter(({ id }) => failedCalendarIds.includes(id)).map(({ title }) => title);
-    return {
-        calendars,
-        events: events.concat(lastKnown),
-        range,
-        failure: `Couldn't load ${titles.join(', ')}`,
-    };
+    return { events: events.concat(lastKnown), range, failure: `Couldn't load ${titles.join(', ')}` };
+}
+
+async function load(): Promise<void> {
+    const calendars = await calendarStore.listCalendars().catch(() => null);
+    const range = (asked = wanted);
+    if (!calendars) return useAgenda.setState(NOT_LOADED);
+    const answer = range ? await eventsIn(range, calendars).catch(() => NOT_LOADED) : { failure: null };
+    const viewHasLeft = range && !(wanted && fallsIn(range, wanted));
+    if (!viewHasLeft) useAgenda.setState({ calendars, calendarsKnown: true, ...answer });
 }
 
 /** One fetch runs at a time, so answers come in order, and a burst of requests costs one more fetch. */
-export async function refetchAgenda(): Promise<void> {
-    outdated = true;
+async function catchUp(): Promise<void> {
     if (fetching) return;
     fetching = true;
-    while (outdated && wanted) {
+    while (outdated || (wanted && wanted !== asked)) {
         outdated = false;
-        const range = wanted;
-        const answer = await load(range).catch(() => ({ failure: "Couldn't load your calendars" }));
-        if (wanted && fallsIn(range, wanted)) useAgenda.setState(answer);
+        await load();
     }
     fetching = false;
 }
 
-/** Fetches the buffer when the part that is drawn has left the last one. */
-export function keepLoaded(drawn: TimeRange, buffer: TimeRange): void {
-    if (wanted && covers(wanted, drawn)) return;
-    wanted = buffer;
-    void refetchAgenda();
+export function refetchAgenda(): Promise<void> {
+    outdated = true;
+    return catchUp();
 }
 
-/** Refetches whenever the events may have changed. Returns the way to stop, which also forgets them. */
+/** Says what the timeline draws. More is fetched once that leaves the buffer. */
+export function wantRangeOf(view: ViewState): void {
+    if (wanted && covers(wanted, drawnRange(view))) return;
+    wanted = around(view, BUFFER_SPANS);
+    void catchUp();
+}
+
+/** Loads now, and whenever the calendar may have changed. Returns the way to stop, which also forgets it. */
 export function followCalendar(): () => void {
     const stops = [
         calendarStore.subscribe(refetchAgenda),
@@ -72,9 +90,11 @@ export function followCalendar(): () => void {
             (now, before) => now.hiddenCalendarIds !== before.hiddenCalendarIds && refetchAgenda(),
         ),
     ];
+    void refetchAgenda();
     return () => {
         stops.forEach((stop) => stop());
         wanted = null;
+        outdated = false;
         useAgenda.setState(useAgenda.getInitialState());
     };
 }

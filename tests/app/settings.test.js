@@ -32,8 +32,9 @@ test('each control stores its setting', async () => {
 });
 
 test('the calendar list says why it is empty, and follows the phone', async () => {
-    const { store } = await launch({ calendars: [] });
-    jest.spyOn(store, 'listCalendars').mockRejectedValueOnce(new Error('busy'));
+    const { store } = await launch({ calendars: [] }, (store) =>
+        jest.spyOn(store, 'listCalendars').mockRejectedValueOnce(new Error('busy')),
+    );
     await press('Settings');
     expect(screen.getByText(/could not be read/)).toBeVisible();
     await resume();

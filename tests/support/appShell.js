@@ -67,7 +67,7 @@ export const resume = () =>
     );
 
 /** The whole app, in Berlin, over an in-memory calendar. */
-export async function launch(options) {
+export async function launch(options, prepare = () => {}) {
     AppState.addEventListener.mockClear();
     useNotice.setState(useNotice.getInitialState());
     useQuestion.setState(useQuestion.getInitialState());
@@ -77,6 +77,7 @@ export async function launch(options) {
         ...options,
     });
     mockPhone.store = store;
+    prepare(store);
     render(<App />);
     await settle();
 

@@ -1,7 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { HOUR } from '@/Limits';
 import { isAppActive, onAppActivity } from '@/services/appActivity';
-import { followCalendar } from '@/state/agenda';
 import { useEditorPresence } from '@/state/editorPresence';
 import { closeBreakOpen } from '../breakOpen/openEvent';
 import { showTime } from '../view/steering';
@@ -24,7 +23,6 @@ function returnToNowAfterAbsence(): () => void {
 /** Runs the timeline while it can be seen. iOS freezes on GL calls from an inactive app. */
 export function useTimelineRunning(screenFocused: boolean): void {
     const running = useSyncExternalStore(onAppActivity, isAppActive) && screenFocused;
-    useEffect(followCalendar, []);
     useEffect(returnToNowAfterAbsence, []);
     useEffect(() => (running ? runTimeline() : undefined), [running]);
 }

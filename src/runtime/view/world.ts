@@ -1,10 +1,10 @@
-import { keepLoaded, useAgenda } from '@/state/agenda';
+import { useAgenda, wantRangeOf } from '@/state/agenda';
 import { thisMinute } from '@/state/minute';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { cameraFor, type Camera, type Viewport } from '@/timeline/camera/camera';
 import { centerLeadingWith } from '@/timeline/camera/motion';
-import { around, drawnRange, OPENING_YAW, type ViewState } from '@/timeline/camera/view';
+import { OPENING_YAW, type ViewState } from '@/timeline/camera/view';
 import { rulerStep, ticksIn, type Tick } from '@/timeline/labels/ruler';
 import { layOut, stillServes, type Layout } from '@/timeline/layout/layout';
 import { buildSchedule } from '@/timeline/layout/schedule';
@@ -20,8 +20,6 @@ export interface World {
     now: number;
 }
 
-/** The visible span, and one more on each side. */
-const BUFFER_SPANS = 1.5;
 const OPENING_FRAMING = { spanDays: 1, yawDeg: OPENING_YAW };
 
 /** Remembers the result for the last arguments. */
@@ -62,6 +60,6 @@ export const world: World = derive(
 
 /** Brings everything that follows from the view, the viewport and the loaded events up to date. */
 export function refreshWorld(): void {
-    keepLoaded(drawnRange(world.view), around(world.view, BUFFER_SPANS));
+    wantRangeOf(world.view);
     Object.assign(world, derive(world.view, world.viewport, world.layout));
 }

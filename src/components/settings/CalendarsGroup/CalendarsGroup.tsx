@@ -1,7 +1,7 @@
 import FieldRow from '@/components/ui/FieldRow/FieldRow';
 import RowGroup from '@/components/ui/RowGroup/RowGroup';
 import SwitchRow from '@/components/ui/SwitchRow/SwitchRow';
-import { useCalendarList } from '@/state/calendarList';
+import { useAgenda } from '@/state/agenda';
 import { setCalendarShown, usePreferences } from '@/state/preferences';
 
 const WHY_EMPTY = {
@@ -11,15 +11,17 @@ const WHY_EMPTY = {
 };
 
 export default function CalendarsGroup() {
-    const list = useCalendarList();
+    const calendars = useAgenda((agenda) => agenda.calendars);
+    const why = useAgenda(({ calendarsKnown, failure }) =>
+        calendarsKnown ? 'none' : failure ? 'failed' : 'loading',
+    );
     const hidden = usePreferences((settings) => settings.hiddenCalendarIds);
-    const calendars = Array.isArray(list) ? list : [];
     return (
         <RowGroup
             title="Calendars"
             note="Your events stay on this phone. The app has no account and never uses the network."
         >
-            {calendars.length === 0 && <FieldRow label={WHY_EMPTY[Array.isArray(list) ? 'none' : list]} />}
+            {calendars.length === 0 && <FieldRow label={WHY_EMPTY[why]} />}
             {calendars.map(({ id, title, color, source, writable }) => (
                 <SwitchRow
                     key={id}
