@@ -26,6 +26,7 @@ export default function FailureDetails({ error, log }: FailureDetailsProps) {
     const [copyLabel, setCopyLabel] = useState('Copy details');
 
     useEffect(() => {
+        // eslint-disable-next-line no-console -- the one log: development builds only, and free of event text
         if (__DEV__) console.error(report);
     }, [report]);
 
