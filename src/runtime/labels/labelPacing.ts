@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/shallow';
+import { useBreakOpen } from '@/state/breakOpen';
 import { useRegion } from '@/state/region';
 import { unitsPerMs } from '@/timeline/camera/view';
 import type { LabelFace } from '@/timeline/labels/label';
@@ -56,6 +57,9 @@ function paceNow(elapsedMs: number): Pace {
 
 /** Keeps all that lies over the scene in step with it. Returns whether it needs more frames. */
 export function refreshLabels(elapsedMs: number): boolean {
+    // Labels are hidden behind a card, and catch up as it closes.
+    const { phase } = useBreakOpen.getState();
+    if (phase === 'opening' || phase === 'open') return false;
     const { view, layout, camera, ticks, now } = world;
     const inputs = [view, layout, camera, ticks, now, labelRoom, useRegion.getState().formats];
     const changed = !shallow(inputs, last.inputs);

@@ -1,8 +1,10 @@
+import { rangeOf } from '@/events/time/occurrence';
 import { DAY } from '@/Limits';
 import { useRegion } from '@/state/region';
-import type { Viewport } from '@/timeline/camera/camera';
+import { shareInSight, type Viewport } from '@/timeline/camera/camera';
 import { centerForMorning, centerLeadingWith, dayAfter } from '@/timeline/camera/motion';
-import { CORRIDOR_LENGTH, unitsPerMs, type ViewState } from '@/timeline/camera/view';
+import { around, CORRIDOR_LENGTH, unitsPerMs, type ViewState } from '@/timeline/camera/view';
+import type { EventFields } from '@/types/Calendar';
 import { wake } from '../loop/frameLoop';
 import { world } from './world';
 
@@ -58,6 +60,14 @@ export function coast(timePerSecond: number): void {
 
 export function showTime(time: number): void {
     startGlide({ destination: () => centerLeadingWith(time, world.view), easeMs: SNAP_EASE_MS });
+}
+
+/** Brings an event's capsule into view, unless it is well in sight. */
+export function showEvent(event: Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>): void {
+    const { start, end } = rangeOf(event, useRegion.getState().zone);
+    const view = restingView();
+    const inSight = around(view, 0.45 * shareInSight(view.yawDeg));
+    if (end < inSight.start || start > inSight.end) showTime(start);
 }
 
 /** Goes to the morning of a day before or after the one in view. */
