@@ -14,13 +14,7 @@ export interface Span extends TimeRange {
 /** What a series needs of a time zone. */
 export type Clock = Pick<Zone, 'name' | 'toWall' | 'fromWall'>;
 
-export const fixedClock = (name: string, offset: number): Clock => ({
-    name,
-    toWall: (time) => time + offset,
-    fromWall: (wall) => wall - offset,
-});
-
-export const utc = fixedClock('UTC', 0);
+export const utc: Clock = { name: 'UTC', toWall: (time) => time, fromWall: (wall) => wall };
 
 /** The zone in which a span's numbers give its date and clock time. */
 export const clockOf = (span: Pick<Span, 'allDay'>, zone: Clock): Clock => (span.allDay ? utc : zone);

@@ -15,10 +15,10 @@ export interface Zone {
     at(date: PlainDate, minutes?: number): number;
 }
 
-/** Android also names a zone by its offset, as in "GMT+05:30", which Hermes does not know. */
+/** Android also names zones such as "GMT+05:30", which Hermes lacks, and takes an unknown name for UTC. */
 function rulesOf(name: string): IANAZone | FixedOffsetZone {
     const offset = /^GMT([+-])(\d\d?):?(\d\d)?$/.exec(name);
-    if (!offset) return IANAZone.create(name);
+    if (!offset) return IANAZone.create(name).isValid ? IANAZone.create(name) : FixedOffsetZone.utcInstance;
     const [, sign, hours, minutes = 0] = offset;
     return FixedOffsetZone.instance(Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)));
 }
