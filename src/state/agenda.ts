@@ -29,6 +29,7 @@ export const useAgenda = create<Agenda>(() => ({
 
 /** The visible span, and one more on each side. */
 const BUFFER_SPANS = 1.5;
+const MIN_NOTICE_GAP_MS = 500;
 const NOT_LOADED = { failure: "Couldn't load your calendars" };
 
 let wanted: TimeRange | null = null;
@@ -81,10 +82,29 @@ export function wantRangeOf(view: ViewState): void {
     void catchUp();
 }
 
+/** A sync sends notices by the thousand. The first reloads at once, and the last is never dropped. */
+function followChanges(): () => void {
+    let gap: ReturnType<typeof setTimeout> | undefined;
+    let noticed = false;
+    const reloadIfNoticed = () => {
+        gap = noticed ? setTimeout(reloadIfNoticed, MIN_NOTICE_GAP_MS) : undefined;
+        if (noticed) void refetchAgenda();
+        noticed = false;
+    };
+    const unsubscribe = calendarStore.subscribe(() => {
+        noticed = true;
+        if (gap === undefined) reloadIfNoticed();
+    });
+    return () => {
+        clearTimeout(gap);
+        unsubscribe();
+    };
+}
+
 /** Loads now, and whenever the calendar may have changed. Returns the way to stop, which also forgets it. */
 export function followCalendar(): () => void {
     const stops = [
-        calendarStore.subscribe(refetchAgenda),
+        followChanges(),
         onResume(refetchAgenda),
         usePreferences.subscribe(
             (now, before) => now.hiddenCalendarIds !== before.hiddenCalendarIds && refetchAgenda(),
