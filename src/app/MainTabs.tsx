@@ -1,10 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useEffect } from 'react';
 import CapsuleIcon from '@/components/shell/FloatingTabs/CapsuleIcon';
-import FloatingTabs from '@/components/shell/FloatingTabs/FloatingTabs';
+import FloatingTabs, { type FloatingTabsProps } from '@/components/shell/FloatingTabs/FloatingTabs';
 import Coverable from '@/components/ui/Coverable/Coverable';
 import { followCalendar } from '@/state/agenda';
 import { suggestPowerSaverOnLowPower } from '@/state/preferences';
@@ -14,24 +12,28 @@ import TimelineScreen from './screens/TimelineScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-// The GL context dies on Android when its tab is detached, and on iOS when it is hidden instead. Android may
-// still lose it when the tabs change order; the scene then mounts a new Canvas.
-const DETACH_INACTIVE = Platform.OS === 'ios';
-
-function TabLayer({ children }: { children: ReactNode }) {
-    return <Coverable covered={!useIsFocused()}>{children}</Coverable>;
+/**
+ * Takes the place of the navigator's own view, which reorders, hides or detaches a tab that loses the focus.
+ * Each of those costs a phone its GL context, so the timeline stays put and Settings lies over it.
+ */
+function TabLayers(tabs: FloatingTabsProps) {
+    const { state, descriptors } = tabs;
+    const [timeline] = state.routes;
+    const covered = state.index > 0;
+    return (
+        <>
+            <Coverable covered={covered}>{descriptors[timeline.key].render()}</Coverable>
+            {covered && descriptors[state.routes[state.index].key].render()}
+            <FloatingTabs {...tabs} />
+        </>
+    );
 }
 
 export default function MainTabs() {
     useEffect(() => followCalendar(), []);
     useEffect(() => suggestPowerSaverOnLowPower(), []);
     return (
-        <Tabs.Navigator
-            detachInactiveScreens={DETACH_INACTIVE}
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
-            tabBar={(props) => <FloatingTabs {...props} />}
-        >
+        <Tabs.Navigator layout={(tabs) => <TabLayers {...tabs} />}>
             <Tabs.Screen
                 name="Timeline"
                 component={TimelineScreen}

@@ -1,20 +1,23 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabNavigatorProps } from '@react-navigation/bottom-tabs';
 import { Platform, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chromeOpacity } from '@/runtime/breakOpen/openEvent';
 import { usePalette } from '@/state/appearance';
 import { useBreakOpen } from '@/state/breakOpen';
 import { useStyles } from './FloatingTabs.styles';
 import { useTabBarHeight } from './useTabBarHeight';
 
+export type FloatingTabsProps = Parameters<NonNullable<BottomTabNavigatorProps['layout']>>[0];
+
 // VoiceOver has no trait for a tab.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The tab bar. It lies over the screens, so the scene keeps its size when the bar gives way to a card. */
-export default function FloatingTabs({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export default function FloatingTabs({ state, descriptors, navigation }: FloatingTabsProps) {
     const styles = useStyles();
     const palette = usePalette();
-    const size = { height: useTabBarHeight(), paddingBottom: insets.bottom };
+    const size = { height: useTabBarHeight(), paddingBottom: useSafeAreaInsets().bottom };
     const away = useBreakOpen(({ phase }) => phase === 'opening' || phase === 'open');
     const fade = useAnimatedStyle(() => ({ opacity: chromeOpacity.value }));
 
@@ -22,6 +25,8 @@ export default function FloatingTabs({ state, descriptors, navigation, insets }:
         <Animated.View
             role="tablist"
             aria-hidden={away}
+            // In a browser the icons of disabled tabs would still take the taps that are meant for the card.
+            {...{ inert: away }}
             style={[styles.bar, size, away && styles.away, fade]}
         >
             {state.routes.map(({ key, name }, index) => {
