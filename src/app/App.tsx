@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { LogBox } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from '@/components/shell/AppFrame/AppFrame';
@@ -6,6 +7,12 @@ import { useBreakOpen } from '@/state/breakOpen';
 import { useEditorPresence } from '@/state/editorPresence';
 import AppStack from './AppStack';
 import { useLaunch } from './flows/useLaunch';
+
+// fiber causes both, and neither matters. In a development build their toast would cover the tab bar.
+LogBox.ignoreLogs([
+    'THREE.Clock: This module has been deprecated',
+    'WEBGL_lose_context extension not supported',
+]);
 
 /** The sky behind an open card is dark in both themes. */
 function SkyAwareStatusBar() {

@@ -3,6 +3,7 @@ import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, sym
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expo, ROOT } from '../../scripts/lib/project';
+import { palettes } from '../../src/Tokens';
 
 let project;
 
@@ -99,4 +100,14 @@ test('iOS starts from a scene and follows the system appearance', () => {
         UISceneDelegateClassName: expect.stringContaining('SceneDelegate'),
         UIUserInterfaceStyle: 'Automatic',
     });
+});
+
+test("Android's theme takes the app's accent, by day and by night", () => {
+    const accentIn = (file, tag) =>
+        elementsIn(path.join(project, 'android/app/src/main/res', file), tag)
+            .filter(({ attribs }) => attribs.name === 'colorAccent')
+            .map(DomUtils.textContent);
+    expect(accentIn('values/styles.xml', 'item')).toEqual(['@color/colorAccent']);
+    expect(accentIn('values/colors.xml', 'color')).toEqual([palettes.light.accentText]);
+    expect(accentIn('values-night/colors.xml', 'color')).toEqual([palettes.dark.accentText]);
 });

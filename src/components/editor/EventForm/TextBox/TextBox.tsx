@@ -1,4 +1,4 @@
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/state/appearance';
 import { useStyles } from './TextBox.styles';
 
@@ -18,6 +18,9 @@ export default function TextBox({ label, invalid, numeric, ...input }: TextBoxPr
             aria-label={label}
             autoComplete="off"
             cursorColor={palette.accent}
+            selectionHandleColor={palette.accent}
+            // iOS tints its cursor and handles with this. Android paints it behind the text, as it is.
+            selectionColor={Platform.OS === 'android' ? `${palette.accent}55` : palette.accent}
             style={[
                 styles.box,
                 numeric && styles.number,
