@@ -15,17 +15,18 @@ export interface Zone {
     at(date: PlainDate, minutes?: number): number;
 }
 
-/** Android also names zones such as "GMT+05:30", which Hermes lacks, and takes an unknown name for UTC. */
+/** Android also names a zone by its offset, as in "GMT+05:30", which Hermes does not know. */
 function rulesOf(name: string): IANAZone | FixedOffsetZone {
     const offset = /^GMT([+-])(\d\d?):?(\d\d)?$/.exec(name);
-    if (!offset) return IANAZone.create(name).isValid ? IANAZone.create(name) : FixedOffsetZone.utcInstance;
+    if (!offset) return IANAZone.create(name);
     const [, sign, hours, minutes = 0] = offset;
     return FixedOffsetZone.instance(Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)));
 }
 
+/** As on Android, an unknown name is UTC. */
 export function createZone(name: string): Zone {
     const rules = rulesOf(name);
-    const lookUp = (time: number) => Math.round(rules.offset(time) * MINUTE);
+    const lookUp = (time: number) => (rules.isValid ? Math.round(rules.offset(time) * MINUTE) : 0);
 
     // A look-up goes through Intl, which is too slow to do for each event.
     const dayOffsets = new Map<number, number>();
