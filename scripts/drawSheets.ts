@@ -3,5 +3,6 @@ import { runJobs } from './lib/sheets';
 import { breakOpenSheets } from './sheets/breakOpen';
 import { cardSheets } from './sheets/card';
 import { readmePictures } from './sheets/readme';
+import { stepSheets } from './sheets/steps';
 
-void runJobs({ ...breakOpenSheets, ...cardSheets, ...readmePictures }, process.argv.slice(2));
+void runJobs({ ...breakOpenSheets, ...stepSheets, ...cardSheets, ...readmePictures }, process.argv.slice(2));

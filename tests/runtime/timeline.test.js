@@ -1,6 +1,7 @@
 import { keyOf } from '@/events/time/occurrence';
 import { DAY, HOUR } from '@/Limits';
-import { eventSaved, closeBreakOpen, breakOpens, openEvent } from '@/runtime/breakOpen/openEvent';
+import { breakOpens } from '@/runtime/breakOpen/inFlight';
+import { eventSaved, closeBreakOpen, openEvent } from '@/runtime/breakOpen/openEvent';
 import { runTimeline } from '@/runtime/loop/frame';
 import { panBy, setView } from '@/runtime/view/steering';
 import { world } from '@/runtime/view/world';

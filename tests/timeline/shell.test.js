@@ -3,7 +3,7 @@ import { Triangle, Vector3 } from 'three';
 import shells from '@/scene/breakOpen/shells.json';
 import { seedOf } from '@/timeline/breakOpen/course';
 import { ROW_TEXELS, SHELL } from '@/timeline/breakOpen/shellFormat';
-import { shellPoseOf, traitOf } from '@/timeline/breakOpen/shellPose';
+import { shellPoseOf, tiltOf, traitOf } from '@/timeline/breakOpen/shellPose';
 import { stageAbove, stageFor } from '@/timeline/breakOpen/stage';
 import { cameraFor } from '@/timeline/camera/camera';
 import { shapeOf } from '@/timeline/layout/capsule';
@@ -78,7 +78,8 @@ test('at progress 0 the shell has the place, length and radius of any capsule', 
         const camera = cameraFor(view.yawDeg, viewport);
         const shape = shapeOf(capsuleOf(scheduleOf([eventAt('a', -hours / 2, hours)]).timed[0]), view);
         const { matrix, before, after } = shellPoseOf(
-            { progress: 0, touch, seed: 5 },
+            { progress: 0, touch, calm: 0 },
+            tiltOf(5),
             shape,
             camera,
             stageOn(viewport),
@@ -94,8 +95,8 @@ test('at progress 0 the shell has the place, length and radius of any capsule', 
 test('the halo ends above a card of any ordinary height', () => {
     check(anyViewport, fc.constantFrom(0.42, 0.5, 0.7), (viewport, share) => {
         const cardTop = viewport.height * share;
-        expect(stageAbove(stageOn(viewport), viewport.safeTop, cardTop, 850).bottom).toBeLessThanOrEqual(
-            cardTop,
-        );
+        expect(
+            stageAbove(stageOn(viewport), viewport.safeTop, cardTop, { progress: 1, calm: 0 }).bottom,
+        ).toBeLessThanOrEqual(cardTop);
     });
 });

@@ -1,16 +1,16 @@
 import { createContext, use, type RefObject } from 'react';
 import type { View } from 'react-native';
+import type { Direction } from '@/timeline/breakOpen/steps';
+import type { CardGestures } from './EventCard/cardGestures';
 import type { CardCommand } from './EventCard/commands';
-import type { CardScroll } from './motion/cardGestures';
-import type { CardMotionValues } from './motion/useCardMotion';
 
 /** What every part of the card may need. It stays the same from one event to the next. */
 export interface CardServices {
-    motion: CardMotionValues;
-    scroll: CardScroll;
+    scroll: CardGestures['scroll'];
     width: number;
     titleRef: RefObject<View | null>;
     run(command: CardCommand): void;
+    step(direction: Direction): void;
 }
 
 export const CardContext = createContext<CardServices | null>(null);

@@ -1,81 +1,73 @@
-import { makeMutable } from 'react-native-reanimated';
 import { MathUtils } from 'three';
+import { keyOf } from '@/events/time/occurrence';
 import { firmHaptic, lightHaptic } from '@/services/haptics';
-import { shows, useBreakOpen, type ShownBreakOpen, type Subject } from '@/state/breakOpen';
-import { usePreferences } from '@/state/preferences';
+import { eventOf, shows, useBreakOpen, type ShownBreakOpen, type Subject } from '@/state/breakOpen';
+import { entryFor, loadNeighbours, useNeighbours } from '@/state/neighbours';
+import { showNotice } from '@/state/notice';
+import { BEATS, BURST_MS, OPEN_MS } from '@/timeline/breakOpen/beats';
+import { CARD_ENTRY } from '@/timeline/breakOpen/cardPose';
 import {
     advanceCourse,
-    BURST_MS,
+    hasOpened,
     isLeaving,
     isOver,
-    isStill,
-    OPEN_MS,
+    isQuiet,
     presenceOf,
     releaseCloses,
-    seedOf,
-    type BreakOpen,
-    type BreakOpenForm,
 } from '@/timeline/breakOpen/course';
-import { CARD_ENTRY } from '@/timeline/breakOpen/stage';
+import { neighbourOf, type Direction } from '@/timeline/breakOpen/steps';
+import { noMoreWords } from '@/timeline/breakOpen/stepWords';
+import {
+    advanceWalk,
+    hasArrived,
+    headFor,
+    isInSight,
+    nearestIndex,
+    pull,
+    stepAskedBy,
+    walkFrom,
+} from '@/timeline/breakOpen/walk';
 import type { Touch } from '@/timeline/camera/silhouettes';
-import { shapeOf, type Capsule } from '@/timeline/layout/capsule';
+import type { Capsule } from '@/timeline/layout/capsule';
+import { byStartThenLongest } from '@/timeline/layout/schedule';
 import type { EventRecord } from '@/types/Calendar';
-import type { Settings } from '@/types/Settings';
 import { wake } from '../loop/frameLoop';
-import { world } from '../view/world';
-import { homeOf } from './home';
+import { showEvent } from '../view/steering';
+import {
+    breakOpenForm,
+    breakOpens,
+    goalOf,
+    homeOf,
+    isStill,
+    MAX_BREAK_OPENS,
+    newBreakOpen,
+    stopAt,
+    stopOf,
+    subjectOf,
+    type LiveBreakOpen,
+} from './inFlight';
+import { glowAt } from './press';
 
-export interface LiveBreakOpen extends BreakOpen {
-    subject: Subject;
-    /** Each break-open gives one firm haptic, however it is scrubbed afterwards. */
-    hasBurst: boolean;
-    /** The event as our own editor saved it. That can give it a new id, so it is then found by these fields. */
-    edited?: EventRecord;
-}
-
-/** Earlier capsules finish closing while a new one opens. A hand cannot get more than this many going. */
-export const MAX_BREAK_OPENS = 3;
-
-/** Oldest first. Only the last can be opening or open. */
-export const breakOpens: LiveBreakOpen[] = [];
-
-export const cardProgress = makeMutable(0);
-/** For the top bar and the tab bar. */
-export const chromeOpacity = makeMutable(1);
-export const labelOpacity = makeMutable(1);
+// The one owner of the open event. Everything else asks through these commands.
 
 /** The break-open whose subject is on the card. It keeps the card until the card is out of sight. */
 let cardHolder: LiveBreakOpen | undefined;
+let sinceFlashMs = Infinity;
 
-const formOf = ({ reduceMotion, displayMode }: Settings): BreakOpenForm =>
-    reduceMotion ? 'fade' : displayMode === 'powerSaver' ? 'scale' : 'shatter';
-
-export const breakOpenForm = (): BreakOpenForm => formOf(usePreferences.getState());
-
-export const useBreakOpenForm = (): BreakOpenForm => usePreferences(formOf);
+export const onCard = (): LiveBreakOpen | undefined => cardHolder;
 
 /** The break-open that the user is looking at, unless it is already on its way out. */
-const activeBreakOpen = (): LiveBreakOpen | undefined =>
-    breakOpens.find((breakOpen) => !isLeaving(breakOpen));
-
-/** How far the corridor has given way, in milliseconds of the break-open. */
-export const backdropMs = (): number => Math.max(0, ...breakOpens.map(presenceOf)) * OPEN_MS;
+const activeBreakOpen = () => breakOpens.find((breakOpen) => !isLeaving(breakOpen));
 
 function phaseNow(): ShownBreakOpen['phase'] {
     const active = activeBreakOpen();
-    if (active) return isStill(active) ? 'open' : 'opening';
+    if (active) return hasOpened(active) ? 'open' : 'opening';
     return breakOpens.length > 0 ? 'closing' : 'closed';
 }
 
 function publish() {
-    const shown = useBreakOpen.getState();
     if (!cardHolder || presenceOf(cardHolder) <= CARD_ENTRY) cardHolder = breakOpens.at(-1);
-
-    const ms = backdropMs();
-    cardProgress.set(cardHolder ? presenceOf(cardHolder) : 0);
-    chromeOpacity.set(1 - MathUtils.smoothstep(ms, 40, 220));
-    labelOpacity.set(1 - MathUtils.smoothstep(ms, 0, 70));
-
+    const shown = useBreakOpen.getState();
     const next = { subject: cardHolder?.subject ?? null, phase: phaseNow() };
     if (next.subject !== shown.subject || next.phase !== shown.phase) useBreakOpen.setState(next);
 }
@@ -87,78 +79,132 @@ function steer(change: (breakOpen: LiveBreakOpen) => void, breakOpen = activeBre
     wake();
 }
 
-function subjectOf({ overflow, entries }: Capsule, picked: EventRecord | null): Subject {
-    const events = entries.map(({ event }) => event);
-    return overflow ? { kind: 'overflow', events, picked } : { kind: 'event', event: events[0] };
-}
-
-function newBreakOpen(capsule: Capsule, touch: Touch | undefined, picked: EventRecord | null): LiveBreakOpen {
-    const { from, to } = shapeOf(capsule, world.view);
-    const x = touch?.x ?? MathUtils.clamp(0, from, to);
-    const along = !touch && to - from < 4 ? 0.5 : MathUtils.clamp(MathUtils.inverseLerp(from, to, x), 0, 1);
-    return {
-        capsule,
-        subject: subjectOf(capsule, picked),
-        seed: seedOf(capsule.key),
-        touch: { along, across: touch?.across ?? 0 },
-        progress: 0,
-        scatter: 0,
-        course: 'opening',
-        hasBurst: false,
-    };
-}
-
-/** Opens a capsule, or turns it round if it is closing. `picked` chooses one event of a "+N". */
-export function openCapsule(capsule: Capsule, touch?: Touch, picked: EventRecord | null = null): void {
+/** Opens a capsule, or turns it round if it is closing. */
+export function openCapsule(capsule: Capsule, touch?: Touch): void {
     const again = breakOpens.find(
-        (breakOpen) => breakOpen.capsule.key === capsule.key && breakOpen.course !== 'scattering',
+        (other) => other.capsule.key === capsule.key && other.course !== 'scattering' && !other.walk,
     );
-    const breakOpen = again ?? newBreakOpen(capsule, touch, picked);
+    const breakOpen = again ?? newBreakOpen(capsule, touch);
     const others = breakOpens.filter((other) => other !== breakOpen);
-    for (const other of others) if (other.course !== 'scattering') other.course = 'hurrying';
+    for (const other of others) if (other.course !== 'scattering') leave(other, 'hurrying');
     others.sort((a, b) => presenceOf(a) - presenceOf(b));
     breakOpens.splice(0, breakOpens.length, ...others.slice(1 - MAX_BREAK_OPENS), breakOpen);
 
-    breakOpen.course = 'opening';
-    breakOpen.edited = undefined;
-    breakOpen.hasBurst = breakOpen.progress * OPEN_MS >= BURST_MS;
-    if (again && picked) rehome(again, capsule, picked);
-    publish();
-    wake();
+    const hasBurst = breakOpen.progress * OPEN_MS >= BURST_MS;
+    const subject = subjectOf(capsule);
+    steer(
+        (own) => Object.assign(own, { course: 'opening', edited: undefined, hasBurst, subject }),
+        breakOpen,
+    );
 }
 
 export function openEvent(event: EventRecord): void {
-    openCapsule(homeOf(event), undefined, event);
+    openCapsule(homeOf(event));
+    pickEvent(event);
 }
 
-/** Gives a break-open its capsule as it is now, for the card to show and the fragments to return to. */
-export function rehome(breakOpen: LiveBreakOpen, capsule: Capsule, picked: EventRecord | null): void {
-    Object.assign(breakOpen, { capsule, subject: subjectOf(capsule, picked) });
-    publish();
-    wake();
+function leave(breakOpen: LiveBreakOpen, course: LiveBreakOpen['course']) {
+    Object.assign(breakOpen, { course, awaited: null });
+    if (breakOpen.walk) breakOpen.walk.grip = null;
 }
 
-export const closeBreakOpen = (): void => steer((active) => (active.course = 'closing'));
+export const closeBreakOpen = (): void => steer((active) => leave(active, 'closing'));
 
 /** Shows one event of the open "+N". Null goes back to its list. */
 export const pickEvent = (picked: EventRecord | null): void =>
-    steer((active) => (active.subject = subjectOf(active.capsule, picked)));
+    steer((active) => {
+        if (active.subject.kind === 'overflow' && !active.walk)
+            active.subject = { ...active.subject, picked };
+    });
+
+/** Runs `change` on the event that the card is heading for, once the card can be seen. */
+const steerStep = (change: (active: LiveBreakOpen, event: EventRecord) => void) =>
+    steer((active) => {
+        const event = eventOf(goalOf(active).subject);
+        if (event && active.progress * OPEN_MS >= BEATS.unroll[0]) change(active, event);
+    });
+
+function walkTo(active: LiveBreakOpen, event: EventRecord, direction: Direction) {
+    active.walk ??= walkFrom(stopOf(active));
+    active.awaited = null;
+    headFor(active.walk, stopAt(event), direction, ({ subject }) => shows(subject, event));
+    showEvent(event);
+    lightHaptic();
+}
+
+const beside = (event: EventRecord, direction: Direction) =>
+    neighbourOf(useNeighbours.getState(), entryFor(event), direction);
+
+/** Goes to the next or the previous event. If that is still loading, it goes there when it is known. */
+export const step = (direction: Direction): void =>
+    steerStep((active, event) => {
+        const neighbour = beside(event, direction);
+        if (typeof neighbour === 'object') return walkTo(active, neighbour, direction);
+        active.awaited = neighbour === 'unknown' ? direction : null;
+        if (active.awaited) void loadNeighbours();
+        else showNotice(noMoreWords(direction));
+    });
+
+useNeighbours.subscribe(({ failed }) => {
+    const active = activeBreakOpen();
+    if (!active?.awaited) return;
+    if (!failed) return step(active.awaited);
+    active.awaited = null;
+    showNotice("Couldn't load more events");
+});
+
+export const stepTo = (event: EventRecord): void =>
+    steerStep((active, from) => {
+        if (keyOf(event) === keyOf(from)) return;
+        walkTo(active, event, byStartThenLongest(entryFor(event), entryFor(from)) > 0 ? 1 : -1);
+    });
+
+/** A finger has pulled the card this many steps since it took hold. */
+export const scrubStep = (steps: number): void =>
+    steerStep((active, event) => {
+        const walk = (active.walk ??= walkFrom(stopOf(active)));
+        for (const direction of walk.grip === null ? ([1, -1] as const) : []) {
+            const index = walk.goal + direction;
+            // Those that it has yet to pass stay as they are.
+            if (isInSight(walk, index) || (walk.at - walk.goal) * direction >= 1) continue;
+            const neighbour = beside(event, direction);
+            if (typeof neighbour === 'object') walk.stops.set(index, stopAt(neighbour));
+            else walk.stops.delete(index);
+        }
+        pull(walk, steps);
+    });
+
+export function releaseStep(steps: number, stepsPerSecond: number): void {
+    const walk = activeBreakOpen()?.walk;
+    if (!walk || walk.grip === null) return;
+    walk.grip = null;
+    const direction = stepAskedBy(steps, stepsPerSecond);
+    if (direction) step(direction);
+    wake();
+}
+
+/** Gives a break-open its capsule and subject as they are now, after the calendar has changed. */
+export const rehome = (breakOpen: LiveBreakOpen, capsule: Capsule, subject: Subject): void =>
+    steer((own) => Object.assign(own, { capsule, subject }), breakOpen);
 
 /** A late answer must touch only its own event, whichever is open by then. */
 function steerEvent(event: EventRecord, change: (own: LiveBreakOpen) => void) {
-    const own = breakOpens.find(({ subject, course }) => course !== 'scattering' && shows(subject, event));
+    const own = breakOpens.find(
+        (other) => other.course !== 'scattering' && shows(goalOf(other).subject, event),
+    );
     if (own) steer(change, own);
 }
 
 /** The editor has saved this event as `edited`, or has saved a copy of it. */
 export const eventSaved = (event: EventRecord, edited?: EventRecord): void =>
-    steerEvent(event, (own) =>
-        Object.assign(own, { edited, course: isLeaving(own) ? own.course : 'closing' }),
-    );
+    steerEvent(event, (own) => {
+        own.edited = edited;
+        if (!isLeaving(own)) leave(own, 'closing');
+    });
 
 /** Its fragments have nothing to return to. */
 export const scatter = (breakOpen: LiveBreakOpen): void =>
-    steer((gone) => (gone.course = 'scattering'), breakOpen);
+    steer((gone) => leave(gone, 'scattering'), breakOpen);
 
 export const eventRemoved = (event: EventRecord): void => steerEvent(event, scatter);
 
@@ -166,36 +212,49 @@ export const scrubBreakOpen = (progress: number): void =>
     steer((active) => Object.assign(active, { course: 'held', progress: MathUtils.clamp(progress, 0, 1) }));
 
 export const releaseBreakOpen = (progressPerSecond: number): void =>
-    steer(
-        (active) =>
-            (active.course = releaseCloses(active.progress, progressPerSecond) ? 'closing' : 'opening'),
-    );
+    steer((active) => {
+        if (releaseCloses(active.progress, progressPerSecond)) leave(active, 'closing');
+        else active.course = 'opening';
+    });
+
+function advanceSteps(breakOpen: LiveBreakOpen, elapsedMs: number) {
+    const { walk } = breakOpen;
+    if (!walk) return;
+    // It must be on its last stop before the shell starts for home.
+    advanceWalk(walk, isLeaving(breakOpen) ? 4 * elapsedMs : elapsedMs);
+    Object.assign(breakOpen, walk.stops.get(nearestIndex(walk)));
+    if (hasArrived(walk)) breakOpen.walk = null;
+}
 
 /** Returns whether anything is still on its way. */
 export function advanceBreakOpens(elapsedMs: number, { silent = false } = {}): boolean {
+    sinceFlashMs += elapsedMs;
     if (breakOpens.length === 0) return false;
-    const moving = !breakOpens.every(isStill);
     for (const breakOpen of [...breakOpens]) {
+        const before = breakOpen.progress * OPEN_MS;
+        breakOpen.quiet = isQuiet(breakOpen, sinceFlashMs - elapsedMs);
         advanceCourse(breakOpen, elapsedMs, breakOpenForm());
-        if (
-            breakOpen.course === 'opening' &&
-            !breakOpen.hasBurst &&
-            breakOpen.progress * OPEN_MS >= BURST_MS
-        ) {
+        advanceSteps(breakOpen, elapsedMs);
+        const ms = breakOpen.progress * OPEN_MS;
+        if (!breakOpen.quiet && before < BEATS.rays[0] && ms >= BEATS.rays[0])
+            sinceFlashMs = ms - BEATS.rays[0];
+        if (breakOpen.course === 'opening' && !breakOpen.hasBurst && ms >= BURST_MS) {
             breakOpen.hasBurst = true;
             if (!silent) firmHaptic();
         }
         if (!isOver(breakOpen)) continue;
         breakOpens.splice(breakOpens.indexOf(breakOpen), 1);
-        if (breakOpen.course === 'closing' && breakOpen.hasBurst && !silent) lightHaptic();
+        if (breakOpen.course !== 'closing' || !breakOpen.hasBurst || silent) continue;
+        lightHaptic();
+        glowAt(breakOpen.capsule);
     }
-    if (moving) publish();
+    publish();
     return !breakOpens.every(isStill);
 }
 
 /** Jumps to where everything was heading, for when no more frames will be drawn. */
 export function settleBreakOpens(): void {
     const active = activeBreakOpen();
-    if (active) active.course = 'opening';
+    if (active) leave(active, 'opening');
     advanceBreakOpens(Infinity, { silent: true });
 }

@@ -1,9 +1,12 @@
 import type { Capsule } from '@/timeline/layout/capsule';
 import { wake } from '../loop/frameLoop';
-import { breakOpenForm } from './openEvent';
+import { breakOpenForm } from './inFlight';
+
+// How a capsule in its lane answers: to a finger, and to its shell coming home.
 
 const GIVE = 0.14;
 const GIVE_MS = 70;
+const GLOW_MS = 620;
 
 /** The capsule under a finger that has not yet lifted. It gives a little, and swells back when let go. */
 export const press = { capsule: null as Capsule | null, held: false, depth: 0 };
@@ -23,10 +26,19 @@ export function releasePress(): void {
 export const pressedSize = (capsule: Capsule): number =>
     capsule.key === press.capsule?.key ? 1 - GIVE * press.depth * (2 - press.depth) : 1;
 
-/** Returns whether it is still giving or swelling back. */
+/** The capsule that has just closed, and how far its glow has run. */
+export const landing = { capsule: null as Capsule | null, age: 0 };
+
+export function glowAt(capsule: Capsule): void {
+    if (breakOpenForm() === 'shatter') Object.assign(landing, { capsule, age: 0 });
+}
+
+/** Returns whether a capsule is still giving, swelling back or glowing. */
 export function advancePress(elapsedMs: number): boolean {
     const step = elapsedMs / GIVE_MS;
     press.depth = press.held ? Math.min(1, press.depth + step) : Math.max(0, press.depth - step);
     if (!press.held && press.depth === 0) press.capsule = null;
-    return press.depth > 0 && press.depth < 1;
+    landing.age += elapsedMs / GLOW_MS;
+    if (landing.age >= 1) landing.capsule = null;
+    return (press.depth > 0 && press.depth < 1) || landing.capsule !== null;
 }

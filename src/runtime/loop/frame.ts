@@ -1,11 +1,15 @@
 import { useAgenda } from '@/state/agenda';
 import { useOwnWrites } from '@/state/breakOpen';
 import { onEachMinute } from '@/state/minute';
+import { useNeighbours } from '@/state/neighbours';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
+import { fadeBackdrop } from '../breakOpen/backdrop';
 import { advanceCardPlace } from '../breakOpen/cardPlace';
+import { advanceMotes } from '../breakOpen/coreLight';
 import { followOpenEvents } from '../breakOpen/followOpenEvent';
-import { advanceBreakOpens, breakOpenForm, settleBreakOpens } from '../breakOpen/openEvent';
+import { breakOpenForm } from '../breakOpen/inFlight';
+import { advanceBreakOpens, settleBreakOpens } from '../breakOpen/openEvent';
 import { advancePress } from '../breakOpen/press';
 import { forgetTouches, refreshLabels } from '../labels/labelPacing';
 import { advanceView } from '../view/steering';
@@ -36,6 +40,8 @@ function frame(elapsedMs: number, woken: boolean): boolean {
     const breaking = advanceBreakOpens(elapsedMs);
     const giving = advancePress(elapsedMs);
     const makingRoom = advanceCardPlace(elapsedMs);
+    advanceMotes(elapsedMs);
+    fadeBackdrop();
     const alive = breakOpenForm() === 'shatter' && draw !== null;
     if (alive)
         ambient.phase = (ambient.phase + (elapsedMs / AMBIENT_PERIOD_MS) * 2 * Math.PI) % (2 * Math.PI);
@@ -49,7 +55,9 @@ export function runTimeline(): () => void {
     const stops = [
         runFrames(frame),
         onEachMinute(wake),
-        ...[useAgenda, useRegion, usePreferences, useOwnWrites].map((store) => store.subscribe(wake)),
+        ...[useAgenda, useRegion, usePreferences, useOwnWrites, useNeighbours].map((store) =>
+            store.subscribe(wake),
+        ),
     ];
 
     return () => {

@@ -9,6 +9,7 @@ import type { EventRecord } from '@/types/Calendar';
 import { openCapsule } from '../breakOpen/openEvent';
 import { pressCapsule, releasePress } from '../breakOpen/press';
 import { setTouching } from '../labels/labelPacing';
+import { tapCapsule } from '../breakOpen/tap';
 import { capsuleTitledAt } from '../labels/labelPool';
 import { coast, panBy, restingView, setView, stepDays, stopGlide } from './steering';
 import { world } from './world';
@@ -31,7 +32,7 @@ const newTouch = (at: Point) => ({
     movedAt: 0,
 });
 
-function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
+export function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
     const capsule = capsuleTitledAt(point);
     return capsule ? { capsule } : pick(silhouettesOf(world.layout, world.view, world.camera), point);
 }
@@ -111,8 +112,7 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
         .runOnJS(true)
         .maxDistance(TAP_SLOP)
         .onEnd((point, succeeded) => {
-            const hit = succeeded && !touch.stoppedGlide && capsuleAt(point);
-            if (hit) openCapsule(hit.capsule, hit.touch);
+            if (succeeded && !touch.stoppedGlide) tapCapsule(point, capsuleAt(point));
         });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch, twist), hold, tap);

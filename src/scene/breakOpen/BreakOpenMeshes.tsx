@@ -1,7 +1,7 @@
 import { useFrame } from '@react-three/fiber/native';
 import { useEffect, useMemo } from 'react';
-import { MAX_BREAK_OPENS, breakOpens, breakOpenForm } from '@/runtime/breakOpen/openEvent';
-import { BURST_MS } from '@/timeline/breakOpen/course';
+import { breakOpenForm, MAX_BREAK_OPENS, shellsInFlight } from '@/runtime/breakOpen/inFlight';
+import { BEATS } from '@/timeline/breakOpen/beats';
 import { DRAW_ORDER } from '../drawing/drawOrder';
 import ShaderMesh from '../drawing/ShaderMesh';
 import { backlightShader } from './backlightShader';
@@ -9,18 +9,21 @@ import { coreShader } from './coreShader';
 import { emberShader } from './emberShader';
 import { breakOpenShapes } from './shapes';
 import { shellShader } from './shellShader';
-import { createShellUniforms, fillShellUniforms, shellTexture } from './shellUniforms';
+import { createShellUniforms, fillShellUniforms, shellTexture, type ShellUniforms } from './shellUniforms';
 
 /** Back to front, with the time from which each has something to show. */
 const PARTS = [
-    { name: 'backlight', shader: backlightShader, fromMs: 80 },
+    { name: 'backlight', shader: backlightShader, fromMs: BEATS.aura[0] },
     { name: 'shell', shader: shellShader, fromMs: 0 },
-    { name: 'embers', shader: emberShader, fromMs: 8 },
-    { name: 'core', shader: coreShader, fromMs: BURST_MS - 40 },
+    { name: 'embers', shader: emberShader, fromMs: BEATS.crack[0] },
+    { name: 'core', shader: coreShader, fromMs: BEATS.ignite[0] },
 ] as const;
 
 /** A further capsule that is still closing gets its shell but no light, which keeps a frame to 14 draw calls. */
 const LIT_SHELLS = 2;
+
+/** A step's two shells share the core of the one that is nearer to its rest. */
+const hasCore = ({ uTemper }: ShellUniforms) => uTemper.value.y >= -0.5 && uTemper.value.y < 0.5;
 
 export default function BreakOpenMeshes() {
     const texture = useMemo(() => shellTexture(), []);
@@ -31,11 +34,10 @@ export default function BreakOpenMeshes() {
     );
     useEffect(() => () => texture.dispose(), [texture]);
 
-    // Before the meshes ask whether they are shown. The newest opening takes the first shell.
+    // Before the meshes ask whether they are shown.
     useFrame(() => {
-        shells.forEach((shell, index) =>
-            fillShellUniforms(shell, breakOpenForm() === 'shatter' ? breakOpens.at(-1 - index) : undefined),
-        );
+        const inFlight = breakOpenForm() === 'shatter' ? shellsInFlight() : [];
+        shells.forEach((uniforms, index) => fillShellUniforms(uniforms, inFlight[index]));
     }, -1);
 
     return shells.flatMap((shell, index) =>
@@ -49,7 +51,7 @@ export default function BreakOpenMeshes() {
                         order={DRAW_ORDER.breakOpen + order}
                         uniforms={shell}
                         twin={index > 0}
-                        shownWhen={() => shell.uBeat.value.x >= fromMs}
+                        shownWhen={() => shell.uBeat.value.x >= fromMs && (name !== 'core' || hasCore(shell))}
                     />
                 ),
         ),

@@ -1,4 +1,5 @@
 import { PlaneGeometry, RingGeometry } from 'three';
+import { MAX_MOTES } from '@/timeline/breakOpen/core';
 import { SHELL } from '@/timeline/breakOpen/shellFormat';
 import { batched, joined } from '../drawing/instancing';
 import { EMBER_COUNT } from './emberShader';
@@ -15,5 +16,5 @@ export const breakOpenShapes = () => ({
     shell: batched([strip(5, true), strip(3, false), strip(1, false)], SHELL.OUTLINE_TEXELS),
     embers: batched([quad()], EMBER_COUNT),
     backlight: joined(new RingGeometry(0, 1, 180, 7), quad()),
-    core: joined(quad(), quad(96), quad()),
+    core: joined(quad(), quad(96), quad(), ...Array.from({ length: MAX_MOTES }, () => quad())),
 });

@@ -1,14 +1,18 @@
 import { MathUtils } from 'three';
-import { MAX_BREAK_OPENS, breakOpens, breakOpenForm } from '@/runtime/breakOpen/openEvent';
-import { press, pressedSize } from '@/runtime/breakOpen/press';
+import { breakOpenForm, MAX_BREAK_OPENS, shellsInFlight } from '@/runtime/breakOpen/inFlight';
+import { landing, press, pressedSize } from '@/runtime/breakOpen/press';
 import { world } from '@/runtime/view/world';
+import { BEATS, eased, OPEN_MS } from '@/timeline/breakOpen/beats';
 import { presenceOf, type BreakOpen } from '@/timeline/breakOpen/course';
 import type { Capsule } from '@/timeline/layout/capsule';
 
 type Look = [size: number, opacity: number, poolOpacity: number];
 
-/** An instance and its look, for each break-open and for the capsule under the finger. */
-const touched = new Float32Array(4 * (MAX_BREAK_OPENS + 1));
+/** For each shell, the capsule under the finger and the one that has just landed. */
+export const TOUCHED_ROWS = MAX_BREAK_OPENS + 2;
+
+/** An instance and its look, in each row. */
+const touched = new Float32Array(4 * TOUCHED_ROWS);
 
 export const touchedUniforms = { uTouched: { value: touched } };
 
@@ -16,17 +20,29 @@ export const touchedUniforms = { uTouched: { value: touched } };
 function lookOf(breakOpen: BreakOpen): Look {
     const form = breakOpenForm();
     if (breakOpen.course === 'scattering') return [1, 0, 0];
-    if (form === 'shatter') return [1, 0, 1 - MathUtils.smoothstep(breakOpen.progress, 0, 0.1)];
+    if (form === 'shatter') return [1, 0, 1 - eased(breakOpen.progress * OPEN_MS, BEATS.poolFade)];
     const share = Math.min(1, presenceOf(breakOpen) / 0.7);
     const opacity = 1 - MathUtils.smoothstep(share, 0.15, 1);
     return [form === 'scale' ? 1 + 1.1 * share * (2 - share) : 1, opacity, opacity];
 }
 
+/** An opacity above 1 is light. It wells up from nothing, as the shell must turn into its capsule unseen. */
+function landingLook(): Look {
+    const glow =
+        MathUtils.smoothstep(landing.age, 0.04, 0.2) * (1 - MathUtils.smoothstep(landing.age, 0.2, 1));
+    return [1, 1 + 0.55 * glow, 1 + 2.5 * glow];
+}
+
 const setRow = (row: number, capsule: Capsule, look: Look) =>
-    touched.set([world.layout.capsules.indexOf(capsule), ...look], 4 * row);
+    touched.set([world.layout.capsules.findIndex(({ key }) => key === capsule.key), ...look], 4 * row);
 
 export function updateTouched(): void {
     touched.fill(-1);
-    breakOpens.forEach((breakOpen, row) => setRow(row, breakOpen.capsule, lookOf(breakOpen)));
+    shellsInFlight().forEach(({ breakOpen, stop, away }, row) => {
+        // A step fades one capsule back into its lane, and the next out of its own.
+        const [size, opacity, pool] = lookOf(breakOpen);
+        setRow(row, stop.capsule, [away ? 1 : size, Math.max(opacity, Math.abs(away)), pool]);
+    });
     if (press.capsule) setRow(MAX_BREAK_OPENS, press.capsule, [pressedSize(press.capsule), 1, 1]);
+    if (landing.capsule) setRow(MAX_BREAK_OPENS + 1, landing.capsule, landingLook());
 }

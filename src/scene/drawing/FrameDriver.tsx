@@ -1,9 +1,8 @@
 import { useThree } from '@react-three/fiber/native';
 import { useEffect } from 'react';
-import { breakOpens } from '@/runtime/breakOpen/openEvent';
+import { breakOpens, isStill } from '@/runtime/breakOpen/inFlight';
 import { drawWith } from '@/runtime/loop/frame';
 import { usePalette } from '@/state/appearance';
-import { isStill } from '@/timeline/breakOpen/course';
 import { keepQueueShort } from './backPressure';
 import { updateSceneUniforms } from './uniforms';
 

@@ -1,6 +1,6 @@
 import { MathUtils, Matrix4, Vector4 } from 'three';
 import { HOUR } from '@/Limits';
-import { backdropMs, breakOpenForm } from '@/runtime/breakOpen/openEvent';
+import { corridorDimming } from '@/runtime/breakOpen/backdrop';
 import { ambient } from '@/runtime/loop/frame';
 import { world } from '@/runtime/view/world';
 import { usePreferences } from '@/state/preferences';
@@ -11,8 +11,6 @@ import { radiusCap } from '@/timeline/layout/capsule';
 /** Close together, because Android promises only 16 bits of depth. */
 const NEAR = 1;
 const FAR = 48;
-/** When the corridor has dimmed, and how far. With no halo to look at, more of it stays in sight. */
-const DIMMING = { shatter: { ms: 260, depth: 1 }, plain: { ms: 620, depth: 0.72 } };
 
 /** Shared by every material; `glsl/common.ts` says what each holds. */
 export const sceneUniforms = {
@@ -35,8 +33,6 @@ export function updateSceneUniforms(dark: boolean): void {
     const { x, y } = camera.center;
     const atNear = NEAR / camera.focal;
     const hourOfDay = (useRegion.getState().zone.toWall(view.centerTime) / HOUR) % 24;
-    const { ms, depth } = DIMMING[breakOpenForm() === 'shatter' ? 'shatter' : 'plain'];
-    const dim = MathUtils.smoothstep(backdropMs(), 0, ms) * depth;
 
     sceneUniforms.uView.value = camera.view;
     sceneUniforms.uProjection.value.makePerspective(
@@ -53,7 +49,7 @@ export function updateSceneUniforms(dark: boolean): void {
         sceneTop,
         MathUtils.clamp(view.yawDeg / OPENING_YAW, -1, 1),
     );
-    sceneUniforms.uMood.value.set(Number(dark), Number(isRich()), ambient.phase, dim);
+    sceneUniforms.uMood.value.set(Number(dark), Number(isRich()), ambient.phase, corridorDimming());
     sceneUniforms.uClock.value.set(
         hoursOf(view.centerTime),
         unitsPerMs(view) * HOUR,

@@ -1,7 +1,7 @@
 import { MIN_CAPSULE_LENGTH } from '@/Limits';
-import { MAX_BREAK_OPENS } from '@/runtime/breakOpen/openEvent';
 import { CUT_OFF, END_GAP, RADIUS_PER_LENGTH } from '@/timeline/layout/capsule';
 import { FLOOR_CLEARANCE } from '@/timeline/layout/tracks';
+import { TOUCHED_ROWS } from '../capsules/touchedCapsules';
 import { float } from './float';
 
 /** `shapeOf` for a whole instanced mesh, so that a pan or pinch changes one uniform. For vertex shaders. */
@@ -10,7 +10,7 @@ in vec4 aTime;  // start and length in hours, greatest radius, glass
 in vec2 aTrack; // y (0 rests on the floor), z
 in vec4 aPaint; // colour, opacity
 uniform float uRadiusCap;
-uniform vec4 uTouched[${MAX_BREAK_OPENS + 1}]; // instance, size, opacity, the opacity of its pool
+uniform vec4 uTouched[${TOUCHED_ROWS}]; // instance, size, opacity, the opacity of its pool
 
 struct Placed { float from; float to; vec2 track; float radius; float size; float opacity; float pool; };
 
@@ -21,7 +21,7 @@ Placed placeCapsule() {
     float inset = radius + ${float(END_GAP)};
     vec2 ends = clamp(vec2(x + inset, x + extent - inset), -${float(CUT_OFF)}, ${float(CUT_OFF)});
     vec3 state = vec3(1.0, vec2(ends.y > -${float(CUT_OFF)} && ends.x < ${float(CUT_OFF)} ? aPaint.a : 0.0));
-    for (int i = 0; i <= ${MAX_BREAK_OPENS}; i++) {
+    for (int i = 0; i < ${TOUCHED_ROWS}; i++) {
         if (abs(uTouched[i].x - float(gl_InstanceID)) < 0.5) state *= uTouched[i].yzw;
     }
     float y = aTrack.x > 0.0 ? aTrack.x : radius + ${float(FLOOR_CLEARANCE)};

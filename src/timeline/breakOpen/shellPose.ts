@@ -1,7 +1,8 @@
 import { MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
 import { project, type Camera } from '../camera/camera';
 import type { Shape } from '../layout/capsule';
-import { BURST_MS, OPEN_MS, type BreakOpen } from './course';
+import { BEATS, eased, OPEN_MS, through } from './beats';
+import type { BreakOpen } from './course';
 import { SHELL } from './shellFormat';
 import type { Stage } from './stage';
 
@@ -18,8 +19,6 @@ export interface ShellPose {
     homeX: number;
 }
 
-const LIFT_MS = 250;
-const PRESS_MS = 80;
 /** Nearer than any capsule, so that nothing in the corridor comes in front of it. */
 const STAGE_DEPTH = 4.5;
 const X_AXIS = new Vector3(1, 0, 0);
@@ -28,6 +27,10 @@ const Z_AXIS = new Vector3(0, 0, 1);
 /** One of several independent shares, from 0 to 1, that an event's seed stands for. */
 export const traitOf = (seed: number, trait: number): number =>
     (Math.imul(seed ^ (seed >>> 13), 0x9e3779b1 + 0x3c6ef372 * trait) >>> 0) / 2 ** 32;
+
+/** How far an event's shell leans on the stage, in radians. */
+export const tiltOf = (seed: number): number =>
+    MathUtils.lerp(0.1, 0.32, traitOf(seed, 1)) * (traitOf(seed, 2) < 0.3 ? -0.7 : 1);
 
 /** Keeps the axis, and rolls the impact side towards the eye. */
 function facing(axis: Vector3, place: Vector3): Quaternion {
@@ -38,16 +41,17 @@ function facing(axis: Vector3, place: Vector3): Quaternion {
 }
 
 export function shellPoseOf(
-    { progress, touch, seed }: BreakOpen,
+    { progress, touch, calm }: Pick<BreakOpen, 'progress' | 'touch' | 'calm'>,
+    ownTilt: number,
     shape: Shape,
     camera: Camera,
     stage: Stage,
 ): ShellPose {
     const ms = progress * OPEN_MS;
-    const left = 1 - Math.min(1, ms / LIFT_MS);
+    const left = 1 - through(ms, BEATS.lift);
     const lift = 1 - left ** 3 * (3 - 2 * left);
     // The impact stays near the finger's place on the shell until the burst, then drifts to the halo's centre.
-    const offCenter = 1 - MathUtils.smoothstep(ms, BURST_MS, BURST_MS + 140);
+    const offCenter = 1 - eased(ms, BEATS.centre);
     const shift = (2 * touch.along - 1) * 0.42 * SHELL.HALF_LENGTH * offCenter;
 
     // It travels evenly on screen, not in space, where it would seem to wait and then rush at the eye.
@@ -62,16 +66,13 @@ export function shellPoseOf(
         scale,
     );
 
-    const press = Math.sin(Math.PI * Math.min(1, ms / PRESS_MS));
-    const swell = MathUtils.smoothstep(ms, 170, BURST_MS) * offCenter;
+    const press = Math.sin(Math.PI * through(ms, BEATS.dent));
+    const swell = eased(ms, BEATS.swell) * offCenter * (1 - calm);
     const radius =
         (MathUtils.lerp(shape.radius * home.scale, stage.radius, lift * lift * (2 - lift)) / scale) *
         (1 - 0.07 * press + 0.035 * swell);
 
-    const tilt =
-        MathUtils.lerp(0.1, 0.32, traitOf(seed, 1)) *
-        (traitOf(seed, 2) < 0.3 ? -0.7 : 1) *
-        (camera.yawDeg < 0 ? -1 : 1);
+    const tilt = camera.yawDeg < 0 ? -ownTilt : ownTilt;
     const inLane = facing(X_AXIS.clone().transformDirection(camera.view), inViewAt(home.x, home.y, 1));
     const onStage = facing(X_AXIS.clone().applyAxisAngle(Z_AXIS, tilt), inViewAt(stage.x, stage.y, 1));
     const roll = -Math.asin(touch.across * 0.9) * MathUtils.lerp(1, 0.35 * offCenter, lift);

@@ -1,7 +1,6 @@
 import { MathUtils } from 'three';
-
-/** At or below this progress the card is wholly invisible, so its content can be swapped. */
-export const CARD_ENTRY = 0.36;
+import { BEATS, eased, OPEN_MS, through } from './beats';
+import type { BreakOpen } from './course';
 
 /** Where a capsule breaks open, in points from the screen's top left. */
 export interface Stage {
@@ -28,11 +27,17 @@ export function stageFor({ width, height, top }: { width: number; height: number
 const MIN_HALO_SHARE = 0.66;
 
 /** As the card unrolls, the halo moves to the middle of the room above it, and shrinks if it must. */
-export function stageAbove(stage: Stage, top: number, cardTop: number, ms: number): Stage {
+export function stageAbove(
+    stage: Stage,
+    top: number,
+    cardTop: number,
+    { progress, calm }: Pick<BreakOpen, 'progress' | 'calm'>,
+): Stage {
     const fitting = (cardTop - top - 8) / 2 / HALO.height;
     const settled = MathUtils.clamp(fitting, stage.radius * MIN_HALO_SHARE, stage.radius);
     const settledY = Math.max((top + cardTop) / 2, top + settled * HALO.height * 0.9);
-    const share = MathUtils.smoothstep(ms, 370, 720);
+    const ms = progress * OPEN_MS;
+    const share = MathUtils.lerp(eased(ms, BEATS.makeRoom), through(ms, BEATS.flight), calm);
     const [radius, y] = [
         MathUtils.lerp(stage.radius, settled, share),
         MathUtils.lerp(stage.y, settledY, share),

@@ -3,9 +3,9 @@ import BodyText from '@/components/ui/BodyText/BodyText';
 import ColorMark from '@/components/ui/ColorMark/ColorMark';
 import { isRightToLeft } from '@/events/words/text';
 import { MIN_TOUCH_TARGET } from '@/Limits';
-import Arrival from '../Arrival/Arrival';
 import { useCard } from '../cardContext';
 import { directionOf } from '../direction';
+import BurntTitle from './BurntTitle';
 import { useStyles } from './CardHeading.styles';
 
 interface CardHeadingProps {
@@ -23,22 +23,18 @@ const HEADLINE_LENGTH = 90;
 
 export default function CardHeading({ title, color, byline, mark, cancelled, buttons }: CardHeadingProps) {
     const styles = useStyles();
-    const { motion, titleRef } = useCard();
+    const { titleRef } = useCard();
     const isHeadline = title.length <= HEADLINE_LENGTH;
     return (
-        <Arrival
-            block="heading"
-            onLayout={motion.onHeadingLayout}
-            style={[styles.heading, { paddingRight: buttons * (MIN_TOUCH_TARGET + 2) + 6 }]}
-        >
+        <View style={[styles.heading, { paddingRight: buttons * (MIN_TOUCH_TARGET + 2) + 6 }]}>
             <View ref={titleRef} accessible role="heading" tabIndex={-1} style={styles.focusable}>
-                <BodyText
+                <BurntTitle
                     size={isHeadline ? 'heading' : 'body'}
                     weight={isHeadline ? 'bold' : 'semibold'}
                     style={[directionOf(title), isHeadline && styles.title, cancelled && styles.struck]}
                 >
                     {title}
-                </BodyText>
+                </BurntTitle>
             </View>
             <View style={[styles.byline, isRightToLeft(title) && styles.bylineOnRight]}>
                 <View style={styles.source}>
@@ -55,6 +51,6 @@ export default function CardHeading({ title, color, byline, mark, cancelled, but
                     </View>
                 )}
             </View>
-        </Arrival>
+        </View>
     );
 }

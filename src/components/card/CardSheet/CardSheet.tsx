@@ -1,46 +1,37 @@
-import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { useBreakOpen } from '@/state/breakOpen';
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { cardFrame } from '@/runtime/breakOpen/cardPlace';
+import { eased } from '@/timeline/breakOpen/beats';
+import { STEP_TRAVEL } from '@/timeline/breakOpen/cardPose';
 import Arrival from '../Arrival/Arrival';
-import { useCard } from '../cardContext';
-import { dragDownGesture } from '../motion/cardGestures';
-import CardCorner from './CardCorner/CardCorner';
-import { useStyles } from './CardSheet.styles';
+import { styles } from './CardSheet.styles';
+import StepRow from './StepRow/StepRow';
 
 interface CardSheetProps {
-    canGoBack?: boolean;
+    /** An event's buttons. A list has none, and does not step. */
     footer?: ReactNode;
     children: ReactNode;
 }
 
-/** A tap must not press a button that has yet to be seen. */
-function Shield() {
-    const styles = useStyles();
-    const arriving = useBreakOpen(({ phase }) => phase === 'opening');
-    return <View collapsable={false} style={[styles.shield, !arriving && styles.lifted]} />;
-}
-
-/** A page between the corner buttons and the footer. While the page is at its top, a drag takes the card. */
-export default function CardSheet({ canGoBack = false, footer, children }: CardSheetProps) {
-    const styles = useStyles();
-    const { motion, scroll } = useCard();
-    const drag = useMemo(() => dragDownGesture(motion, scroll), [motion, scroll]);
+/** A page, which slides and fades in a step, above the stepping row and the footer, which stay. */
+export default function CardSheet({ footer, children }: CardSheetProps) {
+    // It is out of sight half way, where it takes the next event.
+    const stepping = useAnimatedStyle(() => {
+        const { step, slides } = cardFrame.get();
+        return {
+            opacity: 1 - eased(Math.abs(step), [slides ? 0.14 : 0, 0.5]),
+            transform: [{ translateX: slides ? -step * STEP_TRAVEL : 0 }],
+        };
+    });
     return (
-        <GestureDetector gesture={drag}>
-            <View collapsable={false} style={styles.sheet}>
-                <Arrival block="corner">
-                    <View style={styles.grabber} />
+        <>
+            <Animated.View style={[styles.page, stepping]}>{children}</Animated.View>
+            {footer && (
+                <Arrival block="actions" style={styles.footer}>
+                    <StepRow />
+                    {footer}
                 </Arrival>
-                {children}
-                {footer && (
-                    <Arrival block="actions" style={styles.footer}>
-                        {footer}
-                    </Arrival>
-                )}
-                <CardCorner canGoBack={canGoBack} />
-                <Shield />
-            </View>
-        </GestureDetector>
+            )}
+        </>
     );
 }

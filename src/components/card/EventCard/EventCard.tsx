@@ -1,24 +1,25 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { closeBreakOpen } from '@/runtime/breakOpen/openEvent';
-import { moveFocusTo } from '@/services/accessibility';
+import { titleOf } from '@/events/time/occurrence';
+import { reportCardLayout } from '@/runtime/breakOpen/cardPlace';
+import { closeBreakOpen, step } from '@/runtime/breakOpen/openEvent';
+import { announce, moveFocusTo } from '@/services/accessibility';
+import { onArrowKey } from '@/services/arrowKeys';
 import { onBackPress } from '@/services/backPress';
-import { useBreakOpen } from '@/state/breakOpen';
+import { eventOf, useBreakOpen } from '@/state/breakOpen';
 import { useEditorPresence } from '@/state/editorPresence';
-import { stageFor } from '@/timeline/breakOpen/stage';
+import { useQuestion } from '@/state/question';
 import { sizes } from '@/Tokens';
 import type { EventRecord } from '@/types/Calendar';
 import { CardContext, type CardServices } from '../cardContext';
 import { rehearseWording } from '../EventDetails/blankCard';
-import { cardScroll, tapOutsideGesture } from '../motion/cardGestures';
-import { useCardMotion } from '../motion/useCardMotion';
 import CardFrame from './CardFrame/CardFrame';
+import { cardGestures } from './cardGestures';
 import { runCommand } from './commands';
 import { styles } from './EventCard.styles';
-import { pageOf } from './subject';
-import { useLingering } from './useLingering';
+import { pageOf, useLingering } from './subject';
 
 interface EventCardProps {
     onEdit: (event: EventRecord) => void;
@@ -26,49 +27,66 @@ interface EventCardProps {
     onDelete: (event: EventRecord) => void;
 }
 
-/** Mounted once over the scene. It shows whatever is selected, and moves with the break-open's progress. */
+/** At the usual text size. Taller, it would take the halo's room. */
+const MAX_HEIGHT = 500;
+
+/** Mounted once over the scene. It shows the open event, and moves with the break-open. */
 export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) {
     const { subject, phase } = useBreakOpen();
     const shown = useLingering(subject);
     const editorOpen = useEditorPresence(({ open }) => open);
+    const asking = useQuestion(({ question }) => question !== null);
     const active = phase === 'opening' || phase === 'open';
 
     const insets = useSafeAreaInsets();
     const screen = useSafeAreaFrame();
+    const { fontScale } = useWindowDimensions();
     const margin = screen.width < 360 ? 10 : sizes.gutter;
     const width = Math.min(screen.width - 2 * margin, sizes.maxContentWidth);
     // A strip of scene always stays above the card, to tap on.
     const top = insets.top + 2 * sizes.gutter;
     const bottom = screen.height - Math.max(insets.bottom, margin);
-    const coreY = stageFor({ ...screen, top: insets.top }).y;
-    const motion = useCardMotion({ width, bottom, screenHeight: screen.height, coreY });
+    const maxHeight = Math.min(
+        bottom - top,
+        Math.max(MAX_HEIGHT * Math.max(1, fontScale), screen.height / 2),
+    );
 
     const titleRef = useRef<View>(null);
-    const scroll = useMemo(() => cardScroll(), []);
+    /** Focus stays on the button that steps, so that it can be pressed again. */
+    const keepsFocus = useRef(false);
+    const gestures = useMemo(() => cardGestures(), []);
     const services = useMemo<CardServices>(
         () => ({
-            motion,
-            scroll,
+            scroll: gestures.scroll,
             width,
             titleRef,
             run(command) {
-                // A mouse that lets go of a dragged card is still over the button where it began.
-                if (!motion.dragged.get())
+                keepsFocus.current = false;
+                if (!gestures.wasJustDragged())
                     runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
             },
+            step(direction) {
+                keepsFocus.current = true;
+                if (!gestures.wasJustDragged()) step(direction);
+            },
         }),
-        [motion, scroll, width, onEdit, onCopy, onDelete],
+        [gestures, width, onEdit, onCopy, onDelete],
     );
 
     const page = pageOf(subject);
-    const outside = useMemo(() => tapOutsideGesture(), []);
     useEffect(rehearseWording, []);
-    useEffect(() => {
-        if (phase === 'opening') outside.noteOpening();
-    }, [phase, outside]);
+    useEffect(() => reportCardLayout({ bottom }), [bottom]);
     useEffect(() => (active && !editorOpen ? onBackPress(closeBreakOpen) : undefined), [active, editorOpen]);
+    useEffect(
+        () => (active && !editorOpen && !asking ? onArrowKey(step) : undefined),
+        [active, editorOpen, asking],
+    );
     useEffect(() => {
-        if (phase === 'open' && !editorOpen) moveFocusTo(titleRef.current);
+        if (phase === 'closed') keepsFocus.current = false;
+        if (phase !== 'open' || editorOpen) return;
+        const event = eventOf(useBreakOpen.getState().subject);
+        if (keepsFocus.current && event) announce(titleOf(event));
+        else moveFocusTo(titleRef.current);
     }, [phase, page, editorOpen]);
 
     return (
@@ -85,11 +103,11 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
                 phase === 'closed' && styles.closed,
             ]}
         >
-            <GestureDetector gesture={outside.gesture}>
+            <GestureDetector gesture={gestures.beside}>
                 <View collapsable={false} style={StyleSheet.absoluteFill} />
             </GestureDetector>
             <CardContext value={services}>
-                <CardFrame subject={shown} maxHeight={bottom - top} />
+                <CardFrame subject={shown} gesture={gestures.onCard} maxHeight={maxHeight} />
             </CardContext>
         </View>
     );

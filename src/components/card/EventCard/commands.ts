@@ -1,4 +1,4 @@
-import { closeBreakOpen, openEvent, pickEvent } from '@/runtime/breakOpen/openEvent';
+import { closeBreakOpen, pickEvent, stepTo } from '@/runtime/breakOpen/openEvent';
 import { openInMaps, openLink } from '@/services/otherApps';
 import { eventOf, useBreakOpen } from '@/state/breakOpen';
 import { showNotice } from '@/state/notice';
@@ -18,7 +18,7 @@ export function runCommand(command: CardCommand, handlers: EventHandlers): void 
         case 'close':
             return closeBreakOpen();
         case 'step':
-            return openEvent(command.event);
+            return stepTo(command.event);
         case 'pick':
             return pickEvent(command.event);
         case 'link':

@@ -35,10 +35,7 @@ export default function EventDetails({ event, fromList }: EventDetailsProps) {
     );
     const { repeat, reminders, readOnly } = facts;
     return (
-        <CardSheet
-            canGoBack={fromList}
-            footer={<CardActions joinLink={facts.meeting?.href} readOnly={readOnly} />}
-        >
+        <CardSheet footer={<CardActions joinLink={facts.meeting?.href} readOnly={readOnly} />}>
             <CardScroller page={event ? keyOf(event) : ''}>
                 <CardHeading
                     title={facts.title}

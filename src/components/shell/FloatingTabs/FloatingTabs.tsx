@@ -2,7 +2,7 @@ import type { BottomTabNavigatorProps } from '@react-navigation/bottom-tabs';
 import { Platform, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { chromeOpacity } from '@/runtime/breakOpen/openEvent';
+import { chromeOpacity } from '@/runtime/breakOpen/backdrop';
 import { usePalette } from '@/state/appearance';
 import { useBreakOpen } from '@/state/breakOpen';
 import { useStyles } from './FloatingTabs.styles';

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import BodyText from '@/components/ui/BodyText/BodyText';
 import PillButton from '@/components/ui/PillButton/PillButton';
-import { chromeOpacity } from '@/runtime/breakOpen/openEvent';
+import { chromeOpacity } from '@/runtime/breakOpen/backdrop';
 import { setLabelRoom } from '@/runtime/labels/labelPacing';
 import { refetchAgenda, useAgenda } from '@/state/agenda';
 import { useOnScreen } from '@/state/onScreen';

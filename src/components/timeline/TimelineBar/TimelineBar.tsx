@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BodyText from '@/components/ui/BodyText/BodyText';
 import PillButton from '@/components/ui/PillButton/PillButton';
 import RoundButton from '@/components/ui/RoundButton/RoundButton';
-import { chromeOpacity } from '@/runtime/breakOpen/openEvent';
+import { chromeOpacity } from '@/runtime/breakOpen/backdrop';
 import { showTime } from '@/runtime/view/steering';
 import { isSampleCalendar } from '@/services/calendar/calendarStore';
 import RangeHeading from './RangeHeading';

@@ -3,6 +3,11 @@ import { radii } from '@/Tokens';
 
 export const styles = StyleSheet.create({
     card: { transformOrigin: 'top' },
-    clip: { flexShrink: 1, overflow: 'hidden', borderRadius: radii.card },
-    content: { flexShrink: 1 },
+    clip: {
+        flexGrow: 1,
+        flexShrink: 1,
+        justifyContent: 'flex-end',
+        overflow: 'hidden',
+        borderRadius: radii.card,
+    },
 });

@@ -1,19 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { themed } from '@/state/appearance';
+import { PILL_HEIGHT } from '@/timeline/breakOpen/cardPose';
 import { heatColors } from '@/Tokens';
 
-export const useStyles = themed((palette) =>
-    StyleSheet.create({
-        layer: { position: 'absolute', top: 0, pointerEvents: 'none' },
-        body: {
-            backgroundColor: palette.card,
-            boxShadow: palette.isDark
-                ? '0 10px 30px rgba(2, 2, 16, 0.5)'
-                : '0 10px 30px rgba(26, 21, 80, 0.3)',
-        },
-        outline: { borderWidth: 1.5 },
-        heat: {
-            boxShadow: `inset 0 0 14px 2px ${heatColors.gold}, 0 0 12px 3px ${heatColors.gold}, 0 0 40px 10px ${heatColors.ember}`,
-        },
-    }),
-);
+export const styles = StyleSheet.create({
+    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+    outline: { borderWidth: 1.5 },
+    // A phone draws a blur anew whenever its size changes, so this one keeps the pill's and only fades.
+    glow: {
+        height: PILL_HEIGHT,
+        borderRadius: PILL_HEIGHT / 2,
+        boxShadow: `inset 0 0 16px 0 ${heatColors.ember}, 0 0 22px 3px ${heatColors.ember}`,
+    },
+});

@@ -3,48 +3,51 @@ import Animated, { interpolateColor, useAnimatedStyle } from 'react-native-reani
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useCard } from '@/components/card/cardContext';
 import { edgeColor } from '@/components/ui/ColorMark/edgeColor';
+import { cardFrame } from '@/runtime/breakOpen/cardPlace';
 import { usePalette } from '@/state/appearance';
+import { PILL_HEIGHT } from '@/timeline/breakOpen/cardPose';
 import { heatColors, radii } from '@/Tokens';
-import { useStyles } from './CardSurface.styles';
+import { styles } from './CardSurface.styles';
 
 interface CardSurfaceProps {
     calendarColor: string;
 }
 
-const PILL_RADIUS = 36;
 const LIT_HEIGHT = 110;
 const RIM = 1.5;
-/** The face cools first, and the glow round it last. A face that lingered at gold would look painted. */
-const COOLING = [`${heatColors.ember}00`, `${heatColors.gold}B0`, heatColors.white];
+/** It leaves the core as smoked glass, which hides none of the burst and sets off the white-hot title. */
+const SMOKED = ['rgba(44, 10, 14, 0.9)', 'rgba(44, 6, 14, 0.62)'];
 
 /** Empty layers behind the content, so that their shape can change without any text being laid out again. */
 export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
-    const styles = useStyles();
-    const { motion, width } = useCard();
-    const { pose } = motion;
+    const { width } = useCard();
     const palette = usePalette();
     const color = edgeColor(calendarColor, palette);
     // Faint enough that text keeps its contrast over white, black and everything between.
     const wash = palette.isDark ? 0.12 : 0.09;
 
     const shape = useAnimatedStyle(() => {
-        const { narrowed, rolledUp, roundness } = pose.get();
-        const borderRadius = radii.card + (PILL_RADIUS - radii.card) * roundness;
-        return { left: narrowed, right: narrowed, bottom: rolledUp, borderRadius };
+        const { rolledUp, roundness } = cardFrame.get();
+        return { bottom: rolledUp, borderRadius: radii.card + (PILL_HEIGHT / 2 - radii.card) * roundness };
     });
-    const hot = useAnimatedStyle(() => {
-        const { heat } = pose.get();
+    const face = useAnimatedStyle(() => ({
+        backgroundColor: interpolateColor(cardFrame.get().heat, [0.1, 0.5, 1], [palette.card, ...SMOKED]),
+    }));
+    const outlined = useAnimatedStyle(() => {
+        const { outline, heat } = cardFrame.get();
         return {
-            opacity: Math.min(1, 3 * heat),
-            backgroundColor: interpolateColor(heat, [0.15, 0.35, 0.55], COOLING),
+            opacity: outline,
+            borderColor: interpolateColor(heat, [0, 0.4, 1], [color, heatColors.ember, heatColors.gold]),
         };
     });
-    const outlined = useAnimatedStyle(() => ({ opacity: pose.get().outline }));
-    const lit = useAnimatedStyle(() => ({ opacity: Math.min(1, 1.6 * (1 - pose.get().outline)) }));
+    const glowing = useAnimatedStyle(() => ({
+        opacity: cardFrame.get().heat * cardFrame.get().roundness ** 8,
+    }));
+    const lit = useAnimatedStyle(() => ({ opacity: Math.min(1, 1.6 * (1 - cardFrame.get().outline)) }));
 
     return (
         <>
-            <Animated.View style={[styles.layer, styles.body, shape]} />
+            <Animated.View style={[styles.layer, shape, face]} />
             <Animated.View aria-hidden style={[styles.layer, lit]}>
                 <Svg width={width} height={LIT_HEIGHT}>
                     <Defs>
@@ -67,16 +70,8 @@ export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
                     />
                 </Svg>
             </Animated.View>
-            <Animated.View
-                style={[
-                    styles.layer,
-                    styles.outline,
-                    { borderColor: color, boxShadow: `0 0 18px ${color}99` },
-                    shape,
-                    outlined,
-                ]}
-            />
-            <Animated.View style={[styles.layer, styles.heat, shape, hot]} />
+            <Animated.View style={[styles.layer, styles.glow, glowing]} />
+            <Animated.View style={[styles.layer, styles.outline, shape, outlined]} />
         </>
     );
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { HostInstance } from 'react-native';
-import { breakOpens } from '@/runtime/breakOpen/openEvent';
+import { breakOpens } from '@/runtime/breakOpen/inFlight';
 import { moveFocusTo } from '@/services/accessibility';
 import { useBreakOpen } from '@/state/breakOpen';
 

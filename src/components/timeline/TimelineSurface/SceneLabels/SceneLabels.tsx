@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { labelOpacity } from '@/runtime/breakOpen/openEvent';
+import { labelOpacity } from '@/runtime/breakOpen/backdrop';
 import { setLabelRoom } from '@/runtime/labels/labelPacing';
 import { useLabelPool } from '@/runtime/labels/labelPool';
 import { MAX_TEXT_SCALE } from './LabelText';

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_TARGET } from '@/Limits';
+import { themed } from '@/state/appearance';
+
+export const useStyles = themed((palette) =>
+    StyleSheet.create({
+        row: { flexDirection: 'row', marginBottom: 2, borderTopWidth: 1, borderColor: palette.control },
+        button: { height: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
+        // Fixed shares, so that neither moves from under a finger that is stepping.
+        previous: { width: '28%' },
+        next: { width: '72%', justifyContent: 'flex-end' },
+        pressed: { opacity: 0.6 },
+        faint: { opacity: 0.3 },
+        shrinks: { flexShrink: 1 },
+        when: { flexShrink: 0, maxWidth: '80%' },
+    }),
+);
