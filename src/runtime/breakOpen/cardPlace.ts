@@ -55,7 +55,7 @@ export function advanceCardPlace(elapsedMs: number): boolean {
     const progress = holder ? presenceOf(holder) : 0;
     const top = laidOut.bottom - laidOut.height;
     const left = (cardPlace.top - top) * Math.exp(-elapsedMs / EASE_MS);
-    const easing = progress > CARD_ENTRY && Math.abs(left) > 0.2;
+    const easing = holder !== undefined && Math.abs(left) > 0.2;
     cardPlace.top = top + (easing ? left : 0);
     catchingUp = form !== 'fade' && (!!holder?.walk || (catchingUp && easing));
     // Every motion has the same pose at both ends, so only there can one take over from another.

@@ -36,7 +36,7 @@ export const backlightShader: Shader = {
 
         vec2 cone() {
             float down = 0.5 - 0.5 * position.y;
-            float reach = (max(uTraits.w, 0.0) + BEYOND_CARD) * eased(AT_BEAM);
+            float reach = (max(uTraits.w, 0.0) + BEYOND_CARD) * max(eased(AT_BEAM), CALM);
             float width = mix(0.25, 2.9, down);
             vLight = mix(aura(), vec3(1.0), 0.12) * eased(AT_CARD_LANDS);
             vCone = vec3(position.x * width, down, width);

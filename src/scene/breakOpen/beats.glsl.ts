@@ -39,7 +39,7 @@ vec3 heat(float level) {
 
 // The same on a broken edge, which turns to ash once its event is over.
 vec3 edgeHeat(float level) {
-    return mix(heat(level), mix(vec3(0.17, 0.14, 0.27), vec3(0.66, 0.66, 0.8), unit(level + 0.1)), cold());
+    return mix(heat(level), mix(vec3(0.24, 0.2, 0.36), vec3(0.95, 0.95, 1.0), unit(level + 0.1)), cold());
 }
 
 // The calendar's colour as light: at full brightness, and never grey.

@@ -91,9 +91,9 @@ export const coreShader: Shader = {
                 vec2 onBall = vAt / radius / (1.0 + bulge);
                 float granules = blotches(onBall * 4.5 + churn + 1.4 * blotches(onBall * 6.0 - churn + 50.0));
                 level = mix(0.85, 0.46 + 0.6 * bulge * bulge + (0.44 - 0.24 * chill) * (granules - 0.5) + 0.5 * fresh, rise(0.0, 0.45, bulge)) - 0.36 * burnt;
-                // An ember is a dark crust with the last heat in its cracks.
-                float vein = bell((granules - 0.5) * 7.0) * (0.8 + 0.2 * sin(PHASE * 50.0));
-                vec3 ember = mix(vec3(0.13, 0.03, 0.07) + vec3(0.3, 0.04, 0.02) * bulge, heat(0.35 * vein * bulge - 0.15), vein * (0.25 + 0.7 * bulge));
+                // An ember is a dark crust with the last heat in its heart.
+                float vein = rise(0.25, 0.85, granules * 0.75 + 0.45 * bulge * bulge - 0.1) * (0.88 + 0.12 * sin(PHASE * 50.0));
+                vec3 ember = mix(vec3(0.12, 0.02, 0.07), heat(0.55 * vein - 0.32), vein * (0.35 + 0.65 * bulge));
                 vec3 ball = mix(mix(heat(level), ice(level), chill), ember, spent);
                 color = mix(color, vec4(ball, 1.0), fall(radius - 0.02, radius + 0.02, away));
             }

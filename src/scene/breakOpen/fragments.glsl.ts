@@ -87,7 +87,7 @@ Piece pieceOf(vec4 outlineTexel) {
     float strain = through(AT_STRAIN + vec2(lag * 24.0, 0.0)) * FIERCE;
     float flight = through(AT_FLIGHT + vec2(mix(lag * 10.0, 16.0, dome), 0.0));
     // A burst flings and brakes. A close is even, so that the pieces follow a finger and meet at speed.
-    float travel = mix((1.0 - exp(-6.2 * flight)) / (1.0 - exp(-6.2)), flight, CALM);
+    float travel = mix((1.0 - exp(-6.2 * flight)) / (1.0 - exp(-6.2)), flight * (0.7 + 0.3 * flight), CALM);
     float left = 1.0 - flight;
     float spun = mix(1.0 - left * left * left, flight, CALM);
     float drift = rise(0.35, 1.0, flight);

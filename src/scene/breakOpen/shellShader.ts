@@ -107,7 +107,7 @@ export const shellShader: Shader = {
                 color = edgeHeat(1.05 * embers - 0.22 + 0.45 * hot * hot + 0.3 * coreLight + (0.32 + 0.3 * amber) * sin(edge * PI) + 0.2 * amber);
             }
 
-            color = mix(color, (color + dot(color, vec3(0.14))) * vec3(0.44, 0.43, 0.5), cold() * burst);
+            color = mix(color, (color + dot(color, vec3(0.09))) * (0.42 + 0.2 * color) * vec3(1.0, 0.97, 1.1), cold() * burst);
 
             // Pieces behind the core sink into the dark, which gives the halo its depth.
             float behind = rise(0.0, 1.0, -dot(fromCore, toEye)) * unit(1.0 - hot);

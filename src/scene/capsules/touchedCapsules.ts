@@ -30,7 +30,7 @@ function lookOf(breakOpen: BreakOpen): Look {
 function landingLook(): Look {
     const glow =
         MathUtils.smoothstep(landing.age, 0.04, 0.2) * (1 - MathUtils.smoothstep(landing.age, 0.2, 1));
-    return [1, 1 + 0.55 * glow, 1 + 2.5 * glow];
+    return [1 + 0.12 * glow, 1 + 0.7 * glow, 1 + 2.5 * glow];
 }
 
 const setRow = (row: number, capsule: Capsule, look: Look) =>

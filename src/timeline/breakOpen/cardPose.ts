@@ -34,6 +34,7 @@ export interface CardPose {
     /** Of its face, and of the title that is burnt into it. */
     heat: number;
     titleHeat: number;
+    glow: number;
     outline: number;
     /** The time on the break-open's clock, for the blocks that arrive one by one. */
     ms: number;
@@ -46,7 +47,7 @@ function shatterPose(ms: number, { height, toCore }: CardGeometry, calm: number)
     const drop = 0.75 * eased(ms, BEATS.cardDrops) + 0.25 * landed;
     const unrolled = (eased(ms, BEATS.unroll) + braked(ms, BEATS.unroll)) / 2;
     // On its way back it thins out as it rolls up, so that the pieces close in plain sight.
-    const thinned = calm * (1 - eased(ms, BEATS.cardLands));
+    const thinned = calm * (1 - eased(ms, BEATS.cardDrops));
     return {
         opacity: eased(ms, BEATS.cardAppears) * (1 - thinned),
         scale,
@@ -55,6 +56,7 @@ function shatterPose(ms: number, { height, toCore }: CardGeometry, calm: number)
         roundness: 1 - unrolled,
         heat: (1 - eased(ms, BEATS.cardCools)) * (1 - calm),
         titleHeat: (1 - eased(ms, BEATS.titleCools)) * (1 - calm),
+        glow: (1 - eased(ms, BEATS.glowFades)) * (1 - calm),
         outline: 1 - eased(ms, BEATS.outlineFades),
         ms,
     };
@@ -62,9 +64,11 @@ function shatterPose(ms: number, { height, toCore }: CardGeometry, calm: number)
 
 /** The whole of the card's motion. It depends on nothing but its arguments, so it can run either way. */
 export function poseAt(progress: number, motion: CardMotion, geometry: CardGeometry, calm = 0): CardPose {
-    if (motion === 'shatter') return shatterPose(Math.max(CARD_ENTRY, progress) * OPEN_MS, geometry, calm);
-    const settled = shatterPose(OPEN_MS, geometry, calm);
     const shown = Math.max(0, (progress - CARD_ENTRY) / (1 - CARD_ENTRY));
+    // The card is whole long before the pieces settle. In a close it does not wait that long to roll up.
+    const ms = OPEN_MS * (CARD_ENTRY + (1 - CARD_ENTRY) * shown ** (1 + 1.5 * calm));
+    if (motion === 'shatter') return shatterPose(ms, geometry, calm);
+    const settled = shatterPose(OPEN_MS, geometry, calm);
     if (motion === 'fade') return { ...settled, opacity: shown };
     if (motion === 'slide')
         return { ...settled, opacity: shown > 0 ? 1 : 0, translateY: (1 - shown) * geometry.travel };

@@ -1,5 +1,5 @@
 import { MathUtils } from 'three';
-import { BEATS, eased, OPEN_MS, through } from './beats';
+import { BEATS, eased, OPEN_MS } from './beats';
 import type { BreakOpen } from './course';
 
 /** Where a capsule breaks open, in points from the screen's top left. */
@@ -36,8 +36,8 @@ export function stageAbove(
     const fitting = (cardTop - top - 8) / 2 / HALO.height;
     const settled = MathUtils.clamp(fitting, stage.radius * MIN_HALO_SHARE, stage.radius);
     const settledY = Math.max((top + cardTop) / 2, top + settled * HALO.height * 0.9);
-    const ms = progress * OPEN_MS;
-    const share = MathUtils.lerp(eased(ms, BEATS.makeRoom), through(ms, BEATS.flight), calm);
+    // A close keeps that size, or the halo would grow as its pieces draw in.
+    const share = MathUtils.lerp(eased(progress * OPEN_MS, BEATS.makeRoom), 1, calm);
     const [radius, y] = [
         MathUtils.lerp(stage.radius, settled, share),
         MathUtils.lerp(stage.y, settledY, share),

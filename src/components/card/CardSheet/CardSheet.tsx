@@ -19,7 +19,7 @@ export default function CardSheet({ footer, children }: CardSheetProps) {
     const stepping = useAnimatedStyle(() => {
         const { step, slides } = cardFrame.get();
         return {
-            opacity: 1 - eased(Math.abs(step), [slides ? 0.14 : 0, 0.5]),
+            opacity: 1 - eased(Math.abs(step), [slides ? 0.22 : 0, 0.5]),
             transform: [{ translateX: slides ? -step * STEP_TRAVEL : 0 }],
         };
     });

@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     glow: {
         height: PILL_HEIGHT,
         borderRadius: PILL_HEIGHT / 2,
-        boxShadow: `inset 0 0 16px 0 ${heatColors.ember}, 0 0 22px 3px ${heatColors.ember}`,
+        boxShadow: `0 0 8px 2px ${heatColors.gold}, 0 0 26px 6px ${heatColors.ember}`,
     },
 });

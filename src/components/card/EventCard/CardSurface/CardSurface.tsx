@@ -16,7 +16,7 @@ interface CardSurfaceProps {
 const LIT_HEIGHT = 110;
 const RIM = 1.5;
 /** It leaves the core as smoked glass, which hides none of the burst and sets off the white-hot title. */
-const SMOKED = ['rgba(44, 10, 14, 0.9)', 'rgba(44, 6, 14, 0.62)'];
+const SMOKED = ['rgba(30, 10, 16, 0.94)', 'rgba(22, 4, 18, 0.8)'];
 
 /** Empty layers behind the content, so that their shape can change without any text being laid out again. */
 export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
@@ -41,7 +41,7 @@ export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
         };
     });
     const glowing = useAnimatedStyle(() => ({
-        opacity: cardFrame.get().heat * cardFrame.get().roundness ** 8,
+        opacity: cardFrame.get().glow,
     }));
     const lit = useAnimatedStyle(() => ({ opacity: Math.min(1, 1.6 * (1 - cardFrame.get().outline)) }));
 
