@@ -23,13 +23,26 @@ const record = v.object({
     powerSaverSuggested: droppedIfBad(v.boolean()),
 });
 
-export async function readSettings(): Promise<StoredSettings> {
-    try {
-        return v.parse(record, JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
-    } catch {
-        return {};
-    }
+/** Gives the fields to set, from the settings as they stand. */
+export type SettingsChange = (settings: StoredSettings) => StoredSettings;
+
+/** Rejects if the storage fails. Text that is no record has nothing to keep, and counts as an empty one. */
+async function readRecord(): Promise<object> {
+    const text = await AsyncStorage.getItem(KEY);
+    const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.unknown())), text);
+    return parsed.success ? parsed.output : {};
 }
 
-export const writeSettings = (settings: StoredSettings): Promise<void> =>
-    AsyncStorage.setItem(KEY, JSON.stringify({ version: FORMAT_VERSION, ...settings }));
+/**
+ * Applies the changes to the record as it is stored now, and returns the settings that result. Fields that this
+ * release does not understand are kept, and nothing is written unless the record could be read.
+ */
+export async function syncSettings(changes: SettingsChange[]): Promise<StoredSettings> {
+    const changed = changes.reduce(
+        (fields, change) => ({ ...fields, ...change(v.parse(record, fields)) }),
+        await readRecord(),
+    );
+    if (changes.length > 0)
+        await AsyncStorage.setItem(KEY, JSON.stringify({ version: FORMAT_VERSION, ...changed }));
+    return v.parse(record, changed);
+}

@@ -1,6 +1,7 @@
 let mockLocale;
 let mockStored;
 let mockStorageFails;
+let mockReadsFail;
 let mockLowPower;
 const mockListeners = {};
 
@@ -15,7 +16,9 @@ jest.mock('@react-native-async-storage/async-storage', () => {
         return action(key, value);
     };
     return {
-        getItem: use((key) => mockStored[key] ?? null),
+        getItem: use((key) =>
+            mockReadsFail ? Promise.reject(new Error('busy')) : (mockStored[key] ?? null),
+        ),
         setItem: use((key, value) => void (mockStored[key] = value)),
     };
 });
@@ -69,6 +72,7 @@ beforeEach(() => {
     mockLocale = { languageTag: 'en-GB', timeZone: 'Europe/London', uses24HourClock: true, weekStart: 1 };
     mockStored = {};
     mockStorageFails = false;
+    mockReadsFail = false;
     mockLowPower = false;
 });
 
@@ -77,6 +81,7 @@ test('each setting takes effect at once, and survives a restart under one versio
     expect(app.settings()).toEqual(DEFAULTS);
     for (const [name, value] of Object.entries(CHOSEN)) app.setPreference(name, value);
     expect(app.settings()).toEqual(CHOSEN);
+    await settled();
     expect(Object.keys(mockStored)).toEqual(['settings']);
     expect(JSON.parse(mockStored.settings)).toEqual({ version: 1, ...CHOSEN });
     expect((await launch()).settings()).toEqual(CHOSEN);
@@ -105,6 +110,45 @@ test('with failing storage the defaults apply, and a change holds for now and sh
     await settled();
     expect(app.settings()).toEqual({ ...DEFAULTS, weekStart: 6 });
     expect(app.toast()).toMatch(/could not be saved/);
+});
+
+test('a format 1 record, as the first release wrote it, opens whole', async () => {
+    mockStored.settings =
+        '{"version":1,"displayMode":"powerSaver","hiddenCalendarIds":["work"],"weekStart":0,' +
+        '"defaultReminderMinutes":0,"reduceMotion":true,"powerSaverSuggested":true}';
+    const app = await launch();
+    expect(app.settings()).toEqual(CHOSEN);
+    app.setPreference('displayMode', 'richVisuals');
+    await settled();
+    mockListeners.power({ lowPowerMode: true });
+    expect(app.toast()).toBeUndefined();
+});
+
+test('after a failed read, changes go on top of the stored record, and never in its place', async () => {
+    const record = JSON.stringify({ version: 1, ...CHOSEN });
+    mockStored.settings = record;
+    mockReadsFail = true;
+    const app = await launch();
+    app.setCalendarShown('home', false);
+    await settled();
+    expect([mockStored.settings, app.toast()]).toEqual([record, expect.stringMatching(/could not be saved/)]);
+
+    mockReadsFail = false;
+    app.setPreference('weekStart', 6);
+    await settled();
+    const expected = { ...CHOSEN, weekStart: 6, hiddenCalendarIds: ['work', 'home'] };
+    expect([JSON.parse(mockStored.settings), app.settings()]).toEqual([
+        { version: 1, ...expected },
+        expected,
+    ]);
+});
+
+test('fields and values of a later release survive a change', async () => {
+    const later = { version: 2, displayMode: 'ultra', widgets: { size: 2 } };
+    mockStored.settings = JSON.stringify(later);
+    (await launch()).setPreference('weekStart', 6);
+    await settled();
+    expect(JSON.parse(mockStored.settings)).toEqual({ ...later, weekStart: 6 });
 });
 
 test('motion and the first weekday follow the phone until the user sets them', async () => {
