@@ -1,6 +1,7 @@
 import { calendarOf, HOME, WORK } from './support/calendars';
 import { accessFaults, button, capsules, field, floorPoint, showWeek, storedEvents } from './support/editing';
 import { expect, test } from './support/fixtures';
+import { pointOf } from './support/touch';
 
 const NOW = '2027-06-09T09:00:00+01:00';
 const GYM = { title: 'Gym', startDate: '2027-06-09T14:00:00.000Z', endDate: '2027-06-09T15:00:00.000Z' };
@@ -97,7 +98,10 @@ test('a long-press in the week of a clock change opens the editor on the time th
 });
 
 test('Save turns the timeline to the event, and shows its hidden calendar', async ({ open }) => {
-    const { page } = await open({ calendar: calendarOf([]), settings: { hiddenCalendarIds: [WORK.id] } });
+    const { page } = await open({
+        calendar: calendarOf([], [WORK]),
+        settings: { hiddenCalendarIds: [WORK.id] },
+    });
     await button(page, 'Add event').tap();
     await field(page, 'Title').fill('Trip');
     await field(page, 'Start date').fill('2027-11-20');
@@ -217,20 +221,101 @@ for (const colorScheme of ['light', 'dark']) {
     });
 }
 
-test('the second tap of a double tap on Save does not reach "+" under it', async ({ open }) => {
-    const { page, clock } = await open({ calendar: calendarOf([]), now: NOW });
-    const { x, y, width, height } = await button(page, 'Add event').boundingBox();
-    const tapThere = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-    await button(page, 'Add event').tap();
-    await field(page, 'Title').fill('Dentist');
+async function doubleTap({ page, touch, clock }, target, gapMs = 150) {
+    await target.tap({ trial: true });
+    const point = await pointOf(target);
     await clock.pause();
-    await tapThere();
-    await clock.step(150);
-    await tapThere();
+    await touch.tap(point);
+    await clock.step(gapMs);
+    await touch.tap(point);
     await clock.step(1000);
     await clock.resume();
+    await page.evaluate(() => probe.realFrame());
+}
 
-    await expect(capsules(page, 'Dentist')).toBeVisible();
-    await expect(field(page, 'Title')).toHaveCount(0);
-    expect(await storedEvents(page)).toHaveLength(1);
+test.describe('the second half of a double tap', () => {
+    for (const gapMs of [120, 250]) {
+        test(`on Delete in the menu, ${gapMs} ms later, does not cut the series`, async ({ open }) => {
+            const recurrence = { frequency: 'daily', occurrence: 5 };
+            const app = await open({ calendar: calendarOf([{ ...GYM, recurrence }]) });
+            const { page, touch } = app;
+            await touch.longPress(capsules(page, 'Gym').first());
+            await doubleTap(app, button(page, 'Delete'), gapMs);
+            await expect(button(page, 'This and following')).toBeVisible();
+            expect(await storedEvents(page)).toHaveLength(5);
+        });
+    }
+
+    test('on "+" does not reach Save, nor on Save "+"', async ({ open }) => {
+        const app = await open({ calendar: calendarOf([]), now: NOW });
+        const { page } = app;
+        await doubleTap(app, button(page, 'Add event'));
+        await expect(page.getByText('Enter a title.')).toHaveCount(0);
+        await field(page, 'Title').fill('Dentist');
+        await doubleTap(app, button(page, 'Save'));
+        await expect(capsules(page, 'Dentist')).toBeVisible();
+        await expect(field(page, 'Title')).toHaveCount(0);
+        expect(await storedEvents(page)).toHaveLength(1);
+    });
+
+    test('answers no dialog of the editor, and reaches no row that has moved under it', async ({ open }) => {
+        const alarms = [-5, -10].map((relativeOffsetMinutes) => ({ relativeOffsetMinutes }));
+        const app = await open({ calendar: calendarOf([{ ...GYM, alarms }]) });
+        const { page } = app;
+        await fromMenu(app, capsules(page, 'Gym'), 'Edit');
+        await doubleTap(app, button(page, 'Remove reminder 1'));
+        await expect(page.getByText('10 min before')).toBeVisible();
+
+        await doubleTap(app, button(page, 'Add reminder'));
+        await doubleTap(app, button(page, '30 min before'));
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+        await doubleTap(app, button(page, 'Cancel'));
+        await expect(button(page, 'Keep editing')).toBeVisible();
+    });
+
+    test('is only at the same place: a quick tap elsewhere counts', async ({ open }) => {
+        const app = await open({ calendar: calendarOf([GYM]) });
+        const { page, touch, clock } = app;
+        const capsule = await pointOf(capsules(page, 'Gym'));
+        await touch.longPress(capsule);
+        const beside = { ...capsule, x: 4 };
+        await expect(button(page, 'Copy')).toBeVisible();
+        await clock.step(1000);
+        await touch.tap(beside);
+        await clock.step(150);
+        await touch.tap(capsule);
+        await clock.step(1500);
+        await expect(page.getByTestId('event-card')).toContainText('Gym');
+    });
+
+    test('is taken by a control that was there already', async ({ open }) => {
+        const app = await open({ calendar: calendarOf([]) });
+        await button(app.page, 'Add event').tap();
+        const allDay = app.page.getByRole('switch', { name: 'All day' });
+        await doubleTap(app, allDay);
+        await expect(allDay).not.toBeChecked();
+    });
+});
+
+test('two events with the same id and start, in two calendars, each open themselves', async ({ open }) => {
+    const twins = [WORK, HOME].map(({ id, title }) => ({
+        ...GYM,
+        id: 'same',
+        calendarId: id,
+        title: `${title} gym`,
+    }));
+    const app = await open({ calendar: calendarOf(twins, [WORK, HOME]) });
+    const { page } = app;
+    for (const { title } of twins) {
+        await fromCard(app, capsules(page, title), 'Edit');
+        await expect(field(page, 'Title')).toHaveValue(title);
+        await field(page, 'Location').fill(`Hall of ${title}`);
+        await save(page);
+        await app.clock.step(2000);
+        await app.clock.resume();
+    }
+    expect((await storedEvents(page)).map(({ title, location }) => location === `Hall of ${title}`)).toEqual([
+        true,
+        true,
+    ]);
 });

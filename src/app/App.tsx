@@ -3,8 +3,11 @@ import { LogBox } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from '@/components/shell/AppFrame/AppFrame';
+import FailureBoundary from '@/components/shell/FailureBoundary/FailureBoundary';
+import { closeBreakOpen, settleBreakOpens } from '@/runtime/breakOpen/openEvent';
 import { useBreakOpen } from '@/state/breakOpen';
 import { useEditorPresence } from '@/state/editorPresence';
+import { dismissQuestion } from '@/state/question';
 import AppStack from './AppStack';
 import { useLaunch } from './flows/useLaunch';
 
@@ -21,13 +24,21 @@ function SkyAwareStatusBar() {
     return <StatusBar style={cardOpen && !editing ? 'light' : 'auto'} />;
 }
 
+function putEverythingAway() {
+    dismissQuestion();
+    closeBreakOpen();
+    settleBreakOpens();
+}
+
 export default function App() {
     const ready = useLaunch();
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
                 <SkyAwareStatusBar />
-                <AppFrame>{ready && <AppStack />}</AppFrame>
+                <AppFrame>
+                    <FailureBoundary onReset={putEverythingAway}>{ready && <AppStack />}</FailureBoundary>
+                </AppFrame>
             </SafeAreaProvider>
         </GestureHandlerRootView>
     );

@@ -1,7 +1,6 @@
 import type { EditorTask } from '@/types/EditorTask';
 
 export type StackRoutes = {
-    Gate: undefined;
     Main: undefined;
     Editor: EditorTask;
 };

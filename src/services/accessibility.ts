@@ -14,7 +14,7 @@ export function moveFocusTo(view: HostInstance | null | undefined): void {
     // A browser would scroll a clipping parent to show the element, and shift the layout.
     if (Platform.OS === 'web') return (view as unknown as HTMLElement).focus({ preventScroll: true });
     clearTimeout(focusTimer);
-    focusTimer = setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'), MOUNTED_AFTER_MS);
+    focusTimer = setTimeout(AccessibilityInfo.sendAccessibilityEvent, MOUNTED_AFTER_MS, view, 'focus');
 }
 
 export const systemReducesMotion = (): Promise<boolean> => AccessibilityInfo.isReduceMotionEnabled();

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { fallsIn } from '@/events/time/occurrence';
 import { onResume } from '@/services/appActivity';
 import { calendarStore } from '@/services/calendar/calendarStore';
+import { sharingAdvice } from '@/services/calendarSharing';
 import { around, covers, drawnRange, type ViewState } from '@/timeline/camera/view';
 import type { CalendarRef, EventRecord, TimeRange } from '@/types/Calendar';
 import { usePreferences } from './preferences';
@@ -17,6 +18,8 @@ export interface Agenda {
     range: TimeRange | null;
     /** Says what could not be loaded the last time. */
     failure: string | null;
+    /** Says what is missing although the load worked, so that trying again would not help. */
+    notice: string | null;
 }
 
 export const useAgenda = create<Agenda>(() => ({
@@ -25,6 +28,7 @@ export const useAgenda = create<Agenda>(() => ({
     events: [],
     range: null,
     failure: null,
+    notice: null,
 }));
 
 /** The visible span, and one more on each side. */
@@ -40,14 +44,15 @@ let outdated = false;
 async function eventsIn(range: TimeRange, calendars: CalendarRef[]): Promise<Partial<Agenda>> {
     const { hiddenCalendarIds } = usePreferences.getState();
     const visibleIds = calendars.map(({ id }) => id).filter((id) => !hiddenCalendarIds.includes(id));
-    const { events, failedCalendarIds } = await calendarStore.listEvents(visibleIds, range);
-    if (failedCalendarIds.length === 0) return { events, range, failure: null };
+    const { events, failedCalendarIds, ...listing } = await calendarStore.listEvents(visibleIds, range);
+    const notice = calendars.length === 0 ? sharingAdvice() : listing.notice;
+    if (failedCalendarIds.length === 0) return { events, range, notice, failure: null };
 
     const lastKnown = useAgenda
         .getState()
         .events.filter(({ calendarId }) => failedCalendarIds.includes(calendarId));
     const titles = calendars.filter(({ id }) => failedCalendarIds.includes(id)).map(({ title }) => title);
-    return { events: events.concat(lastKnown), range, failure: `Couldn't load ${titles.join(', ')}` };
+    return { events: events.concat(lastKnown), range, notice, failure: `Couldn't load ${titles.join(', ')}` };
 }
 
 async function load(): Promise<void> {

@@ -3,18 +3,27 @@ import { calendarStore } from '@/services/calendar/calendarStore';
 import type { Permission } from '@/types/CalendarStore';
 import { showNotice } from './notice';
 
-/** Null until the first answer. */
-export const usePermission = create<{ permission: Permission | null }>(() => ({ permission: null }));
+/** Until the phone has first answered, it is being checked, or is unknown because the check failed. */
+export type Access = Permission | 'checking' | 'unknown';
+
+export const usePermission = create<{ permission: Access }>(() => ({ permission: 'checking' }));
+
+export const useGranted = (): boolean => usePermission(({ permission }) => permission === 'granted');
 
 async function learn(answer: Promise<Permission>): Promise<void> {
     try {
         usePermission.setState({ permission: await answer });
     } catch {
-        usePermission.setState(({ permission }) => ({ permission: permission ?? 'undetermined' }));
-        showNotice('Calendar access could not be checked. Try again.');
+        const { permission } = usePermission.getState();
+        if (permission === 'checking' || permission === 'unknown')
+            usePermission.setState({ permission: 'unknown' });
+        else showNotice('Calendar access could not be checked. Try again.');
     }
 }
 
-export const checkPermission = (): Promise<void> => learn(calendarStore.getPermission());
+export function checkPermission(): Promise<void> {
+    if (usePermission.getState().permission === 'unknown') usePermission.setState({ permission: 'checking' });
+    return learn(calendarStore.getPermission());
+}
 
 export const requestPermission = (): Promise<void> => learn(calendarStore.request());

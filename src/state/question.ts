@@ -27,14 +27,19 @@ export interface OpenQuestion extends Question<unknown> {
 /** The dialog on screen, if any. */
 export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
+export const dismissQuestion = (): void => useQuestion.getState().question?.answer();
+
 /** Resolves to undefined if the dialog is dismissed, or another takes its place. */
 export function ask<const Value>(question: Question<Value>): Promise<Value | undefined> {
-    useQuestion.getState().question?.answer();
+    dismissQuestion();
     return new Promise((resolve) => {
-        const answer = (index?: number) => {
-            useQuestion.setState({ question: null });
-            resolve(index === undefined ? undefined : question.choices[index].value);
+        const open: OpenQuestion = {
+            ...question,
+            answer(index) {
+                if (useQuestion.getState().question === open) useQuestion.setState({ question: null });
+                resolve(index === undefined ? undefined : question.choices[index].value);
+            },
         };
-        useQuestion.setState({ question: { ...question, answer } });
+        useQuestion.setState({ question: open });
     });
 }

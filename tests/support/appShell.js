@@ -1,16 +1,18 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { create } from 'zustand';
 import App from '@/app/App';
-import { DOUBLE_TAP_MS } from '@/Limits';
 import { createMemoryStore } from '@/services/calendar/memory/createMemoryStore';
+import { useEditorPresence } from '@/state/editorPresence';
 import { useNotice } from '@/state/notice';
+import { usePermission } from '@/state/permission';
 import { useQuestion } from '@/state/question';
 import { useRegion } from '@/state/region';
 
 // The first render loads much of React Native, which is slow on a busy machine.
 jest.setTimeout(120_000);
 
-const mockPhone = { store: null, actions: null };
+const mockPhone = { store: null, actions: null, useFault: create(() => ({ error: null })) };
 
 jest.mock('expo-font', () => ({
     ...jest.requireActual('expo-font'),
@@ -37,6 +39,8 @@ jest.mock('@/app/screens/TimelineScreen', () => {
     const { useEventActions } = require('@/app/flows/useEventActions');
     return function Timeline() {
         Object.assign(mockPhone, { actions: useEventActions() });
+        const { error } = mockPhone.useFault();
+        if (error) throw error;
         return <Text>The timeline</Text>;
     };
 });
@@ -52,10 +56,12 @@ export const settle = (action = () => {}) => act(async () => void action());
 export const press = (name, role = 'button') =>
     settle(() => fireEvent.press(screen.getByRole(role, { name })));
 
-export async function pressSave() {
-    await press('Save');
-    await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
-}
+export const pressSave = () => press('Save');
+
+export const editorIsOpen = () => useEditorPresence.getState().open;
+
+/** Has the timeline throw this whenever it renders. Null mends it. */
+export const appFails = (error) => settle(() => mockPhone.useFault.setState({ error }));
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
@@ -70,6 +76,7 @@ export const resume = () =>
 export async function launch(options, prepare = () => {}) {
     AppState.addEventListener.mockClear();
     useNotice.setState(useNotice.getInitialState());
+    usePermission.setState(usePermission.getInitialState());
     useQuestion.setState(useQuestion.getInitialState());
     const store = createMemoryStore({
         calendars: [WORK, HOME, HOLIDAYS],

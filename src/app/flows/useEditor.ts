@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { changesOf, draftOf, type Draft } from '@/events/editing/draft';
-import { DOUBLE_TAP_MS } from '@/Limits';
 import { onBackPress } from '@/services/backPress';
 import { useEditorPresence } from '@/state/editorPresence';
 import { clearNotice, showFailure } from '@/state/notice';
@@ -10,9 +9,6 @@ import { ask } from '@/state/question';
 import { useRegion } from '@/state/region';
 import type { EditorTask } from '@/types/EditorTask';
 import { saveEvent } from './eventWrites';
-
-/** "+" lies under Save, so the editor stays until a double tap's second half has had time to land on it. */
-const outlastDoubleTap = () => new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
 
 const confirmDiscard = () =>
     ask({
@@ -41,7 +37,9 @@ export function useEditor(openedWith: EditorTask) {
             useEditorPresence.setState({ open: false });
         };
     }, []);
-    useEffect(() => onBackPress(() => navigation.goBack()), [navigation]);
+    // Only while it is on top, or a second Cancel would go back from the timeline too.
+    const leave = useCallback(() => void (navigation.isFocused() && navigation.goBack()), [navigation]);
+    useEffect(() => onBackPress(leave), [leave]);
 
     usePreventRemove(saving || Object.keys(changes).length > 0, async ({ data }) => {
         if (write.current === 'running') return;
@@ -55,21 +53,23 @@ export function useEditor(openedWith: EditorTask) {
         Keyboard.dismiss();
         clearNotice();
         try {
-            await Promise.all([saveEvent(task, changes), outlastDoubleTap()]);
+            await saveEvent(task, changes);
         } catch (error) {
             write.current = 'none';
             setSaving(false);
             return showFailure(error);
         }
         write.current = 'done';
-        navigation.goBack();
+        leave();
     }
 
     return {
         editing,
         saving,
         onSave,
-        onChange: (change: Partial<Draft>) => setDraft((current) => ({ ...current, ...change })),
-        onCancel: () => navigation.goBack(),
+        onChange(change: Partial<Draft>) {
+            if (write.current === 'none') setDraft((current) => ({ ...current, ...change }));
+        },
+        onCancel: leave,
     };
 }

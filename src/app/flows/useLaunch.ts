@@ -12,7 +12,10 @@ import { refreshRegion } from '@/state/region';
 
 SplashScreen.preventAutoHideAsync();
 
-/** Holds the splash until fonts, settings and permission are known, and returns whether they are. */
+/** After this the app shows what it is waiting for, and the settings apply when they come. */
+const MAX_WAIT_MS = 1500;
+
+/** Holds the splash until fonts, settings and permission are known, and returns whether it has gone. */
 export function useLaunch(): boolean {
     const [fontsLoaded, fontError] = useFonts({
         Inter_400Regular,
@@ -20,11 +23,17 @@ export function useLaunch(): boolean {
         Inter_700Bold,
         ...Ionicons.font,
     });
-    const [stateLoaded, setStateLoaded] = useState(false);
-    const ready = stateLoaded && (fontsLoaded || fontError !== null);
+    const [waited, setWaited] = useState(false);
+    const ready = waited && (fontsLoaded || fontError !== null);
 
     useEffect(() => {
-        Promise.all([loadPreferences(), checkPermission()]).finally(() => setStateLoaded(true));
+        const goOn = () => setWaited(true);
+        const timer = setTimeout(goOn, MAX_WAIT_MS);
+        void Promise.allSettled([loadPreferences(), checkPermission()]).then(() => {
+            clearTimeout(timer);
+            goOn();
+        });
+        return () => clearTimeout(timer);
     }, []);
     useEffect(() => followSystemPreferences(), []);
     useEffect(() => onResume(refreshRegion), []);

@@ -1,7 +1,7 @@
 import AccessGate from '@/components/shell/AccessGate/AccessGate';
 import { openSystemSettings } from '@/services/systemSettings';
 import { showFailure, showNotice } from '@/state/notice';
-import { requestPermission, usePermission } from '@/state/permission';
+import { checkPermission, requestPermission, usePermission } from '@/state/permission';
 
 const isDenied = () => usePermission.getState().permission === 'denied';
 
@@ -13,10 +13,12 @@ async function allow() {
 }
 
 export default function GateScreen() {
-    const denied = usePermission(({ permission }) => permission === 'denied');
+    const access = usePermission(({ permission }) => permission);
+    if (access === 'granted') return null;
     return (
         <AccessGate
-            denied={denied}
+            access={access}
+            onRetry={checkPermission}
             onAllow={allow}
             onOpenSettings={() => openSystemSettings().catch(showFailure)}
         />

@@ -1,9 +1,9 @@
 import type { EventFields } from '@/types/Calendar';
 import type { EditorTask } from '@/types/EditorTask';
 import type { Zone } from '../time/zone';
-import { alarmsOf, type DraftReminder } from './draftReminders';
+import { alarmsOf, onMorningBefore, type DraftReminder } from './draftReminders';
 import { draftRepeatOf, ruleOfDraft, type DraftRepeat, type RepeatAnchor } from './draftRepeat';
-import { momentOf, type DraftTimes } from './draftTimes';
+import { momentOf, withAllDay, type DraftTimes } from './draftTimes';
 import { editableNotes } from './editableNotes';
 
 /** The editor's form. */
@@ -49,6 +49,18 @@ export function repeatLockOf({ target }: EditorTask): 'oneOccurrence' | 'detache
     return target.event.recurrence.foreign === undefined ? null : 'custom';
 }
 
+/** A new event's default reminder goes along with the switch, or it would ring just before midnight. */
+export function allDayChange({ task, opened, draft, zone }: Editing, allDay: boolean): Partial<Draft> {
+    const times = withAllDay(draft.times, allDay, zone);
+    const [usual] = opened.reminders;
+    if (task.target || task.copyOf || !usual || !('alarm' in usual)) return { times };
+    const follow = (entry: DraftReminder): DraftReminder => {
+        if (allDay) return entry === usual ? { alarm: onMorningBefore(usual.alarm), standsIn: true } : entry;
+        return 'standsIn' in entry ? usual : entry;
+    };
+    return { times, reminders: draft.reminders.map(follow) };
+}
+
 /** Each field in a form that can be compared, whichever way it was written. */
 function fieldsOf({ times, ...draft }: Draft, anchor: RepeatAnchor): EventFields {
     const normal = (date: string) => (times.allDay ? date : new Date(date).toISOString());
@@ -65,13 +77,18 @@ function fieldsOf({ times, ...draft }: Draft, anchor: RepeatAnchor): EventFields
     };
 }
 
+// JSON alone would write a number that cannot be read as null, which is also "no count".
+const spelled = (value: unknown) => JSON.stringify(value, (_, part) => (Number.isNaN(part) ? 'NaN' : part));
+
+const differs = (a: unknown, b: unknown) => a !== b && (typeof a !== 'object' || spelled(a) !== spelled(b));
+
 /** The fields that the user changed. Weekdays that only followed the start are left to the store. */
 export function changesOf(editing: Editing): Partial<EventFields> {
     const anchor = anchorOf(editing);
     const before = fieldsOf(editing.opened, anchor);
     return Object.fromEntries(
-        Object.entries(fieldsOf(editing.draft, anchor)).filter(
-            ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof EventFields]),
+        Object.entries(fieldsOf(editing.draft, anchor)).filter(([name, value]) =>
+            differs(value, before[name as keyof EventFields]),
         ),
     );
 }

@@ -1,15 +1,24 @@
-import { editorLimits } from '@/Limits';
+import { DAY, editorLimits, MINUTE } from '@/Limits';
 import type { Alarm } from '@/types/Calendar';
+import { USUAL_START_MINUTES } from './draftTimes';
 import { isWholeBetween, wholeNumberOf } from './wholeNumber';
 
 export type DraftReminder =
-    /** Stored already, or picked from the list. */
-    | { alarm: Alarm }
+    /** Stored already, or picked from the list, or standing in for the default while the event is all-day. */
+    | { alarm: Alarm; standsIn?: true }
     /** Minutes before the start, as typed. */
     | { typed: string };
 
 // 0 - minutes, because -0 is not a number that a calendar should be sent.
 export const alarmBefore = (minutes: number): Alarm => ({ relativeOffsetMinutes: 0 - minutes });
+
+const DAY_MINUTES = DAY / MINUTE;
+
+/** The like of a timed event's reminder for an all-day one: in the morning, and at least a day before. */
+export const onMorningBefore = ({ relativeOffsetMinutes }: Alarm): Alarm =>
+    alarmBefore(
+        Math.max(1, Math.ceil(-relativeOffsetMinutes / DAY_MINUTES)) * DAY_MINUTES - USUAL_START_MINUTES,
+    );
 
 export const isValidLead = (text: string): boolean =>
     isWholeBetween(text, 0, editorLimits.maxReminderMinutes);

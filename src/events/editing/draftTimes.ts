@@ -1,4 +1,4 @@
-import { HOUR } from '@/Limits';
+import { DAY, HOUR } from '@/Limits';
 import type { EventFields, PlainDate, TimeRange } from '@/types/Calendar';
 import { addDays, daysBetween } from '../time/plainDate';
 import type { Zone } from '../time/zone';
@@ -15,7 +15,7 @@ export interface Moment {
     minutes: number;
 }
 
-const USUAL_START_MINUTES = 9 * 60;
+export const USUAL_START_MINUTES = 9 * 60;
 
 export const instantDates = ({ start, end }: TimeRange) => ({
     startDate: new Date(start).toISOString(),
@@ -35,7 +35,7 @@ export function momentOf(times: DraftTimes, edge: 'startDate' | 'endDate', zone:
     return { date: zone.dateOf(time), minutes: zone.minutesOf(time) };
 }
 
-/** Keeps the length. An end that is before the start stays put, so that moving the start can mend it. */
+/** Keeps the length as the clock shows it. An end that is before the start stays put, so that moving the start can mend it. */
 export function withStart(times: DraftTimes, { date, minutes }: Moment, zone: Zone): DraftTimes {
     const { start, end } = instantsOf(times);
     if (times.allDay) {
@@ -44,7 +44,10 @@ export function withStart(times: DraftTimes, { date, minutes }: Moment, zone: Zo
         return { ...times, startDate: date, endDate };
     }
     const moved = zone.at(date, minutes);
-    return timed({ start: moved, end: end < start ? end : moved + end - start });
+    if (end < start) return timed({ start: moved, end });
+    const byClock = zone.fromWall(zone.toWall(moved) + zone.toWall(end) - zone.toWall(start));
+    // In an hour that occurs twice, the clock can show no length for an event that has one.
+    return timed({ start: moved, end: byClock > moved ? byClock : moved + end - start });
 }
 
 export const withEnd = (times: DraftTimes, { date, minutes }: Moment, zone: Zone): DraftTimes => ({
@@ -52,16 +55,22 @@ export const withEnd = (times: DraftTimes, { date, minutes }: Moment, zone: Zone
     endDate: times.allDay ? date : new Date(zone.at(date, minutes)).toISOString(),
 });
 
+/** An event that is shorter than a day becomes one day, even if it runs past midnight. */
+function wholeDaysOf(range: TimeRange, zone: Zone) {
+    const { first, last } = daysOf(range, zone);
+    return { first, last: range.end - range.start < DAY ? first : last };
+}
+
 export function withAllDay(times: DraftTimes, allDay: boolean, zone: Zone): DraftTimes {
     if (allDay === times.allDay) return times;
     if (allDay) {
-        const { first, last } = daysOf(instantsOf(times), zone);
+        const { first, last } = wholeDaysOf(instantsOf(times), zone);
         return { allDay, startDate: first, endDate: last, setAside: instantsOf(times) };
     }
 
     const usualStart = zone.at(times.startDate, USUAL_START_MINUTES);
     const earlier = times.setAside ?? { start: usualStart, end: usualStart + HOUR };
-    const { first, last } = daysOf(earlier, zone);
+    const { first, last } = wholeDaysOf(earlier, zone);
     const later = (time: number, days: number) =>
         days ? zone.at(addDays(zone.dateOf(time), days), zone.minutesOf(time)) : time;
     const start = later(earlier.start, daysBetween(first, times.startDate));

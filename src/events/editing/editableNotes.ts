@@ -1,10 +1,17 @@
+import { editorLimits } from '@/Limits';
 import { isHtml, readHtml, type Run } from '../notes/html';
+import { shortened } from '../words/text';
+
+const LOCKED_PREVIEW_LENGTH = 1000;
+
+/** Such notes are never read whole, and are saved and copied as they are stored. */
+export const areNotesLocked = (stored: string): boolean => stored.length > editorLimits.maxNotesLength;
 
 const hidesAddress = ({ text, href }: Run) =>
     href !== null && !text.includes(href.replace(/^\w+:(\/\/)?|\/$/g, ''));
 
 /** HTML notes as plain text. A link's address is written out, so that saving the text does not lose it. */
-export function editableNotes(stored: string): string {
+function plainTextOf(stored: string): string {
     if (!isHtml(stored)) return stored;
     const { runs } = readHtml(stored, Infinity);
     // A link that changes style is several runs, with the spaces between them in runs of their own.
@@ -16,3 +23,6 @@ export function editableNotes(stored: string): string {
         )
         .join('');
 }
+
+export const editableNotes = (stored: string): string =>
+    plainTextOf(areNotesLocked(stored) ? shortened(stored, LOCKED_PREVIEW_LENGTH) : stored);

@@ -2,7 +2,7 @@ import { editorLimits } from '@/Limits';
 import type { EventFields } from '@/types/Calendar';
 import { daysUntilWeekday } from '../repeat/weekdays';
 import { addDays, weekdayOf } from '../time/plainDate';
-import { anchorOf, changesOf, repeatLockOf, type Editing } from './draft';
+import { anchorOf, changesOf, repeatLockOf, type Draft, type Editing } from './draft';
 import { isValidLead } from './draftReminders';
 import { repeatEndOf, weekdaysOf } from './draftRepeat';
 import { isWholeBetween } from './wholeNumber';
@@ -23,13 +23,15 @@ const when = (atFault: boolean, message: string) => (atFault ? message : undefin
 const tooLong = (text: string | null | undefined, max: number) =>
     when((text?.length ?? 0) > max, `Use at most ${max} characters.`);
 
-function endProblem({ task, draft }: Editing, changes: Changes) {
-    // Other apps write events of no length, and renaming one must not force a length on it.
+const lengthOf = ({ times }: Draft) => Date.parse(times.endDate) - Date.parse(times.startDate);
+
+function endProblem({ task, opened, draft }: Editing, changes: Changes) {
     if (task.target && !changes.startDate && !changes.endDate) return undefined;
-    const length = Date.parse(draft.times.endDate) - Date.parse(draft.times.startDate);
-    return draft.times.allDay
-        ? when(length < 0, 'The last day cannot be before the first.')
-        : when(length <= 0, 'The end must be after the start.');
+    const length = lengthOf(draft);
+    if (draft.times.allDay) return when(length < 0, 'The last day cannot be before the first.');
+    // Other apps write events of no length, and moving or copying one must not force a length on it.
+    const hadNoLength = !opened.times.allDay && lengthOf(opened) === 0;
+    return when(hadNoLength ? length < 0 : length <= 0, 'The end must be after the start.');
 }
 
 function repeatProblems(editing: Editing, changes: Changes): Problems {

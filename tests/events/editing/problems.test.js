@@ -71,3 +71,12 @@ test('a series cannot move past its end, but one occurrence can', () => {
     expect(atFault(stored, [startOn('2027-06-01')], 'following')).toEqual(['repeatEnd']);
     expect(atFault(stored, [startOn('2027-06-01')], 'this')).toEqual([]);
 });
+
+test('an endless series whose count is chosen and then cleared is at fault', () => {
+    const steps = [setRepeat({ ends: 'afterCount', count: '' })];
+    expect(atFault({ recurrence: weekly() }, steps)).toEqual(['count']);
+});
+
+test('an event of no length can move', () => {
+    expect(atFault({ endDate: '2027-05-04T16:00:00Z' }, [startOn('2027-05-06')])).toEqual([]);
+});

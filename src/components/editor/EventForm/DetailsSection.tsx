@@ -1,20 +1,29 @@
 import RowGroup from '@/components/ui/RowGroup/RowGroup';
+import { areNotesLocked } from '@/events/editing/editableNotes';
 import type { SectionProps } from './sectionProps';
 import TextField from './TextField/TextField';
+
+const NOTES = {
+    locked: 'These notes are too long to edit here. Only their start is shown, and they are kept whole.',
+    formatted: 'If you change these notes, they are saved as plain text.',
+};
 
 export default function DetailsSection({
     editing: { task, opened, draft },
     problems,
+    saving,
     onChange,
 }: SectionProps) {
-    const formatted = opened.notes !== (task.fields.notes ?? '');
+    const stored = task.fields.notes ?? '';
+    const locked = areNotesLocked(stored);
     return (
-        <RowGroup note={formatted ? 'If you change these notes, they are saved as plain text.' : undefined}>
+        <RowGroup note={locked ? NOTES.locked : opened.notes === stored ? undefined : NOTES.formatted}>
             <TextField
                 label="Location"
                 value={draft.location}
                 onChangeText={(location) => onChange({ location })}
                 problem={problems.location}
+                readOnly={saving}
                 enterKeyHint="done"
             />
             <TextField
@@ -23,6 +32,7 @@ export default function DetailsSection({
                 value={draft.notes}
                 onChangeText={(notes) => onChange({ notes })}
                 problem={problems.notes}
+                readOnly={saving || locked}
             />
         </RowGroup>
     );

@@ -5,6 +5,7 @@ import PillButton from '@/components/ui/PillButton/PillButton';
 import { problemsOf, type Problems } from '@/events/editing/problems';
 import { announce } from '@/services/accessibility';
 import DetailsSection from './DetailsSection';
+import { styles } from './EventForm.styles';
 import RemindersSection from './RemindersSection';
 import RepeatSection from './RepeatSection';
 import type { SectionProps } from './sectionProps';
@@ -12,7 +13,6 @@ import TimesSection from './TimesSection';
 import TitleSection from './TitleSection';
 
 interface EventFormProps extends Omit<SectionProps, 'problems'> {
-    saving: boolean;
     /** Called only when no field is at fault. */
     onSave: () => void;
     onCancel: () => void;
@@ -47,12 +47,12 @@ export default function EventForm({ editing, saving, onChange, onSave, onCancel 
 
     return (
         <FormPage
-            title={editing.task.target ? 'Edit event' : 'New event'}
+            title={saving ? 'Saving…' : editing.task.target ? 'Edit event' : 'New event'}
             scrollRef={scroller}
             actions={
                 <>
                     <PillButton label="Cancel" disabled={saving} onPress={onCancel} />
-                    <PillButton accent label="Save" disabled={saving} onPress={trySave} />
+                    <PillButton accent label="Save" busy={saving} disabled={saving} onPress={trySave} />
                 </>
             }
         >
@@ -60,9 +60,11 @@ export default function EventForm({ editing, saving, onChange, onSave, onCancel 
                 <View
                     key={index}
                     collapsable={false}
+                    {...{ inert: saving }}
+                    style={saving && styles.locked}
                     ref={(view) => void (sectionViews.current[index] = view)}
                 >
-                    <Section editing={editing} problems={shown} onChange={onChange} />
+                    <Section editing={editing} problems={shown} saving={saving} onChange={onChange} />
                 </View>
             ))}
         </FormPage>

@@ -13,6 +13,7 @@ import {
 import { ALL_DAY_REMINDER_PRESETS, TIMED_REMINDER_PRESETS } from '@/events/editing/reminderPresets';
 import { reminderWords } from '@/events/words/reminderWords';
 import { editorLimits } from '@/Limits';
+import { useShieldOnChange } from '@/state/doubleTap';
 import { useMinute } from '@/state/minute';
 import { ask } from '@/state/question';
 import { useRegion } from '@/state/region';
@@ -20,12 +21,13 @@ import type { Alarm } from '@/types/Calendar';
 import NumberRow from './NumberRow/NumberRow';
 import type { SectionProps } from './sectionProps';
 
-export default function RemindersSection({ editing: { draft }, problems, onChange }: SectionProps) {
+export default function RemindersSection({ editing: { task, draft }, problems, onChange }: SectionProps) {
     const { reminders, times } = draft;
     const region = useRegion();
     const now = useMinute(false);
     const full = reminders.length >= editorLimits.maxReminders;
     const wordsFor = (alarm: Alarm) => reminderWords({ ...times, alarms: [alarm] }, { ...region, now })[0];
+    useShieldOnChange(reminders.length);
 
     async function add() {
         const taken = alarmsOf(reminders).map(leadOf);
@@ -60,7 +62,7 @@ export default function RemindersSection({ editing: { draft }, problems, onChang
                 if ('alarm' in entry) {
                     return (
                         <FieldRow key={index} label={wordsFor(entry.alarm)}>
-                            {leadOf(entry.alarm) === null ? (
+                            {task.target && leadOf(entry.alarm) === null ? (
                                 <BodyText size="caption" tone="mutedText">
                                     Kept as it is
                                 </BodyText>

@@ -2,11 +2,12 @@ import FieldRow from '@/components/ui/FieldRow/FieldRow';
 import MomentPicker from '@/components/ui/MomentPicker/MomentPicker';
 import RowGroup from '@/components/ui/RowGroup/RowGroup';
 import SwitchRow from '@/components/ui/SwitchRow/SwitchRow';
-import { repeatLockOf } from '@/events/editing/draft';
-import { momentOf, withAllDay, withEnd, withStart, type Moment } from '@/events/editing/draftTimes';
+import { allDayChange, repeatLockOf } from '@/events/editing/draft';
+import { momentOf, withEnd, withStart, type Moment } from '@/events/editing/draftTimes';
 import type { SectionProps } from './sectionProps';
 
-export default function TimesSection({ editing: { task, draft, zone }, problems, onChange }: SectionProps) {
+export default function TimesSection({ editing, problems, onChange }: SectionProps) {
+    const { task, draft, zone } = editing;
     const { times } = draft;
     const dayLocked = repeatLockOf(task) === 'custom';
     const start = {
@@ -22,7 +23,7 @@ export default function TimesSection({ editing: { task, draft, zone }, problems,
             <SwitchRow
                 label="All day"
                 value={times.allDay}
-                onChange={(allDay) => onChange({ times: withAllDay(times, allDay, zone) })}
+                onChange={(allDay) => onChange(allDayChange(editing, allDay))}
             />
             <FieldRow label="Start">
                 <MomentPicker label="Start date" mode="date" disabled={dayLocked} {...start} />

@@ -1,14 +1,18 @@
 import FieldRow from '@/components/ui/FieldRow/FieldRow';
+import PillButton from '@/components/ui/PillButton/PillButton';
 import RowGroup from '@/components/ui/RowGroup/RowGroup';
 import SwitchRow from '@/components/ui/SwitchRow/SwitchRow';
-import { useAgenda } from '@/state/agenda';
+import { sharingAdvice } from '@/services/calendarSharing';
+import { refetchAgenda, useAgenda } from '@/state/agenda';
 import { setCalendarShown, usePreferences } from '@/state/preferences';
 
 const WHY_EMPTY = {
     loading: 'Loading…',
-    failed: 'Your calendars could not be read. Leave the app and come back to try again.',
+    failed: 'Your calendars could not be read.',
     none: 'This phone has no calendars. Add one in its calendar app.',
 };
+
+const PRIVACY = 'Your events stay on this phone. The app has no account and never uses the network.';
 
 export default function CalendarsGroup() {
     const calendars = useAgenda((agenda) => agenda.calendars);
@@ -16,12 +20,14 @@ export default function CalendarsGroup() {
         calendarsKnown ? 'none' : failure ? 'failed' : 'loading',
     );
     const hidden = usePreferences((settings) => settings.hiddenCalendarIds);
+    const advice = sharingAdvice();
     return (
-        <RowGroup
-            title="Calendars"
-            note="Your events stay on this phone. The app has no account and never uses the network."
-        >
-            {calendars.length === 0 && <FieldRow label={WHY_EMPTY[why]} />}
+        <RowGroup title="Calendars" note={advice ? `Missing a calendar? ${advice}\n\n${PRIVACY}` : PRIVACY}>
+            {calendars.length === 0 && (
+                <FieldRow label={WHY_EMPTY[why]}>
+                    {why === 'failed' && <PillButton label="Retry" onPress={refetchAgenda} />}
+                </FieldRow>
+            )}
             {calendars.map(({ id, title, color, source, writable }) => (
                 <SwitchRow
                     key={id}

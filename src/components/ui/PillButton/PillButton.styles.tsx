@@ -14,5 +14,6 @@ export const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     dimmed: { opacity: 0.7 },
+    unseen: { opacity: 0 },
     label: { flexShrink: 1, textAlign: 'center' },
 });

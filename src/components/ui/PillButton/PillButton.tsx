@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '@/state/appearance';
 import BodyText from '../BodyText/BodyText';
 import { styles } from './PillButton.styles';
@@ -10,16 +10,19 @@ interface PillButtonProps {
     icon?: keyof typeof Ionicons.glyphMap;
     accent?: boolean;
     disabled?: boolean;
+    /** Shows that its work is under way. */
+    busy?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-export default function PillButton({ label, onPress, icon, accent, disabled, style }: PillButtonProps) {
+export default function PillButton({ label, onPress, icon, accent, disabled, busy, style }: PillButtonProps) {
     const palette = usePalette();
     const tone = accent ? 'onAccent' : 'text';
     return (
         <Pressable
             role="button"
             aria-label={label}
+            aria-busy={busy}
             disabled={disabled}
             onPress={() => onPress()}
             android_ripple={{ color: palette.ripple, foreground: true }}
@@ -31,9 +34,16 @@ export default function PillButton({ label, onPress, icon, accent, disabled, sty
             ]}
         >
             {icon && <Ionicons aria-hidden name={icon} size={19} color={palette[tone]} />}
-            <BodyText weight="semibold" tone={tone} style={styles.label}>
+            <BodyText weight="semibold" tone={tone} style={[styles.label, busy && styles.unseen]}>
                 {label}
             </BodyText>
+            {busy && (
+                <ActivityIndicator
+                    aria-label="In progress"
+                    color={palette[tone]}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
         </Pressable>
     );
 }
