@@ -91,4 +91,9 @@ export async function loadNeighbours(): Promise<void> {
 }
 
 useBreakOpen.subscribe((now, before) => now.subject !== before.subject && loadNeighbours());
-useAgenda.subscribe((now, before) => now.events !== before.events && loadNeighbours());
+useAgenda.subscribe((now, before) => {
+    if (now.events === before.events) return;
+    // An open card keeps what it shows until the answer comes. The next one must not start from that.
+    if (useBreakOpen.getState().subject) void loadNeighbours();
+    else useNeighbours.setState(useNeighbours.getInitialState(), true);
+});

@@ -5,12 +5,14 @@ import { breakOpenForm, breakOpens, MAX_BREAK_OPENS } from '@/runtime/breakOpen/
 import * as owner from '@/runtime/breakOpen/openEvent';
 import { useBreakOpen } from '@/state/breakOpen';
 import { usePreferences } from '@/state/preferences';
+import { BEATS, BURST_MS, OPEN_MS } from '@/timeline/breakOpen/beats';
 import { CARD_ENTRY } from '@/timeline/breakOpen/cardPose';
 import { capsuleOf } from '@/timeline/layout/layout';
 import { check, eventAt, scheduleOf } from '../support/timeline';
 
 jest.mock('expo-haptics', () => ({
     ImpactFeedbackStyle: { Heavy: 'firm', Light: 'light' },
+    AndroidHaptics: {},
     impactAsync: jest.fn(),
 }));
 
@@ -165,4 +167,52 @@ test('an interruption turns a capsule round without moving it', () => {
             owner.advanceBreakOpens(ms);
         }
     });
+});
+
+test('a close is calm before it reaches the burst, and the next opening has its burst again', () => {
+    owner.openCapsule(capsules[0]);
+    finish();
+    owner.closeBreakOpen();
+    while (breakOpens[0].progress * OPEN_MS > BEATS.shockRing[1]) owner.advanceBreakOpens(16);
+    expect(breakOpens[0].calm).toBe(1);
+    while (breakOpens[0].progress > 0.05) owner.advanceBreakOpens(16);
+    owner.openCapsule(capsules[0]);
+    while (breakOpens[0].progress * OPEN_MS < BURST_MS) owner.advanceBreakOpens(16);
+    expect(breakOpens[0].calm).toBe(0);
+});
+
+test('however fast the taps come, there are at most three flashes in a second, and no light jumps', () => {
+    const tap = fc.constantFrom(
+        ...capsules.map((capsule) => () => owner.openCapsule(capsule)),
+        owner.closeBreakOpen,
+    );
+    check(
+        fc.array(fc.tuple(tap, fc.integer({ min: 1, max: 22 })), { maxLength: 40, size: 'max' }),
+        (taps) => {
+            reset();
+            const flashes = [];
+            let now = 0;
+            for (const [act, frames] of taps) {
+                act();
+                for (let frame = 0; frame < frames; frame++, now += 16) {
+                    const before = breakOpens.map((own) => [own, own.progress * OPEN_MS, own.calm]);
+                    owner.advanceBreakOpens(16);
+                    for (const [own, ms, calm] of before) {
+                        expect(Math.abs(own.calm - calm)).toBeLessThan(0.25);
+                        // A burst that is turned round twice within a few frames is still one flash.
+                        if (
+                            ms < BURST_MS &&
+                            own.progress * OPEN_MS >= BURST_MS &&
+                            own.calm < 1 &&
+                            !(now - flashes.at(-1) < 100)
+                        )
+                            flashes.push(now);
+                    }
+                }
+            }
+            flashes
+                .slice(3)
+                .forEach((fourth, index) => expect(fourth - flashes[index]).toBeGreaterThan(1000));
+        },
+    );
 });

@@ -36,8 +36,8 @@ export function drawWith(drawFrame: () => void): () => void {
 function frame(elapsedMs: number, woken: boolean): boolean {
     const gliding = advanceView(elapsedMs);
     refreshWorld();
-    followOpenEvents();
     const breaking = advanceBreakOpens(elapsedMs);
+    followOpenEvents();
     const giving = advancePress(elapsedMs);
     const makingRoom = advanceCardPlace(elapsedMs);
     advanceMotes(elapsedMs);

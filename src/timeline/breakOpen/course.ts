@@ -25,7 +25,7 @@ const OPEN_DURATION: Record<BreakOpenForm, number> = { shatter: OPEN_MS, scale: 
 /** A close starts briskly and slows as the capsule settles into its lane. It takes 0.65 of an opening's time. */
 const CLOSING_SPEED = { whenOpen: 2.9, whenWhole: 0.7 };
 const HURRY = 1.8;
-const CALMING_MS = 110;
+const CALMING_MS = 80;
 /** Under three flashes in a second, which is the limit for people whom flashes can harm. */
 const FLASH_GAP_MS = 400;
 const SCATTER_SPEED = 1.15;
