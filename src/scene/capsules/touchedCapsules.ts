@@ -29,7 +29,7 @@ function lookOf(breakOpen: BreakOpen): Look {
 /** An opacity above 1 is light. It wells up from nothing, as the shell must turn into its capsule unseen. */
 function landingLook(): Look {
     const glow =
-        MathUtils.smoothstep(landing.age, 0.04, 0.2) * (1 - MathUtils.smoothstep(landing.age, 0.2, 1));
+        MathUtils.smoothstep(landing.age, 0.08, 0.25) * (1 - MathUtils.smoothstep(landing.age, 0.25, 1));
     return [1 + 0.12 * glow, 1 + 0.7 * glow, 1 + 2.5 * glow];
 }
 

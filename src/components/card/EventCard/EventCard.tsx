@@ -9,6 +9,7 @@ import { announce, moveFocusTo } from '@/services/accessibility';
 import { onArrowKey } from '@/services/arrowKeys';
 import { onBackPress } from '@/services/backPress';
 import { eventOf, useBreakOpen } from '@/state/breakOpen';
+import { shieldLastTap } from '@/state/doubleTap';
 import { useEditorPresence } from '@/state/editorPresence';
 import { useQuestion } from '@/state/question';
 import { sizes } from '@/Tokens';
@@ -17,7 +18,7 @@ import { CardContext, type CardServices } from '../cardContext';
 import { rehearseWording } from '../EventDetails/blankCard';
 import CardFrame from './CardFrame/CardFrame';
 import { cardGestures } from './cardGestures';
-import { runCommand } from './commands';
+import { runCommand, type CardCommand } from './commands';
 import { styles } from './EventCard.styles';
 import { pageOf, useLingering } from './subject';
 
@@ -29,6 +30,8 @@ interface EventCardProps {
 
 /** At the usual text size. Taller, it would take the halo's room. */
 const MAX_HEIGHT = 500;
+
+const REPLACES_CONTROLS: CardCommand['kind'][] = ['close', 'pick', 'step'];
 
 /** Mounted once over the scene. It shows the open event, and moves with the break-open. */
 export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) {
@@ -62,6 +65,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
             titleRef,
             run(command) {
                 keepsFocus.current = false;
+                if (REPLACES_CONTROLS.includes(command.kind)) shieldLastTap();
                 if (!gestures.wasJustDragged())
                     runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
             },
