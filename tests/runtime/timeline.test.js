@@ -32,7 +32,7 @@ beforeEach(() => {
     store.setDelay(0);
     store.failCalendars([]);
     store.setCalendars([CALENDAR, HOME]);
-    store.setEntries([]);
+    store.setStoredEvents([]);
     store.putEvent(eventAt('review', 1, 1));
     store.putEvent(eventAt('dinner', 7, 1, { calendarId: 'home' }));
     listEvents = jest.spyOn(store, 'listEvents');

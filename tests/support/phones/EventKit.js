@@ -11,7 +11,7 @@ const here = () => zoneNamed(device.zoneName);
 const toStored = (time, { allDay }) => (allDay ? here().toWall(time) : time);
 const fromStored = (time, { allDay }) => (allDay ? here().fromWall(time) : time);
 
-function slotsOf(item, to) {
+function startsOf(item, to) {
     if (!item.rule) return [item.start];
     const { frequency, interval, weekdays, monthDays, until, count } = item.rule;
     const text = [
@@ -31,21 +31,25 @@ function slotsOf(item, to) {
 
 /** An EKEvent: one occurrence, with changes that are not saved yet. */
 class Occurrence {
-    constructor(store, item, slot) {
+    constructor(store, item, original) {
         Object.assign(this, { store, generation: store.generation });
-        this.load(item, slot);
+        this.load(item, original);
     }
 
-    load(item, slot) {
+    load(item, original) {
         const { exceptions, ...series } = item;
-        const own = exceptions[slot] ?? { ...series, start: slot, end: slot + item.end - item.start };
+        const own = exceptions[original] ?? {
+            ...series,
+            start: original,
+            end: original + item.end - item.start,
+        };
         Object.assign(this, {
             seriesId: item.id,
-            slot,
-            isDetached: Boolean(exceptions[slot]),
+            original,
+            isDetached: Boolean(exceptions[original]),
             ruleSet: false,
         });
-        this.original = fromStored(slot, item);
+        this.occurrenceDate = fromStored(original, item);
         this.fields = { ...copyOf(own), start: fromStored(own.start, own), end: fromStored(own.end, own) };
     }
 
@@ -86,10 +90,13 @@ export class EventKit {
         return this.data.items
             .filter((item) => item.calendarId === calendarId)
             .flatMap((item) =>
-                [...new Set([...slotsOf(item, end + DAY), ...Object.keys(item.exceptions).map(Number)])]
-                    .filter((slot) => item.exceptions[slot] !== null)
-                    .filter((slot) => item.exceptions[slot] || slot + item.end - item.start > start - DAY)
-                    .map((slot) => new Occurrence(this, item, slot)),
+                [...new Set([...startsOf(item, end + DAY), ...Object.keys(item.exceptions).map(Number)])]
+                    .filter((original) => item.exceptions[original] !== null)
+                    .filter(
+                        (original) =>
+                            item.exceptions[original] || original + item.end - item.start > start - DAY,
+                    )
+                    .map((original) => new Occurrence(this, item, original)),
             )
             .filter(({ fields }) => fields.start < end && fields.end > start);
     }
@@ -98,8 +105,8 @@ export class EventKit {
         if (this.item(id))
             return new Occurrence(this, { ...this.item(id), exceptions: {} }, this.item(id).start);
         for (const item of this.data.items) {
-            const slot = Object.keys(item.exceptions).find((key) => item.exceptions[key]?.id === id);
-            if (slot) return new Occurrence(this, item, +slot);
+            const original = Object.keys(item.exceptions).find((key) => item.exceptions[key]?.id === id);
+            if (original) return new Occurrence(this, item, +original);
         }
         return null;
     }
@@ -112,15 +119,15 @@ export class EventKit {
         return this.item(event.seriesId);
     }
 
-    endBefore(item, slot) {
-        item.rule = { ...item.rule, count: null, until: fromStored(slot, item) - 1000 };
-        for (const key of Object.keys(item.exceptions)) if (key >= slot) delete item.exceptions[key];
-        if (slot <= item.start) this.data.items = this.data.items.filter((other) => other !== item);
+    endBefore(item, original) {
+        item.rule = { ...item.rule, count: null, until: fromStored(original, item) - 1000 };
+        for (const key of Object.keys(item.exceptions)) if (key >= original) delete item.exceptions[key];
+        if (original <= item.start) this.data.items = this.data.items.filter((other) => other !== item);
     }
 
     save(event, future) {
         const item = this.writable(event);
-        const { slot, fields } = event;
+        const { original, fields } = event;
         const stored = {
             ...fields,
             start: toStored(fields.start, fields),
@@ -135,25 +142,25 @@ export class EventKit {
         if (!future) {
             if (event.ruleSet) throw coded('EKErrorInvalidSpan');
             const id = event.isDetached || this.detachedKeepsId ? fields.id : this.newId();
-            item.exceptions[slot] = { ...stored, id, rule: null };
-            return event.load(item, slot);
+            item.exceptions[original] = { ...stored, id, rule: null };
+            return event.load(item, original);
         }
         if (event.isDetached) throw coded('EKErrorInvalidSpan');
 
-        const used = slotsOf(item, slot - 1).length;
+        const used = startsOf(item, original - 1).length;
         const rule =
             !event.ruleSet && item.rule.count ? { ...item.rule, count: item.rule.count - used } : fields.rule;
         const id = used ? this.newId() : item.id;
         const kept = Object.entries(item.exceptions)
-            .filter(([key]) => key > slot && stored.start === slot && !event.ruleSet)
+            .filter(([key]) => key > original && stored.start === original && !event.ruleSet)
             .map(([key, own]) => [key, own && { ...own, id: this.detachedKeepsId ? id : own.id }]);
-        this.endBefore(item, slot);
+        this.endBefore(item, original);
         return finish(this.put({ ...stored, id, rule, exceptions: Object.fromEntries(kept) }));
     }
 
     remove(event, future) {
         const item = this.writable(event);
-        if (item.rule && !future) item.exceptions[event.slot] = null;
-        else this.endBefore(item, event.slot);
+        if (item.rule && !future) item.exceptions[event.original] = null;
+        else this.endBefore(item, event.original);
     }
 }

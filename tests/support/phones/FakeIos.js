@@ -34,7 +34,7 @@ function alarmOf({ absoluteDate, relativeOffset, structuredLocation }) {
     };
 }
 
-const dataOf = ({ fields, isDetached, original }) => ({
+const dataOf = ({ fields, isDetached, occurrenceDate }) => ({
     id: fields.id,
     calendarId: fields.calendarId,
     title: fields.title ?? null,
@@ -48,7 +48,7 @@ const dataOf = ({ fields, isDetached, original }) => ({
     endDate: iso(fields.end),
     allDay: fields.allDay,
     status: fields.status ?? 'none',
-    originalStartDate: iso(original),
+    originalStartDate: iso(occurrenceDate),
     isDetached,
 });
 

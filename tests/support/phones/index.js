@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 import { createAndroidBackend } from '@/services/calendar/android/androidBackend';
 import { libraryOnlyBackend } from '@/services/calendar/android/libraryOnlyBackend';
-import { iosBackend } from '@/services/calendar/ios/iosBackend';
+import { createIosBackend } from '@/services/calendar/ios/iosBackend';
 import { createMemoryStore } from '@/services/calendar/memory/createMemoryStore';
-import { createSystemStore } from '@/services/calendar/system/createSystemStore';
+import { createStore } from '@/services/calendar/store/createStore';
 import { zoneNamed } from './expand';
 import { FakeAndroid } from './FakeAndroid';
 import { FakeIos } from './FakeIos';
@@ -31,9 +31,9 @@ export function setZone(name) {
 }
 
 function storeOver(phone, kind) {
-    if (kind === 'iOS') return createSystemStore(iosBackend, phone.bridge);
-    if (kind === 'Android, no bridge') return createSystemStore(libraryOnlyBackend, null);
-    return createSystemStore(createAndroidBackend(phone.bridge), phone.bridge);
+    if (kind === 'iOS') return createStore(createIosBackend(phone.bridge));
+    if (kind === 'Android, no bridge') return createStore(libraryOnlyBackend);
+    return createStore(createAndroidBackend(phone.bridge));
 }
 
 export const rule = (frequency, more) => ({

@@ -1,6 +1,7 @@
 import { calendarOf } from '../records';
 import type { Bridge } from '../system/bridge';
-import type { CalendarBackend } from '../system/CalendarBackend';
+import type { CalendarBackend } from '../store/CalendarBackend';
+import { phoneAccess } from '../system/library';
 import { Batch, detailValues } from './batch';
 import { usableCalendars } from './calendars';
 import { occurrenceOf, readInstances, readRows } from './eventRows';
@@ -26,6 +27,7 @@ const hexOf = (argb: string | null) => argb && `#${(Number(argb) & 0xffffff).toS
 export function createAndroidBackend(bridge: Bridge): CalendarBackend {
     const provider = providerOver(bridge);
     return {
+        ...phoneAccess(bridge),
         async calendars() {
             const rows = await provider.query('calendars', CALENDAR_COLUMNS, 'deleted = 0');
             return usableCalendars(

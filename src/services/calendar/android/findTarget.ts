@@ -4,7 +4,7 @@ import type { Zone } from '@/events/time/zone';
 import type { EventRecord } from '@/types/Calendar';
 import type { Refusals } from '@/types/CalendarStore';
 import { messages } from '../messages';
-import { untouchable, type Target } from '../system/CalendarBackend';
+import { untouchable, type Target } from '../store/CalendarBackend';
 import { refusalsOf, refuse, originalStartOf } from '../writeRules';
 import { Batch } from './batch';
 import { hasInstance, occurrenceOf, readRows, type EventRow } from './eventRows';
@@ -42,6 +42,7 @@ async function commit<Result>(provider: Provider, fill: (batch: Batch) => Result
 function singleTarget(provider: Provider, row: EventRow, guests: boolean, zone: Zone): Target {
     return {
         record: occurrenceOf(row, row.timing.span, zone),
+        guests: async () => [],
         refusals: refusalsOf(null, row.original === null ? null : messages.changedByItself),
         async update(edit) {
             if (guests && edit.details.calendarId) refuse(messages.guests);
@@ -94,6 +95,7 @@ function seriesTarget(
 
     return {
         record,
+        guests: async () => [],
         refusals: seriesRefusals(at, guests),
         async update(edit, scope): Promise<Span> {
             if (scope === 'this')

@@ -13,8 +13,8 @@ import { DAY } from '@/Limits';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
 import { messages } from '../messages';
 import { recordOf } from '../records';
-import { untouchable, type CalendarBackend } from '../system/CalendarBackend';
-import { calendarRefOf, detailsOf, timeOf } from '../system/library';
+import { untouchable, type CalendarBackend } from '../store/CalendarBackend';
+import { calendarRefOf, detailsOf, phoneAccess, timeOf } from '../system/library';
 import { refuse } from '../writeRules';
 import { usableCalendars } from './calendars';
 import { alarmOfReminder, remindersOf } from './reminders';
@@ -34,6 +34,7 @@ async function list(calendarId: string, { start, end }: TimeRange): Promise<Even
 
 /** Android in a build without the bridge. The library's updates and deletes can wipe a series, so there are none. */
 export const libraryOnlyBackend: CalendarBackend = {
+    ...phoneAccess(null),
     calendars: async () =>
         usableCalendars(
             (await getCalendars(EntityTypes.EVENT)).map((calendar) => ({

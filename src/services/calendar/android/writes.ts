@@ -109,9 +109,9 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
 
     const series = { ...at.series, zone: clockNamed(zoneAfter(master, zone.name)) };
     const later = exceptionsFrom(at);
-    const laterSlots = later.map((row) => Number(row.original));
+    const laterOriginals = later.map((row) => Number(row.original));
     const laterSkipped = master.timing.skipped.filter((start) => start > cut);
-    const originals = [...laterSkipped, ...laterSlots];
+    const originals = [...laterSkipped, ...laterOriginals];
     const { tail, apart, carried } = split(
         series,
         { ...edit, rule: edit.rule, cut, userZone: zone },
@@ -119,7 +119,7 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
     );
     const inTail = (starts: number[]) => starts.flatMap((start) => carried.get(start) ?? []);
     const exceptionsStillFit =
-        laterSlots.every((start) => carried.get(start) === start) &&
+        laterOriginals.every((start) => carried.get(start) === start) &&
         (later.length === 0 || tail.first.allDay === series.first.allDay);
 
     if (fromFirst && exceptionsStillFit) {

@@ -3,7 +3,7 @@ import { getEventAsync, type Event } from 'expo-calendar/legacy';
 import type { Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
 import type { EventRecord } from '@/types/Calendar';
-import { reachAround } from '../nearestOccurrence';
+import { reachAround } from '../store/nearestOccurrence';
 import { timeOf } from '../system/library';
 import { originalStartOf } from '../writeRules';
 import { listLibraryEvents, occurrenceOf, spanOfLibrary } from './events';

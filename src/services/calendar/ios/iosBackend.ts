@@ -1,8 +1,9 @@
 import { EntityTypes, ExpoCalendar, getCalendars, getDefaultCalendarSync } from 'expo-calendar';
 import { UserError } from '@/events/UserError';
 import { messages } from '../messages';
-import type { CalendarBackend } from '../system/CalendarBackend';
-import { calendarRefOf } from '../system/library';
+import type { CalendarBackend } from '../store/CalendarBackend';
+import type { Bridge } from '../system/bridge';
+import { calendarRefOf, phoneAccess } from '../system/library';
 import { refusalsOf } from '../writeRules';
 import { libraryAlarmsOf } from './alarms';
 import { libraryDatesOf, listLibraryEvents, occurrenceOf } from './events';
@@ -19,7 +20,8 @@ function preferredId(): string | undefined {
     }
 }
 
-export const iosBackend: CalendarBackend = {
+export const createIosBackend = (bridge: Bridge | null): CalendarBackend => ({
+    ...phoneAccess(bridge),
     // Without the entity type, the library would also demand access to Reminders.
     calendars: async () => ({
         calendars: (await getCalendars(EntityTypes.EVENT)).map(calendarRefOf),
@@ -36,6 +38,7 @@ export const iosBackend: CalendarBackend = {
         return {
             record,
             refusals,
+            guests: async () => [],
             update: (edit, scope) => update(found, edit, scope, zone),
             delete: (scope) =>
                 (record.recurring && scope === 'following' ? withFollowing(handle) : handle).delete(),
@@ -59,4 +62,4 @@ export const iosBackend: CalendarBackend = {
         if (!found) throw new UserError(messages.gone);
         return () => found.handle.openInCalendar({ allowsEditing: true });
     },
-};
+});

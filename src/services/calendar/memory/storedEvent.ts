@@ -128,10 +128,10 @@ function startsNear(stored: StoredEvent, series: Series, from: number, to: numbe
     return known.starts.filter((start) => start >= from && start <= to);
 }
 
-export function occurrencesIn(entries: StoredEvent[], range: TimeRange, zone: Zone): EventRecord[] {
+export function occurrencesIn(events: StoredEvent[], range: TimeRange, zone: Zone): EventRecord[] {
     const inRange = within(range, zone);
     const records: EventRecord[] = [];
-    for (const stored of entries) {
+    for (const stored of events) {
         const series = seriesOf(stored);
         if (!series) {
             if (inRange(stored.span)) records.push(singleRecordOf(stored));

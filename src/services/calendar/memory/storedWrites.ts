@@ -6,9 +6,9 @@ import type { Zone } from '@/events/time/zone';
 import type { Edit } from '../writeRules';
 import type { Content, StoredEvent } from './storedEvent';
 
-/** The entries that take the place of one, and the dates that the edited event ends up with. */
+/** The stored events that take the place of one, and the dates that the edited event ends up with. */
 export interface Rewrite {
-    entries: StoredEvent[];
+    events: StoredEvent[];
     saved: Span;
 }
 
@@ -39,12 +39,12 @@ export function editSingle(stored: StoredEvent, edit: Edit, zone: Zone): Rewrite
         rule: series?.rule ?? null,
         zoneName: zone.name,
     };
-    return { entries: [changed], saved: span };
+    return { events: [changed], saved: span };
 }
 
 export function editOccurrence(stored: StoredEvent, original: number, edit: Edit): Rewrite {
     return {
-        entries: [withException(stored, original, edited(contentAt(stored, original), edit))],
+        events: [withException(stored, original, edited(contentAt(stored, original), edit))],
         saved: edit.to,
     };
 }
@@ -64,8 +64,8 @@ export function editFollowing(
     userZone: Zone,
     newId: () => string,
 ): Rewrite {
-    const entries = seriesBefore(stored, series, cut);
-    const id = entries.length ? newId() : stored.id;
+    const events = seriesBefore(stored, series, cut);
+    const id = events.length ? newId() : stored.id;
     const single = (content: Content, id: string) => ({
         ...stored,
         ...content,
@@ -74,7 +74,7 @@ export function editFollowing(
         exceptions: {},
     });
     if (edit.rule === null) {
-        return { entries: [...entries, single(edited(contentAt(stored, cut), edit), id)], saved: edit.to };
+        return { events: [...events, single(edited(contentAt(stored, cut), edit), id)], saved: edit.to };
     }
 
     const originals = Object.keys(stored.exceptions).map(Number);
@@ -82,7 +82,7 @@ export function editFollowing(
     const exceptions: StoredEvent['exceptions'] = {};
     let saved = apart ?? tail.first;
     if (apart && !originals.includes(cut))
-        entries.push(single({ ...edited(stored, edit), span: apart }, newId()));
+        events.push(single({ ...edited(stored, edit), span: apart }, newId()));
     for (const original of originals.filter((original) => original >= cut)) {
         let content = stored.exceptions[original];
         if (content && original === cut) {
@@ -91,8 +91,8 @@ export function editFollowing(
         }
         const start = carried.get(original);
         if (start !== undefined) exceptions[start] = content;
-        else if (content) entries.push(single(content, newId()));
+        else if (content) events.push(single(content, newId()));
     }
-    entries.push({ ...stored, ...edited(stored, edit), id, span: tail.first, rule: tail.rule, exceptions });
-    return { entries, saved };
+    events.push({ ...stored, ...edited(stored, edit), id, span: tail.first, rule: tail.rule, exceptions });
+    return { events, saved };
 }

@@ -61,7 +61,7 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
         calendars: sampleCalendars,
         events: sampleEvents(zone.dateOf(now), zone),
     });
-    const sample = new Set(store.entries());
+    const sample = new Set(store.storedEvents());
     let replaced = new Set<string>();
     let loaded: string | null = null;
 
@@ -72,14 +72,14 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
         const stored = v.safeParse(changesSchema, text);
         const own: StoredEvent[] = stored.success ? stored.output.entries : [];
         replaced = new Set(stored.success ? stored.output.replaced : []);
-        store.setEntries([...[...sample].filter(({ id }) => !replaced.has(id)), ...own]);
+        store.setStoredEvents([...[...sample].filter(({ id }) => !replaced.has(id)), ...own]);
     }
 
     async function kept<Result>(write: () => Promise<Result>): Promise<Result> {
         load();
-        const before = store.entries();
+        const before = store.storedEvents();
         const result = await write();
-        const after = new Set(store.entries());
+        const after = new Set(store.storedEvents());
         const gone = new Set([
             ...replaced,
             ...[...sample].filter((stored) => !after.has(stored)).map(({ id }) => id),
@@ -89,7 +89,7 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
         try {
             storage.setItem(STORAGE_KEY, text);
         } catch {
-            store.setEntries(before);
+            store.setStoredEvents(before);
             throw new UserError("The browser's storage is full or switched off, so nothing was saved.");
         }
         [loaded, replaced] = [text, gone];

@@ -1,6 +1,25 @@
-import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
+import {
+    getCalendarPermissions,
+    requestCalendarPermissions,
+    type ExpoCalendar,
+    type ExpoCalendarEvent,
+} from 'expo-calendar';
 import type { Alarm, CalendarRef } from '@/types/Calendar';
 import { calendarOf, statusOf, type StoredDetails } from '../records';
+import type { CalendarBackend } from '../store/CalendarBackend';
+import type { Bridge } from './bridge';
+
+/** The part of a backend that is the same on both phones. */
+export const phoneAccess = (
+    bridge: Pick<Bridge, 'addListener'> | null,
+): Pick<CalendarBackend, 'getPermission' | 'request' | 'watch'> => ({
+    getPermission: async () => (await getCalendarPermissions()).status,
+    request: async () => (await requestCalendarPermissions()).status,
+    watch(onChange) {
+        const subscription = bridge?.addListener('onChange', onChange);
+        return () => subscription?.remove();
+    },
+});
 
 // Each property of the library's objects is a call into native code, so each is read once.
 

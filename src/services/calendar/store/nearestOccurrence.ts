@@ -1,6 +1,6 @@
 import { DAY } from '@/Limits';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
-import { originalStartOf } from './writeRules';
+import { originalStartOf } from '../writeRules';
 
 // Under a day, also across a clock change, so that a deleted occurrence is never taken for its neighbour.
 const REACH = DAY / 2;

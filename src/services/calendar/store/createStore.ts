@@ -1,13 +1,12 @@
-import { getCalendarPermissions, requestCalendarPermissions } from 'expo-calendar';
 import { beginSeries } from '@/events/repeat/begin';
 import { spanOf, within } from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
 import { DAY } from '@/Limits';
 import type { EventRecord } from '@/types/Calendar';
-import type { CalendarStore, Listing, Permission } from '@/types/CalendarStore';
+import type { CalendarStore, Listing } from '@/types/CalendarStore';
 import { messages } from '../messages';
-import { nearestOccurrence } from '../nearestOccurrence';
+import { nearestOccurrence } from './nearestOccurrence';
 import { savedStartOf } from '../records';
 import {
     changesNothing,
@@ -20,17 +19,14 @@ import {
     wholeSeconds,
 } from '../writeRules';
 import { deviceZone } from '../zones';
-import type { Bridge } from './bridge';
 import type { CalendarBackend, Target } from './CalendarBackend';
 import { createOnce } from './createOnce';
 
 /** How far an event that cannot be fetched by its id is looked for. */
 const SEARCH_REACH = 31 * DAY;
 
-const getPermission = async (): Promise<Permission> => (await getCalendarPermissions()).status;
-const accessWasLost = async () => (await getPermission().catch(() => 'granted')) !== 'granted';
-
-export function createSystemStore(backend: CalendarBackend, bridge: Bridge | null): CalendarStore {
+export function createStore(backend: CalendarBackend, userZone = deviceZone): CalendarStore {
+    const accessWasLost = async () => (await backend.getPermission().catch(() => 'granted')) !== 'granted';
     const listeners = new Set<() => void>();
     const create = createOnce(backend);
     let lastInQueue: Promise<unknown> = Promise.resolve();
@@ -38,7 +34,7 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
     /** Calls take turns, so a write acts on what it has just read. A native error never reaches the user. */
     function queued<Result>(failure: string, work: (zone: Zone) => Promise<Result>): Promise<Result> {
         const turn = lastInQueue
-            .then(() => work(deviceZone()))
+            .then(() => work(userZone()))
             .catch(async (cause: unknown) => {
                 if (await accessWasLost()) throw new UserError(messages.noAccess);
                 throw cause instanceof UserError ? cause : new UserError(failure, { cause });
@@ -47,9 +43,14 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
         return turn;
     }
 
-    const read = <Result>(work: (zone: Zone) => Promise<Result>) => queued(messages.notRead, work);
-    const write = <Result>(failure: string, work: (zone: Zone) => Promise<Result>) =>
-        queued(failure, work).finally(() => [...listeners].forEach((listener) => listener()));
+    async function read<Result>(work: (zone: Zone) => Promise<Result>) {
+        await backend.admit?.('read');
+        return queued(messages.notRead, work);
+    }
+    async function write<Result>(failure: string, work: (zone: Zone) => Promise<Result>) {
+        await backend.admit?.('write');
+        return queued(failure, work).finally(() => [...listeners].forEach((listener) => listener()));
+    }
 
     async function targetOf(event: EventRecord, zone: Zone): Promise<Target> {
         const target = await backend.find(event, zone);
@@ -76,8 +77,11 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
     }
 
     return {
-        getPermission,
-        request: async () => (await requestCalendarPermissions()).status,
+        async getPermission() {
+            await backend.admit?.('read');
+            return backend.getPermission();
+        },
+        request: backend.request,
         listCalendars: () => read(async () => (await backend.calendars()).calendars),
         defaultCalendarId: () =>
             read(async () => {
@@ -102,7 +106,7 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
             }),
         locate: (event) =>
             read(async (zone) => (await backend.find(event, zone))?.record ?? search(event, zone)),
-        listGuests: async () => [],
+        listGuests: (event) => read(async (zone) => (await backend.find(event, zone))?.guests() ?? []),
         refusals: (event) => read(async (zone) => (await targetOf(event, zone)).refusals),
         create: (fields) =>
             write(messages.notSaved, async (zone) => {
@@ -143,10 +147,10 @@ export function createSystemStore(backend: CalendarBackend, bridge: Bridge | nul
             );
         },
         subscribe(onChange) {
-            const subscription = bridge?.addListener('onChange', () => onChange());
+            const stopWatching = backend.watch(() => onChange());
             listeners.add(onChange);
             return () => {
-                subscription?.remove();
+                stopWatching();
                 listeners.delete(onChange);
             };
         },

@@ -1,5 +1,5 @@
 import type { Zone } from '@/events/time/zone';
-import { reachAround } from '../nearestOccurrence';
+import { reachAround } from './nearestOccurrence';
 import { savedStartOf } from '../records';
 import type { NewEvent, CalendarBackend } from './CalendarBackend';
 
