@@ -18,6 +18,12 @@ export const editorLimits = {
     maxNotesLength: 100_000,
 } as const;
 
+export const storeLimits = {
+    answerMs: 10_000,
+    /** A series with more occurrences than this in one fetch is left out. */
+    occurrences: 2500,
+} as const;
+
 export const LANE_COUNT = 4;
 export const MIN_CAPSULE_LENGTH = 0.4;
 export const MIN_TOUCH_TARGET = 44;

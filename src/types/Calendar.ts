@@ -16,6 +16,8 @@ export interface CalendarRef {
     source: string;
     /** Somebody else's calendar: the replies on it are theirs, not the user's. */
     colleague?: boolean;
+    /** The phone does not sync it, so it shows no events. */
+    syncOff?: boolean;
 }
 
 /** 'none' is not answered yet. */
@@ -46,6 +48,23 @@ export interface RecurrenceRule {
      * value (FREQ=MONTHLY;BYDAY=2TU), or '' when the rule is unreadable or is more than one RRULE.
      */
     foreign?: string;
+    /** The user's first weekday, which decides the days that fall together every other week. Never read back. */
+    weekStart?: number;
+}
+
+/** An event's dates as numbers. All-day ones run from UTC midnight to UTC midnight, the end excluded. */
+interface StoredSpan extends TimeRange {
+    allDay: boolean;
+}
+
+/** A series as the calendar holds it. */
+export interface StoredRepeat {
+    first: StoredSpan;
+    /** An RRULE value. */
+    rule: string;
+    zoneName: string;
+    /** The occurrences that were changed by themselves or deleted (no span), by the start that they stand for. */
+    exceptions: { original: number; span: StoredSpan | null }[];
 }
 
 export interface Alarm {

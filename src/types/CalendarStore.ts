@@ -1,4 +1,4 @@
-import type { CalendarRef, EventFields, EventRecord, Guest, TimeRange } from './Calendar';
+import type { CalendarRef, EventFields, EventRecord, Guest, StoredRepeat, TimeRange } from './Calendar';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -13,14 +13,29 @@ export interface Listing {
     notice: string | null;
 }
 
-/** For each scope, a sentence that says why the write is not safe here, or null when it is. */
-export type Refusals = Record<'edit' | 'delete', Record<Scope, string | null>>;
+/** What a write to an occurrence must heed. Each text is a sentence for the user, or null where there is no bar. */
+export interface Refusals {
+    edit: Record<Scope, string | null>;
+    delete: Record<Scope, string | null>;
+    /** Why it must stay in its calendar. */
+    move: string | null;
+    /** Why only its reminders can change. They then change in place and for the whole series, whatever the scope. */
+    onlyReminders: string | null;
+    hasGuests: boolean;
+    /** For repeatDates. Null unless "This and following" can be edited. */
+    repeat: StoredRepeat | null;
+}
 
 /** Where the saved event starts: a weekly rule may move it to the first chosen weekday. */
 export type SavedStart = Pick<EventFields, 'startDate' | 'allDay'>;
 
-/** A write rejects with an Error whose message is written for the user, and is safe to try again. */
+/**
+ * A call rejects with an Error whose message is written for the user, and is safe to try again. Only the permission
+ * prompt and the calendar app may take longer than storeLimits.answerMs.
+ */
 export interface CalendarStore {
+    /** Whether a rule's weekStart can be stored. If not, weeks begin on Monday. */
+    keepsWeekStart: boolean;
     getPermission(): Promise<Permission>;
     request(): Promise<Permission>;
     listCalendars(): Promise<CalendarRef[]>;
@@ -33,7 +48,8 @@ export interface CalendarStore {
     /** Everyone who is invited, the user too. Empty if there is nobody, or if the event is gone. */
     listGuests(event: EventRecord): Promise<Guest[]>;
     refusals(event: EventRecord): Promise<Refusals>;
-    create(fields: EventFields): Promise<SavedStart>;
+    /** Where the phone has no place for the link, it goes in the notes. */
+    create(fields: EventFields & { url?: string | null }): Promise<SavedStart>;
     /** Writes only the given fields. */
     update(event: EventRecord, changes: Partial<EventFields>, scope: Scope): Promise<SavedStart>;
     delete(event: EventRecord, scope: Scope): Promise<void>;

@@ -32,7 +32,7 @@ export const contract = {
     },
 
     async 'reads back every field of a new event'(setUp) {
-        const { store, fields, list } = setUp();
+        const { store, phone, fields, list } = setUp();
         const given = fields('05-04 10:00', {
             location: 'Pool',
             notes: '<b>a</b> & "b"\n🙂',
@@ -40,7 +40,8 @@ export const contract = {
         });
         expect(await store.create(given)).toEqual({ startDate: given.startDate, allDay: false });
         const read = { instanceStart: given.startDate, recurring: false, url: null, status: 'confirmed' };
-        expect(await list()).toEqual([{ ...given, ...read, id: expect.any(String) }]);
+        const timeZone = phone ? 'Europe/Berlin' : undefined;
+        expect(await list()).toEqual([{ ...given, ...read, timeZone, id: expect.any(String) }]);
     },
 
     async 'saves the same event twice when asked twice'(setUp) {

@@ -2,9 +2,9 @@ import { DAY } from '@/Limits';
 import type { PlainDate, RecurrenceRule } from '@/types/Calendar';
 import { wallOfDate } from '../time/plainDate';
 import { UserError } from '../UserError';
-import { dayOf, daysAhead, ruleTextOf, shiftedRule } from './rule';
+import { dayOf, daysAhead, MONDAY, ruleTextOf, shiftedRule } from './rule';
 import type { Series } from './series';
-import { clockOf, movedTo, type Clock, type Span } from './span';
+import { daysLater, type Clock, type Span } from './span';
 import { daysUntilWeekday } from './weekdays';
 
 export const weekdayOfDay = (day: number): number => new Date(day * DAY).getUTCDay();
@@ -19,9 +19,7 @@ export function refuseEndBeforeStart(endDate: PlainDate | null, firstDay: number
 function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Clock): Span {
     if (frequency !== 'weekly' || !daysOfWeek?.length) return span;
     const weekday = weekdayOfDay(dayOf(span, zone));
-    const wait = daysUntilWeekday(weekday, daysOfWeek);
-    const clock = clockOf(span, zone);
-    return wait ? movedTo(span, clock.fromWall(clock.toWall(span.start) + wait * DAY)) : span;
+    return daysLater(span, daysUntilWeekday(weekday, daysOfWeek), zone);
 }
 
 /** The series for a rule that the user chose in their own zone. The event may be kept in another. */
@@ -29,6 +27,9 @@ export function beginSeries(span: Span, rule: RecurrenceRule, userZone: Clock, z
     if (rule.foreign !== undefined) throw new UserError('This custom repeat cannot be saved here.');
     const first = aligned(span, rule, userZone);
     refuseEndBeforeStart(rule.endDate, dayOf(first, userZone));
-    const ruleThere = shiftedRule(rule, -daysAhead(first, zone, userZone));
+    const ruleThere = shiftedRule(
+        { ...rule, weekStart: rule.weekStart ?? MONDAY },
+        -daysAhead(first, zone, userZone),
+    );
     return { first, rule: ruleTextOf(ruleThere, first, zone), zone };
 }

@@ -4,6 +4,7 @@ import { addDays, dateOfWall, wallOfDate } from '../time/plainDate';
 import { partsOf, stampOf, textOf, untilOf, type RuleParts } from './ruleParts';
 import type { Series } from './series';
 import { clockOf, type Clock, type Span } from './span';
+import { daysUntilWeekday } from './weekdays';
 
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const FREQUENCIES: Frequency[] = ['daily', 'weekly', 'monthly', 'yearly'];
@@ -25,12 +26,32 @@ export const weekdaysText = (days: number[]): string =>
 export const untilText = (date: PlainDate, allDay: boolean, zone: Clock): string =>
     stampOf(clockOf({ allDay }, zone).fromWall(wallOfDate(date) + DAY) - 1000, allDay);
 
+export const MONDAY = 1;
+
+export function weekStartOf(rule: string): number {
+    const day = WEEKDAY_CODES.indexOf(partsOf(rule).WKST ?? '');
+    return day < 0 ? MONDAY : day;
+}
+
+/** Whether the day on which weeks begin has a say in the rule's dates. */
+export const dependsOnWeekStart = ({ frequency, interval, daysOfWeek }: RecurrenceRule): boolean =>
+    frequency === 'weekly' && interval > 1 && (daysOfWeek?.length ?? 0) > 1;
+
+/** A rule's WKST, or undefined where weeks that begin on Monday give the same dates. */
+export function weekStartText(rule: RecurrenceRule): string | undefined {
+    const { daysOfWeek, weekStart = MONDAY } = rule;
+    if (!daysOfWeek || !dependsOnWeekStart(rule)) return undefined;
+    const firstFrom = (day: number) => (day + daysUntilWeekday(day, daysOfWeek)) % 7;
+    return firstFrom(weekStart) === firstFrom(MONDAY) ? undefined : WEEKDAY_CODES[weekStart];
+}
+
 export function ruleTextOf(rule: RecurrenceRule, first: Span, zone: Clock): string {
     const { frequency, interval, daysOfWeek, endDate, occurrence } = rule;
     return textOf({
         FREQ: frequency.toUpperCase(),
         INTERVAL: interval > 1 ? String(interval) : undefined,
         BYDAY: frequency === 'weekly' && daysOfWeek?.length ? weekdaysText(daysOfWeek) : undefined,
+        WKST: weekStartText(rule),
         UNTIL: endDate ? untilText(endDate, first.allDay, zone) : undefined,
         COUNT: !endDate && occurrence ? String(occurrence) : undefined,
     });
@@ -87,6 +108,7 @@ export function shiftedRule(rule: RecurrenceRule, days: number): RecurrenceRule 
         ...rule,
         daysOfWeek: rule.daysOfWeek?.map((day) => (day + days + 7) % 7).sort((a, b) => a - b) ?? null,
         endDate: rule.endDate && addDays(rule.endDate, days),
+        ...(rule.weekStart !== undefined && { weekStart: (rule.weekStart + days + 7) % 7 }),
     };
 }
 

@@ -1,5 +1,5 @@
 import { DAY } from '@/Limits';
-import type { Clock } from './span';
+import { LAST_TIME, type Clock } from './span';
 
 /** The parts of an RRULE value by name, in their stored order. */
 export type RuleParts = Record<string, string | undefined>;
@@ -38,9 +38,10 @@ export function timeOfStamp(stamp: string, zone: Clock): number {
     return match[7] ? wall : zone.fromWall(wall);
 }
 
-/** The last moment at which an occurrence may start. */
+/** The last moment at which an occurrence may start. Some apps write the end of the year 9999 for no end. */
 export function untilOf({ UNTIL }: RuleParts, zone: Clock): number {
     if (!UNTIL) return Infinity;
     const time = timeOfStamp(UNTIL, zone);
+    if (time >= LAST_TIME) return Infinity;
     return UNTIL.includes('T') || Number.isNaN(time) ? time : zone.fromWall(zone.toWall(time) + DAY) - 1000;
 }

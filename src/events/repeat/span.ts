@@ -1,18 +1,18 @@
 import { DAY } from '@/Limits';
-import type { EventFields, TimeRange } from '@/types/Calendar';
+import type { EventFields, StoredRepeat, TimeRange } from '@/types/Calendar';
 import { fallsIn } from '../time/occurrence';
 import { dateOfWall } from '../time/plainDate';
-import type { Zone } from '../time/zone';
+import { createZone, knownZone, type Zone } from '../time/zone';
 
 export type Dates = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
 
-/** An event's dates as numbers. All-day ones run from UTC midnight to UTC midnight, the end excluded. */
-export interface Span extends TimeRange {
-    allDay: boolean;
-}
+export type Span = StoredRepeat['first'];
 
 /** What a series needs of a time zone. */
 export type Clock = Pick<Zone, 'name' | 'toWall' | 'fromWall'>;
+
+/** The zone that an event is stored in. */
+export const clockNamed = (name: string): Zone => knownZone(name) ?? createZone(name);
 
 export const utc: Clock = { name: 'UTC', toWall: (time) => time, fromWall: (wall) => wall };
 
@@ -36,6 +36,21 @@ export const movedTo = (span: Span, start: number): Span => ({
     end: start + span.end - span.start,
     allDay: span.allDay,
 });
+
+/** The same clock time some days later. */
+export function daysLater(span: Span, days: number, zone: Clock): Span {
+    const clock = clockOf(span, zone);
+    return days ? movedTo(span, clock.fromWall(clock.toWall(span.start) + days * DAY)) : span;
+}
+
+export const lengthOf = ({ start, end }: TimeRange): number => end - start;
+
+/** Dates are written with four digits for the year, in whichever zone. */
+export const LAST_TIME = Date.UTC(9999, 11, 30);
+const FIRST_TIME = Date.parse('0001-01-02');
+
+export const isReadable = ({ start, end }: Span): boolean =>
+    start >= FIRST_TIME && start <= LAST_TIME && end >= FIRST_TIME && end <= LAST_TIME;
 
 export const sameSpan = (a: Span, b: Span): boolean =>
     a.start === b.start && a.end === b.end && a.allDay === b.allDay;

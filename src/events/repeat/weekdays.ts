@@ -4,4 +4,4 @@ export const daysUntilWeekday = (from: number, chosen: number[]): number =>
 
 /** A weekly rule's days once an occurrence has moved from one weekday to another. */
 export const weekdaysAfterMove = (chosen: number[], from: number, to: number): number[] =>
-    chosen.includes(to) ? chosen : [...chosen.filter((day) => day !== from), to];
+    from === to || chosen.includes(to) ? chosen : [...chosen.filter((day) => day !== from), to];

@@ -14,8 +14,26 @@ export const messages = {
     guests: 'This change would drop the guests of the event. Make it in your calendar app.',
     changedByItself:
         'This event was changed by itself, so only your calendar app can change the ones after it.',
-    otherZone:
-        'This repeat counts its weekdays in another time zone, so only your calendar app can change it safely.',
+    movedAway:
+        'This event was moved to another day, so the ones after it cannot be changed from here. Start from one of them.',
+    strayBefore:
+        'An earlier event of this repeat was changed by itself and would be lost. Use your calendar app.',
+    link: 'This change would drop the link of the event. Make it in your calendar app.',
+    call: 'This event may have a call that only your calendar app can keep. Make this change there.',
+    invitation: 'Somebody else organises this event, so only its reminders can be changed here.',
+    invitationSeries: 'Somebody else organises this repeat. To leave it, decline it in your calendar app.',
+    invitationReminders:
+        'Somebody else organises this repeat, and only your calendar app can change its reminders.',
+    weekStart: 'Only your calendar app can make this change and keep the weeks of this repeat as they are.',
+    zoneUnknown:
+        'This build of the app cannot tell the time zone of a repeat. Use your calendar app for this.',
+    datesNotSaved:
+        'The calendar did not take the new dates. Open the event again from the timeline to check it.',
+    readTimedOut: 'The calendar is not answering. Try again.',
+    writeTimedOut:
+        'The calendar is not answering. The change may still go through, so check before you try again.',
+    stillBusy:
+        'The calendar has not answered an earlier request yet, so nothing was changed. Try again in a moment.',
     skippedHour: 'The clocks go forward at this event. To change the ones after it, edit the next one.',
     notRead: 'The calendar could not be read. Try again.',
 } as const;

@@ -1,4 +1,4 @@
-import { datesOf, type Span } from '@/events/repeat/span';
+import { datesOf, isReadable, type Span } from '@/events/repeat/span';
 import { UNSET_CALENDAR_COLOR } from '@/Tokens';
 import type { CalendarRef, EventRecord } from '@/types/Calendar';
 import type { SavedStart } from '@/types/CalendarStore';
@@ -13,6 +13,7 @@ export type Repeat = Pick<EventRecord, 'recurrence' | 'recurring' | 'originalSta
 export const noRepeat: Repeat = { recurrence: null, recurring: false };
 
 export function recordOf(id: string, details: StoredDetails, span: Span, repeat: Repeat): EventRecord {
+    if (!isReadable(span)) throw new RangeError('The dates of an event cannot be read');
     const dates = datesOf(span);
     const record = { id, ...details, ...dates, instanceStart: dates.startDate, ...repeat };
     if (span.allDay) delete record.timeZone;

@@ -79,5 +79,5 @@ test('the Kotlin reads every field of a query and an operation that the store se
     );
     const sent = [...operation.matchAll(/(\w+)\??: /g)].map(([, name]) => name);
     const fieldsRead = [...read(KOTLIN).matchAll(/\.get\w+\("(\w+)"\)/g)].map(([, name]) => name);
-    expect(new Set(fieldsRead)).toEqual(new Set([...sent, 'columns']));
+    expect(new Set(fieldsRead)).toEqual(new Set([...sent, 'columns', 'begin', 'end']));
 });

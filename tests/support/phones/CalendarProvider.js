@@ -9,9 +9,11 @@ const COLUMNS = {
     events: names(`_id _sync_id calendar_id title eventLocation description eventStatus eventColor eventColor_index
         dtstart dtend duration allDay eventTimezone eventEndTimezone rrule rdate exrule exdate lastDate deleted
         original_id original_sync_id originalInstanceTime originalAllDay accessLevel availability guestsCanModify
-        guestsCanInviteOthers guestsCanSeeGuests customAppPackage customAppUri`),
+        guestsCanInviteOthers guestsCanSeeGuests customAppPackage customAppUri hasAttendeeData organizer isOrganizer
+        selfAttendeeStatus`),
     reminders: names('_id event_id minutes method'),
-    attendees: names('_id event_id attendeeEmail'),
+    attendees: names('_id event_id attendeeEmail attendeeName attendeeStatus'),
+    extendedproperties: names('_id event_id name value'),
 };
 const ALLOWED_IN_EXCEPTION = names(`title eventLocation description eventStatus dtstart duration allDay
     eventTimezone eventEndTimezone originalInstanceTime`);
@@ -70,6 +72,7 @@ export class CalendarProvider {
         events: [],
         reminders: [],
         attendees: [],
+        extendedproperties: [],
         instances: [],
         window: null,
         lastId: 0,
@@ -87,6 +90,9 @@ export class CalendarProvider {
         if ('deleted' in row) row.deleted = '0';
         this.assign(row, { ...values, _id: values._id ?? ++this.data.lastId });
         this.data[table].push(row);
+        const event = table === 'attendees' && this.event(row.event_id);
+        if (event && row.attendeeEmail === this.calendar(event.calendar_id).ownerAccount)
+            event.selfAttendeeStatus = row.attendeeStatus;
         return row;
     }
 
@@ -181,12 +187,23 @@ export class CalendarProvider {
         );
     }
 
+    /** The organiser is the calendar's owner unless one was given, and is compared with regard to case. */
+    withCalendar(row) {
+        const { ownerAccount, account_name, calendar_access_level } = this.calendar(row.calendar_id);
+        const organizer = row.organizer ?? ownerAccount;
+        const isOrganizer = row.isOrganizer ?? (organizer === ownerAccount ? '1' : '0');
+        return { ...row, ownerAccount, account_name, calendar_access_level, organizer, isOrganizer };
+    }
+
+    /** What the calendar app shows for a row: the occurrence at the given time, or else its first. */
+    shownFor(path, begin) {
+        const row = this.event(path.split('/')[1]);
+        return { title: row.title, start: begin ?? Number(row.dtstart) };
+    }
+
     query({ path, columns, where, args }) {
         return this.rows(path, where, args).map((row) => {
-            const view =
-                path === 'events'
-                    ? { ...row, ownerAccount: this.calendar(row.calendar_id).ownerAccount }
-                    : row;
+            const view = path === 'events' ? this.withCalendar(row) : row;
             return columns.map((column) => cellOf(view, column));
         });
     }
@@ -194,6 +211,8 @@ export class CalendarProvider {
     insert(path, values) {
         const [table, masterId] = path.split('/');
         if (table === 'exception') return this.insertException(this.event(masterId), values);
+        if (table === 'extendedproperties')
+            throw new Error('Only sync adapters may write extended properties');
         if (table !== 'events') return this.event(values.event_id) ? this.add(table, values)._id : null;
         if (values._sync_id) throw new Error('Only sync adapters may write to _sync_id');
         const row = this.add('events', values);
@@ -229,7 +248,7 @@ export class CalendarProvider {
             original_sync_id: master._sync_id,
             originalAllDay: master.allDay,
         });
-        for (const table of ['reminders', 'attendees']) {
+        for (const table of ['reminders', 'attendees', 'extendedproperties']) {
             for (const related of this.data[table].filter(({ event_id }) => event_id === master._id)) {
                 this.add(table, { ...related, _id: null, event_id: row._id });
             }

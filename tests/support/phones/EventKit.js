@@ -13,10 +13,11 @@ const fromStored = (time, { allDay }) => (allDay ? here().fromWall(time) : time)
 
 function startsOf(item, to) {
     if (!item.rule) return [item.start];
-    const { frequency, interval, weekdays, monthDays, until, count } = item.rule;
+    const { frequency, interval, weekdays, monthDays, until, count, weekStart } = item.rule;
     const text = [
         `FREQ=${frequency.toUpperCase()};INTERVAL=${interval ?? 1}`,
         weekdays && `BYDAY=${weekdays.map(({ day, week }) => `${week || ''}${CODES[day - 1]}`)}`,
+        weekStart && `WKST=${CODES[weekStart - 1]}`,
         monthDays && `BYMONTHDAY=${monthDays}`,
         until && `UNTIL=${stamp(toStored(until, item))}`,
         count && `COUNT=${count}`,
@@ -53,12 +54,12 @@ class Occurrence {
         this.fields = { ...copyOf(own), start: fromStored(own.start, own), end: fromStored(own.end, own) };
     }
 
-    /** While an event is all-day, its dates are rounded to whole days. */
+    /** While an event is all-day, its dates are rounded to whole days and it has no zone. */
     set(changes) {
         const fields = Object.assign(this.fields, changes);
         if ('rule' in changes) this.ruleSet = true;
         if (!fields.allDay || fields.start === undefined || fields.end === undefined) return;
-        fields.zone = 'zone' in changes ? fields.zone : null;
+        fields.zone = null;
         fields.start = here().fromWall(floorDay(here().toWall(fields.start)));
         fields.end = here().fromWall(floorDay(here().toWall(fields.end)) + DAY - 1000);
     }
@@ -70,6 +71,9 @@ export class EventKit {
     generation = 0;
     /** Reports differ on whether an occurrence gets its own id when it is detached. */
     detachedKeepsId = true;
+
+    /** As it does on some invitations, without an error. */
+    ignoresDates = false;
 
     newId = () => `item-${++this.data.lastId}`;
     item = (id) => this.data.items.find((item) => item.id === id);
@@ -137,6 +141,7 @@ export class EventKit {
         const finish = (saved) => event.load(saved, saved.start);
 
         if (!item) return finish(this.put(stored));
+        if (this.ignoresDates) return void Object.assign(item, stored, { start: item.start, end: item.end });
         if (!item.rule) return finish(Object.assign(item, stored));
         if (event.ruleSet && !fields.rule) return finish(Object.assign(item, { rule: null, exceptions: {} }));
         if (!future) {

@@ -69,6 +69,10 @@ export class FakeAndroid extends FakePhone {
     bridge = {
         addListener: this.addListener,
         query: this.call('query', (request) => JSON.stringify(this.provider.query(JSON.parse(request)))),
+        view: this.call('open', (request) => {
+            const { path, begin } = JSON.parse(request);
+            this.opened.push(this.provider.shownFor(path, begin));
+        }),
         applyBatch: this.call('applyBatch', (operations) => {
             const ids = this.provider.applyBatch(JSON.parse(operations));
             this.notify();
@@ -88,6 +92,7 @@ export class FakeAndroid extends FakePhone {
             endDate: iso(+end),
             allDay: row.allDay === '1',
             status: ['tentative', 'confirmed', 'canceled'][row.eventStatus] ?? null,
+            timeZone: row.eventTimezone,
             originalId: row.original_id,
             recurrenceRule: libraryRuleOf(row.rrule),
             alarms: this.data.reminders
@@ -184,6 +189,5 @@ export class FakeAndroid extends FakePhone {
             const originalInstanceTime = parseDate(instanceStartDate);
             this.provider.insert(`exception/${id}`, { originalInstanceTime, eventStatus: '2' });
         }),
-        openEventInCalendarAsync: this.call('open', ({ id }) => this.opened.push(id)),
     };
 }

@@ -48,18 +48,19 @@ const dataOf = ({ fields, isDetached, occurrenceDate }) => ({
     endDate: iso(fields.end),
     allDay: fields.allDay,
     status: fields.status ?? 'none',
+    organizer: fields.organizer ?? null,
     originalStartDate: iso(occurrenceDate),
     isDetached,
 });
 
-/** In the library's own order, which sets the dates before the all-day flag. */
+/** In the library's own order, which sets the zone and the dates before the all-day flag. */
 function apply(event, details, cleared = []) {
     const set = (name, field, convert = (value) => value, clearable = true) => {
         if (clearable && cleared.includes(name)) event.set({ [field]: null });
         else if ((details[name] ?? null) !== null) event.set({ [field]: convert(details[name]) });
     };
     if (details.timeZone?.includes(' ')) throw coded('ERR_INVALID_TIME_ZONE');
-    const zone = details.timeZone ?? event.fields.zone;
+    set('timeZone', 'zone');
     set('alarms', 'alarms', (alarms) => alarms.map(alarmOf));
     set('recurrenceRule', 'rule', ruleOf);
     set('url', 'url');
@@ -70,13 +71,28 @@ function apply(event, details, cleared = []) {
     set('location', 'location');
     set('notes', 'notes');
     set('allDay', 'allDay', undefined, false);
-    if (!event.fields.allDay) event.set({ zone });
 }
 
 /** expo-calendar's Swift and the bridge, over EventKit. */
 export class FakeIos extends FakePhone {
     kit = new EventKit();
-    bridge = { addListener: this.addListener };
+    bridge = {
+        addListener: this.addListener,
+        describe: this.call('describe', (ids) => {
+            const items = new Map(this.data.items.map((item) => [item.id, item]));
+            const found = ids.map((id) => items.get(id) ?? this.kit.first(id)?.fields).filter(Boolean);
+            return Object.fromEntries(
+                found.map(({ id, zone, url, rule }) => [
+                    id,
+                    {
+                        ...(zone && { zone }),
+                        ...(url && { url }),
+                        ...(rule && { weekStart: String(rule.weekStart ?? 0) }),
+                    },
+                ]),
+            );
+        }),
+    };
     defaultId = null;
     legacyWasUsed = false;
 
@@ -105,6 +121,11 @@ export class FakeIos extends FakePhone {
                 this.save(event, future);
                 data = dataOf(event);
             }),
+            getAttendees: this.call('getAttendees', () =>
+                (event.fields.attendees ?? []).map((attendee) =>
+                    sharedObject('ExpoCalendarAttendee', () => attendee, {}),
+                ),
+            ),
             delete: this.call('delete', () => this.kit.remove(event, future)),
             // With a date it gives any event that starts then, whatever its id.
             getOccurrenceSync: ({ instanceStartDate, futureEvents }) =>
@@ -117,7 +138,8 @@ export class FakeIos extends FakePhone {
                 }),
             openInCalendar: this.call(
                 'open',
-                ({ allowsEditing }) => allowsEditing && this.opened.push(data.id),
+                ({ allowsEditing }) =>
+                    allowsEditing && this.opened.push({ title: data.title, start: event.fields.start }),
             ),
         });
     }

@@ -42,8 +42,10 @@ function matches(rule, first, day) {
     }
     if (rule.BYDAY) {
         const code = CODES[day.getUTCDay()];
+        const monthLength = new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + 1, 0)).getUTCDate();
+        const weeks = [Math.ceil(day.getUTCDate() / 7), -Math.ceil((monthLength - day.getUTCDate() + 1) / 7)];
         return rule.BYDAY.split(',').some((name) =>
-            [code, Math.ceil(day.getUTCDate() / 7) + code].includes(name),
+            [code, ...weeks.map((week) => week + code)].includes(name),
         );
     }
     if (rule.FREQ === 'WEEKLY') return day.getUTCDay() === first.getUTCDay();
@@ -57,6 +59,10 @@ export function expand(start, zoneName, ruleText, to) {
     const last = Math.min(to, rule.UNTIL ? timeOfStamp(rule.UNTIL, zoneName) : Infinity);
     const first = new Date(zone.toWall(Math.floor(start / 1000) * 1000));
     const starts = [Math.floor(start / 1000) * 1000];
+    if (rule.FREQ === 'MINUTELY') {
+        for (let time = starts[0] + 60_000; time <= last; time += 60_000) starts.push(time);
+        return starts;
+    }
     for (
         let wall = +first + DAY;
         wall <= last + DAY && starts.length < (rule.COUNT ?? Infinity);

@@ -32,6 +32,7 @@ export function setZone(name) {
 
 function storeOver(phone, kind) {
     if (kind === 'iOS') return createStore(createIosBackend(phone.bridge));
+    if (kind === 'iOS, no bridge') return createStore(createIosBackend(null));
     if (kind === 'Android, no bridge') return createStore(libraryOnlyBackend);
     return createStore(createAndroidBackend(phone.bridge));
 }
@@ -50,7 +51,7 @@ export const remind = (...minutes) => minutes.map((before) => ({ relativeOffsetM
 /** A store of the given kind on a fresh phone, with helpers that speak in local times of 2027: "05-18 18:00". */
 export function setUp(kind, { zoneName = 'Europe/Berlin', given = calendars, wrap = (store) => store } = {}) {
     setZone(zoneName);
-    const phone = kind === 'memory' ? null : kind === 'iOS' ? new FakeIos() : new FakeAndroid();
+    const phone = kind === 'memory' ? null : kind.startsWith('iOS') ? new FakeIos() : new FakeAndroid();
     device.phone = phone;
     Platform.OS = kind.startsWith('Android') ? 'android' : 'ios';
     given.forEach((calendar) => phone?.addCalendar(calendar));

@@ -1,5 +1,5 @@
 /** What expo-calendar's real JavaScript finds in place of its native modules: a way to the current fake phone. */
-const device = { phone: null, zoneName: 'UTC' };
+const device = { phone: null, zoneName: 'UTC', reads: 0 };
 
 const forward =
     (module, name) =>
@@ -20,7 +20,13 @@ const moduleOf = (module, names) => Object.fromEntries(names.map((name) => [name
 
 const next = {
     ExpoCalendar: sharedClass(['listEvents', 'createEvent']),
-    ExpoCalendarEvent: sharedClass(['update', 'delete', 'getOccurrenceSync', 'openInCalendar']),
+    ExpoCalendarEvent: sharedClass([
+        'update',
+        'delete',
+        'getOccurrenceSync',
+        'openInCalendar',
+        'getAttendees',
+    ]),
     ExpoCalendarAttendee: sharedClass([]),
     ExpoCalendarReminder: sharedClass([]),
     ...moduleOf('next', ['getCalendarPermissions', 'requestCalendarPermissions', 'getDefaultCalendarSync']),
@@ -32,13 +38,13 @@ const legacy = moduleOf('legacy', [
     'getEventByIdAsync',
     'saveEventAsync',
     'deleteEventAsync',
-    'openEventInCalendarAsync',
 ]);
 
-/** An object of one of the classes above. Its properties are read afresh each time, as native ones are. */
+/** An object of one of the classes above. Its properties are read afresh each time, as native ones are, and counted. */
 function sharedObject(className, read, native) {
     const object = Object.assign(new next[className](), { native });
-    for (const name of Object.keys(read())) Object.defineProperty(object, name, { get: () => read()[name] });
+    for (const name of Object.keys(read()))
+        Object.defineProperty(object, name, { get: () => (device.reads++, read()[name]) });
     return object;
 }
 

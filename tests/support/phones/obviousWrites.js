@@ -1,4 +1,5 @@
 import * as Calendar from 'expo-calendar/legacy';
+import { device } from './nativeModules';
 
 const instant = (date) => new Date(date).toISOString();
 
@@ -31,7 +32,7 @@ const optionsOf = (event, scope) =>
 export const withObviousWrites = (store) => ({
     ...store,
     async create({ calendarId, ...fields }) {
-        await Calendar.createEventAsync(calendarId, detailsOf(fields));
+        await Calendar.createEventAsync(calendarId, { ...detailsOf(fields), timeZone: device.zoneName });
         return { startDate: fields.startDate, allDay: fields.allDay };
     },
     async update(event, changes, scope) {

@@ -16,7 +16,7 @@ export function usableCalendars(all: AndroidCalendar[]): { calendars: CalendarRe
     return {
         calendars: shown.map(({ calendar, synced }) => ({
             ...calendar,
-            writable: calendar.writable && synced,
+            ...(!synced && { writable: false, syncOff: true }),
         })),
         preferredId: shown.find(({ calendar, synced, primary }) => calendar.writable && synced && primary)
             ?.calendar.id,

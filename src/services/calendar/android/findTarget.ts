@@ -1,14 +1,16 @@
-import { endsBefore } from '@/events/repeat/series';
 import { movedTo, type Span } from '@/events/repeat/span';
+import { originalStartOf } from '@/events/repeat/timingEdit';
 import type { Zone } from '@/events/time/zone';
-import type { EventRecord } from '@/types/Calendar';
+import type { Alarm, EventRecord } from '@/types/Calendar';
 import type { Refusals } from '@/types/CalendarStore';
 import { messages } from '../messages';
-import { untouchable, type Target } from '../store/CalendarBackend';
-import { refusalsOf, refuse, originalStartOf } from '../writeRules';
+import { noWrites, type Target, type Writes } from '../store/CalendarBackend';
+import { cutRefusal, invitationRefusals, refusalsOf, refuse } from '../writeRules';
 import { Batch } from './batch';
 import { hasInstance, occurrenceOf, readRows, type EventRow } from './eventRows';
-import { oneOf, type Operation, type Provider } from './provider';
+import { guestsOf } from './invitation';
+import { lostInCopy } from './links';
+import type { Operation, Provider } from './provider';
 import { timingValues } from './timing';
 import {
     deleteFollowing,
@@ -16,21 +18,27 @@ import {
     editFollowing,
     editSingle,
     editThis,
+    exceptionsOf,
     isCancelled,
     takesExceptions,
     type InSeries,
 } from './writes';
 
-/** Many calendars list their owner as an attendee of every event. */
-async function haveGuests(provider: Provider, rows: EventRow[]): Promise<boolean> {
-    const theirs = oneOf(
-        'event_id',
-        rows.map(({ id }) => id),
-    );
-    const attendees = await provider.query('attendees', ['attendeeEmail'], theirs);
-    const owner = rows[0].columns.ownerAccount?.toLowerCase();
-    return attendees.some(({ attendeeEmail }) => !owner || attendeeEmail?.toLowerCase() !== owner);
+/** What bars a write to any of the rows that make up an event. */
+interface Bars {
+    onlyReminders: boolean;
+    hasGuests: boolean;
+    /** Why a copy would lose something other than guests. */
+    lostInCopy: string | null;
 }
+
+const barsOf = async (provider: Provider, rows: EventRow[]): Promise<Bars> => ({
+    onlyReminders: rows.some(
+        ({ invitation, columns }) => invitation.fromOthers && columns.guestsCanModify !== '1',
+    ),
+    hasGuests: rows.some(({ details }) => details.organizer),
+    lostInCopy: await lostInCopy(provider, rows),
+});
 
 async function commit<Result>(provider: Provider, fill: (batch: Batch) => Result) {
     const batch = new Batch();
@@ -39,41 +47,53 @@ async function commit<Result>(provider: Provider, fill: (batch: Batch) => Result
     return { result, insertedIds: ids.filter((_, index) => batch.operations[index].path === 'events') };
 }
 
-function singleTarget(provider: Provider, row: EventRow, guests: boolean, zone: Zone): Target {
+const remindAll = (provider: Provider, rows: EventRow[]) => async (alarms: Alarm[]) =>
+    void (await commit(provider, (batch) => rows.forEach((row) => batch.update(row, { alarms }))));
+
+function singleWrites(provider: Provider, row: EventRow, bars: Bars, zone: Zone): Writes {
+    const { onlyReminders, hasGuests, lostInCopy: move } = bars;
+    const following = row.original === null ? null : messages.changedByItself;
     return {
-        record: occurrenceOf(row, row.timing.span, zone),
-        guests: async () => [],
-        refusals: refusalsOf(null, row.original === null ? null : messages.changedByItself),
-        async update(edit) {
-            if (guests && edit.details.calendarId) refuse(messages.guests);
-            return (await commit(provider, (batch) => editSingle(batch, row, edit, zone))).result;
-        },
+        refusals: onlyReminders ? invitationRefusals() : { ...refusalsOf(null, following), hasGuests, move },
+        update: async (edit) =>
+            (await commit(provider, (batch) => editSingle(batch, row, edit, zone))).result,
+        setReminders: remindAll(provider, [row]),
         delete: async () => void (await commit(provider, (batch) => batch.delete(row))),
     };
 }
 
-function seriesRefusals({ master, series, original, own }: InSeries, guests: boolean): Refusals {
+function seriesRefusals(at: InSeries, { onlyReminders, hasGuests, lostInCopy }: Bars, zone: Zone): Refusals {
+    const { master, series, exceptions, original, own } = at;
     const custom = master.recurrence?.foreign === '' ? messages.customRepeat : null;
     const byExdate = takesExceptions(master) ? null : custom;
-    // Other apps leave exceptions behind when they end a series. A cut there would lengthen it.
-    const uncuttable = custom ?? (own && endsBefore(series, original) ? messages.changedByItself : null);
-    const copyDropsGuests = guests ? messages.guests : null;
+    if (onlyReminders) return invitationRefusals(byExdate);
+
+    const fromFirst = original <= series.first.start;
+    // Such a row matches no occurrence, and would go with its series.
+    const stray = fromFirst && exceptions.some((row) => Number(row.original) < original && !isCancelled(row));
+    const uncuttable =
+        custom ??
+        (own && cutRefusal(series, original, own.timing.span, zone)) ??
+        (stray ? messages.strayBefore : null);
+    const guests = hasGuests ? messages.guests : null;
+    const staysInPlace = fromFirst && exceptions.length === 0;
     return {
+        ...refusalsOf(byExdate, uncuttable),
         edit: {
-            this: own || takesExceptions(master) ? null : (custom ?? copyDropsGuests),
-            following: uncuttable ?? copyDropsGuests,
+            this: own || takesExceptions(master) ? null : (custom ?? guests ?? lostInCopy),
+            following: uncuttable ?? guests ?? (staysInPlace ? null : lostInCopy),
         },
-        delete: { this: byExdate, following: uncuttable },
+        hasGuests,
+        repeat: {
+            first: series.first,
+            rule: series.rule,
+            zoneName: master.timing.zoneName,
+            exceptions: exceptionsOf(at),
+        },
     };
 }
 
-function seriesTarget(
-    provider: Provider,
-    at: InSeries,
-    record: EventRecord,
-    guests: boolean,
-    zone: Zone,
-): Target {
+function seriesWrites(provider: Provider, at: InSeries, zone: Zone): Pick<Writes, 'update' | 'delete'> {
     const { master, own, original } = at;
 
     /** Not every provider honours an EXDATE. If the occurrence is still there, the write is taken back. */
@@ -94,9 +114,6 @@ function seriesTarget(
     }
 
     return {
-        record,
-        guests: async () => [],
-        refusals: seriesRefusals(at, guests),
         async update(edit, scope): Promise<Span> {
             if (scope === 'this')
                 return commitThis(messages.notSaved, (batch) => editThis(batch, at, edit, zone));
@@ -110,25 +127,33 @@ function seriesTarget(
 }
 
 export async function findTarget(provider: Provider, event: EventRecord, zone: Zone): Promise<Target | null> {
-    const rows = await readRows(provider, '(_id = ? OR original_id = ?)', [event.id, event.id]);
-    if (rows.length === 0) return null;
+    const readers = await readRows(provider, '(_id = ? OR original_id = ?)', [event.id, event.id]);
+    const rows = [...readers.values()].map((read) => read());
     const original = originalStartOf(event);
     const master = rows.find(({ id }) => id === event.id);
     const exceptions = rows.filter((row) => row !== master && row.original !== null);
     const own = exceptions.find((row) => row.original === original && !isCancelled(row));
-    const guests = await haveGuests(provider, rows);
+    // An exception can outlive its series. It then stands alone.
+    const row = master?.recurrence ? (own ?? master) : event.originalStart ? own : master;
+    if (!row || (row.recurrence && !(await hasInstance(provider, row, original)))) return null;
 
-    if (!master?.recurrence) {
-        // An exception can outlive its series. It then stands alone.
-        const row = event.originalStart ? own : master;
-        return row ? singleTarget(provider, row, guests, zone) : null;
-    }
-    if (!own && !(await hasInstance(provider, master, original))) return null;
-    const record = own
-        ? occurrenceOf(own, own.timing.span, zone)
-        : occurrenceOf(master, movedTo(master.timing.span, original), zone);
+    const span = row.recurrence ? movedTo(row.timing.span, original) : row.timing.span;
+    const reads = {
+        record: occurrenceOf(row, span, zone),
+        guests: async () => (row.details.organizer ? guestsOf(row.attendees, row.columns) : []),
+        open: () => provider.view(row.id, span),
+    };
+    const shown = rows.filter((other) => other === master || !isCancelled(other));
+    const bars = await barsOf(provider, shown);
+    if (!master?.recurrence) return { ...reads, ...singleWrites(provider, row, bars, zone) };
     const { series } = master;
     // The provider makes no exception to a series that has only a list of dates.
-    if (!series) return untouchable(record, messages.customRepeat);
-    return seriesTarget(provider, { master, series, exceptions, original, own }, record, guests, zone);
+    if (!series) return { ...reads, ...noWrites(messages.customRepeat) };
+    const at = { master, series, exceptions, original, own };
+    return {
+        ...reads,
+        ...seriesWrites(provider, at, zone),
+        refusals: seriesRefusals(at, bars, zone),
+        setReminders: remindAll(provider, shown),
+    };
 }

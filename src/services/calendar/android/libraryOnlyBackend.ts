@@ -6,35 +6,42 @@ import {
     getCalendars,
     listEvents,
 } from 'expo-calendar';
-import { openEventInCalendarAsync } from 'expo-calendar/legacy';
+import { Linking } from 'react-native';
 import { unreadableRule } from '@/events/repeat/rule';
-import { spanOf } from '@/events/repeat/span';
+import { startOf } from '@/events/time/occurrence';
+import type { Zone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
 import { messages } from '../messages';
 import { recordOf } from '../records';
-import { untouchable, type CalendarBackend } from '../store/CalendarBackend';
+import { noWrites, type CalendarBackend, type Listed } from '../store/CalendarBackend';
 import { calendarRefOf, detailsOf, phoneAccess, timeOf } from '../system/library';
+import { groupInSlices, listedOf } from '../system/slices';
 import { refuse } from '../writeRules';
 import { usableCalendars } from './calendars';
+import { withLinkInNotes } from './links';
 import { alarmOfReminder, remindersOf } from './reminders';
 
-async function list(calendarId: string, { start, end }: TimeRange): Promise<EventRecord[]> {
+function occurrenceOf(event: ExpoCalendarEvent): EventRecord {
+    const alarms = event.alarms.map(({ relativeOffset = 0 }) => alarmOfReminder(-relativeOffset));
+    const span = { start: timeOf(event.startDate), end: timeOf(event.endDate), allDay: event.allDay };
+    // The library drops a rule's weekdays without a trace, so no rule that it gives can be trusted.
+    const recurrence = event.recurrenceRule ? unreadableRule : null;
+    const recurring = Boolean(recurrence ?? event.originalId);
+    const details = { ...detailsOf(event, alarms), timeZone: event.timeZone || undefined };
+    return recordOf(event.id, details, span, { recurrence, recurring });
+}
+
+async function list(calendarIds: string[], range: TimeRange, zone: Zone): Promise<Listed> {
     // Not calendar.listEvents, which reports no reminders.
-    const events = await listEvents([calendarId], new Date(start - DAY), new Date(end + DAY));
-    return events.map((event) => {
-        const alarms = event.alarms.map(({ relativeOffset = 0 }) => alarmOfReminder(-relativeOffset));
-        const span = { start: timeOf(event.startDate), end: timeOf(event.endDate), allDay: event.allDay };
-        // The library drops a rule's weekdays without a trace, so no rule that it gives can be trusted.
-        const recurrence = event.recurrenceRule ? unreadableRule : null;
-        const recurring = Boolean(recurrence ?? event.originalId);
-        return recordOf(event.id, detailsOf(event, calendarId, alarms), span, { recurrence, recurring });
-    });
+    const events = await listEvents(calendarIds, new Date(range.start - DAY), new Date(range.end + DAY));
+    return listedOf(await groupInSlices(events, ({ id }) => id), () => occurrenceOf, range, zone);
 }
 
 /** Android in a build without the bridge. The library's updates and deletes can wipe a series, so there are none. */
 export const libraryOnlyBackend: CalendarBackend = {
     ...phoneAccess(null),
+    keepsWeekStart: true,
     calendars: async () =>
         usableCalendars(
             (await getCalendars(EntityTypes.EVENT)).map((calendar) => ({
@@ -45,10 +52,13 @@ export const libraryOnlyBackend: CalendarBackend = {
             })),
         ),
     list,
-    async find(event) {
-        const nearby = await list(event.calendarId, spanOf(event));
-        const record = nearby.find(({ id, startDate }) => id === event.id && startDate === event.startDate);
-        return record ? untouchable(record, messages.noBridge) : null;
+    async find(event, zone) {
+        const start = startOf(event, zone);
+        const { events } = await list([event.calendarId], { start, end: start + 1 }, zone);
+        const record = events.find(({ id, startDate }) => id === event.id && startDate === event.startDate);
+        // By its id, the calendar app would show the first occurrence of a series.
+        const open = () => Linking.openURL(`content://com.android.calendar/time/${start}`);
+        return record ? { record, guests: async () => [], open, ...noWrites(messages.noBridge) } : null;
     },
     async create({ details, span, series }, zone) {
         if (series) refuse(messages.noBridge);
@@ -57,7 +67,7 @@ export const libraryOnlyBackend: CalendarBackend = {
         await calendar.createEvent({
             title: details.title,
             location: details.location,
-            notes: details.notes ?? undefined,
+            notes: withLinkInNotes(details).notes ?? undefined,
             startDate: new Date(span.start),
             endDate: new Date(span.end),
             allDay: span.allDay,
@@ -70,9 +80,4 @@ export const libraryOnlyBackend: CalendarBackend = {
         });
     },
     discard: async ({ id }) => (await ExpoCalendarEvent.get(id)).delete(),
-    // The object API would first parse the rule, and throws on some.
-    viewer:
-        async ({ id }) =>
-        () =>
-            openEventInCalendarAsync({ id }),
 };

@@ -1,4 +1,6 @@
-import type { Bridge } from '../system/bridge';
+import type { TimeRange } from '@/types/Calendar';
+import type { AndroidBridge } from '../system/bridge';
+import { mapInSlices, ROWS_IN_SLICE } from '../system/slices';
 
 /** The provider converts text to each column's own type. */
 export type Values = Record<string, string | null>;
@@ -28,19 +30,23 @@ export interface Provider {
     ): Promise<Row<Column>[]>;
     /** All or nothing. Gives the id that each operation inserted, if it did. */
     apply(operations: Operation[]): Promise<(string | null)[]>;
+    /** Opens the calendar app on one occurrence of a row. */
+    view(rowId: string, occurrence: TimeRange): Promise<void>;
 }
 
-export function providerOver(bridge: Bridge): Provider {
+export function providerOver(bridge: AndroidBridge): Provider {
     return {
         async query(path, columns, where, args = []) {
             const answer = await bridge.query(JSON.stringify({ path, columns, where, args }));
-            return (JSON.parse(answer) as (string | null)[][]).map((cells) => {
+            return mapInSlices(JSON.parse(answer) as (string | null)[][], ROWS_IN_SLICE, (cells) => {
                 const row = {} as Row<(typeof columns)[number]>;
                 columns.forEach((column, index) => (row[column] = cells[index]));
                 return row;
             });
         },
         apply: async (operations) => JSON.parse(await bridge.applyBatch(JSON.stringify(operations))),
+        view: (rowId, { start, end }) =>
+            bridge.view(JSON.stringify({ path: `events/${rowId}`, begin: start, end })),
     };
 }
 

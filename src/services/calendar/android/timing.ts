@@ -1,7 +1,6 @@
 import { stampOf, timeOfStamp } from '@/events/repeat/ruleParts';
-import { utc, type Span } from '@/events/repeat/span';
+import { clockNamed, utc, type Span } from '@/events/repeat/span';
 import { DAY, HOUR, MINUTE } from '@/Limits';
-import { clockNamed } from '../zones';
 import type { Values } from './provider';
 
 /** When an event row happens. */

@@ -1,10 +1,10 @@
 import { beginSeries } from '@/events/repeat/begin';
-import { ruleBefore, type Series } from '@/events/repeat/series';
-import type { Span } from '@/events/repeat/span';
-import { split } from '@/events/repeat/split';
+import { ruleBefore, startsAmong, type Series } from '@/events/repeat/series';
+import { clockNamed, sameSpan, type Span } from '@/events/repeat/span';
+import { split, type Carried, type Exception } from '@/events/repeat/split';
+import { changesTiming } from '@/events/repeat/timingEdit';
 import type { Zone } from '@/events/time/zone';
-import { changesTiming, type Edit } from '../writeRules';
-import { clockNamed } from '../zones';
+import { sharedChanges, type Edit } from '../writeRules';
 import { zoneAfter, type Batch } from './batch';
 import { STATUS_CANCELLED, type EventRow } from './eventRows';
 import type { Timing } from './timing';
@@ -82,6 +82,14 @@ export function deleteThis(batch: Batch, at: InSeries): void {
     }
 }
 
+/** An EXDATE and a row may stand for the same start. A row that is shown comes last, and so wins. */
+export function exceptionsOf({ master, exceptions }: InSeries): Exception[] {
+    const spans = new Map<number, Span | null>(master.timing.skipped.map((original) => [original, null]));
+    for (const row of exceptions) if (isCancelled(row)) spans.set(Number(row.original), null);
+    for (const row of exceptions) if (!isCancelled(row)) spans.set(Number(row.original), row.timing.span);
+    return [...spans].map(([original, span]) => ({ original, span }));
+}
+
 const exceptionsFrom = ({ exceptions, original }: InSeries) =>
     exceptions.filter((row) => Number(row.original) >= original);
 
@@ -91,6 +99,21 @@ export function deleteFollowing(batch: Batch, at: InSeries): void {
     (rule ? exceptionsFrom(at) : at.exceptions).forEach((row) => batch.delete(row));
     if (rule) batch.update(master, {}, { ...master.timing, rule });
     else batch.delete(master);
+}
+
+/** Whether each exception row would stand for the same occurrence in the tail as now, or again for none. */
+function rowsStillFit(
+    { series, exceptions }: InSeries,
+    tail: Series,
+    carried: Map<number, Carried>,
+): boolean {
+    const originals = exceptions.map((row) => Number(row.original));
+    const taken = startsAmong(tail, originals);
+    const sameKind = tail.first.allDay === series.first.allDay;
+    return originals.every(
+        (original) =>
+            sameKind && carried.get(original)?.start === (taken.has(original) ? original : undefined),
+    );
 }
 
 export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone): Span {
@@ -108,36 +131,34 @@ export function editFollowing(batch: Batch, at: InSeries, edit: Edit, zone: Zone
     }
 
     const series = { ...at.series, zone: clockNamed(zoneAfter(master, zone.name)) };
-    const later = exceptionsFrom(at);
-    const laterOriginals = later.map((row) => Number(row.original));
-    const laterSkipped = master.timing.skipped.filter((start) => start > cut);
-    const originals = [...laterSkipped, ...laterOriginals];
-    const { tail, apart, carried } = split(
+    const { tail, apart, exceptions, saved } = split(
         series,
         { ...edit, rule: edit.rule, cut, userZone: zone },
-        originals,
+        exceptionsOf(at),
     );
-    const inTail = (starts: number[]) => starts.flatMap((start) => carried.get(start) ?? []);
-    const exceptionsStillFit =
-        laterOriginals.every((start) => carried.get(start) === start) &&
-        (later.length === 0 || tail.first.allDay === series.first.allDay);
+    const carried = new Map(exceptions.map((exception) => [exception.original, exception]));
+    const inTail = (originals: number[]) =>
+        originals.flatMap((original) => carried.get(original)?.start ?? []);
+    const changed = exceptionsFrom(at)
+        .filter((row) => !isCancelled(row))
+        .map((row) => ({
+            row,
+            details: row === own ? edit.details : sharedChanges(edit.details, master.details, row.details),
+            timing: once(row, carried.get(Number(row.original))?.span ?? row.timing.span, zone),
+        }));
 
-    if (fromFirst && exceptionsStillFit) {
-        batch.update(
-            master,
-            edit.details,
-            changesTiming(edit) ? timingOf(tail, inTail(laterSkipped)) : undefined,
-        );
-        if (own) editSingle(batch, own, { ...edit, rule: undefined }, zone);
+    if (fromFirst && rowsStillFit(at, tail, carried)) {
+        const timing = timingOf(tail, inTail(master.timing.skipped));
+        batch.update(master, edit.details, changesTiming(edit) ? timing : undefined);
+        for (const { row, details, timing } of changed) {
+            batch.update(row, details, sameSpan(timing.span, row.timing.span) ? undefined : timing);
+        }
     } else {
         // A new series has no sync id yet, so its changed occurrences become events of their own.
-        batch.insertCopy(master, edit.details, timingOf(tail, inTail(originals)));
-        if (apart && !own) batch.insertCopy(master, edit.details, once(master, apart, zone));
-        for (const row of later.filter((row) => !isCancelled(row))) {
-            if (row === own) batch.insertCopy(row, edit.details, once(row, edit.to, zone));
-            else batch.insertCopy(row, {}, once(row, row.timing.span, zone));
-        }
+        batch.insertCopy(master, edit.details, timingOf(tail, inTail([...carried.keys()])));
+        if (apart) batch.insertCopy(master, edit.details, once(master, apart, zone));
+        for (const { row, details, timing } of changed) batch.insertCopy(row, details, timing);
         deleteFollowing(batch, at);
     }
-    return own ? edit.to : (apart ?? tail.first);
+    return saved;
 }

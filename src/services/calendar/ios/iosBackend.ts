@@ -1,15 +1,30 @@
 import { EntityTypes, ExpoCalendar, getCalendars, getDefaultCalendarSync } from 'expo-calendar';
-import { UserError } from '@/events/UserError';
+import { skippedBy } from '@/events/repeat/series';
+import { spanOf } from '@/events/repeat/span';
+import type { Refusals } from '@/types/CalendarStore';
 import { messages } from '../messages';
 import type { CalendarBackend } from '../store/CalendarBackend';
-import type { Bridge } from '../system/bridge';
+import type { IosBridge } from '../system/bridge';
 import { calendarRefOf, phoneAccess } from '../system/library';
-import { refusalsOf } from '../writeRules';
+import { invitationRefusals, refusalsOf } from '../writeRules';
 import { libraryAlarmsOf } from './alarms';
-import { libraryDatesOf, listLibraryEvents, occurrenceOf } from './events';
-import { findOccurrence } from './findOccurrence';
+import { libraryDatesOf } from './events';
+import { findOccurrence, startOfSeries, type Found } from './findOccurrence';
+import { guestsOf } from './guests';
+import { list } from './listing';
 import { libraryRuleOf } from './rules';
-import { followingRefusal, update, withFollowing } from './update';
+import { setAlarms, update, withFollowing } from './update';
+
+function ownRefusals({ record, series, described }: Found): Refusals {
+    const refusals = refusalsOf(null, record.originalStart ? messages.changedByItself : null);
+    refusals.hasGuests = Boolean(record.organizer);
+    if (!series) return refusals;
+    // EventKit would start the new series at this occurrence's clock time, an hour late.
+    if (skippedBy(series, spanOf(record).start)) refusals.edit.following = messages.skippedHour;
+    if (!described && !record.allDay) refusals.edit.following = messages.zoneUnknown;
+    const { first, rule, zone } = series;
+    return { ...refusals, repeat: { first, rule, zoneName: zone.name, exceptions: [] } };
+}
 
 function preferredId(): string | undefined {
     try {
@@ -20,25 +35,28 @@ function preferredId(): string | undefined {
     }
 }
 
-export const createIosBackend = (bridge: Bridge | null): CalendarBackend => ({
+export const createIosBackend = (bridge: IosBridge | null): CalendarBackend => ({
     ...phoneAccess(bridge),
     // Without the entity type, the library would also demand access to Reminders.
     calendars: async () => ({
         calendars: (await getCalendars(EntityTypes.EVENT)).map(calendarRefOf),
         preferredId: preferredId(),
     }),
-    list: async (calendarId, range, zone) =>
-        (await listLibraryEvents(calendarId, range)).map((event) => occurrenceOf(event, calendarId, zone)),
+    keepsWeekStart: false,
+    list: (calendarIds, range, zone) => list(bridge, calendarIds, range, zone),
     async find(event, zone) {
-        const found = await findOccurrence(event, zone);
+        const found = await findOccurrence(bridge, event, zone);
         if (!found) return null;
         const { handle, record } = found;
-        const refusals = refusalsOf(null, record.originalStart ? messages.changedByItself : null);
-        refusals.edit.following ??= await followingRefusal(found, zone);
+        const invited = record.organizer?.isMe === false;
+        const first = invited ? await startOfSeries(found) : null;
+        const unreachable = record.recurring && !first ? messages.invitationReminders : null;
         return {
             record,
-            refusals,
-            guests: async () => [],
+            refusals: invited ? invitationRefusals(null, unreachable) : ownRefusals(found),
+            guests: () => guestsOf(handle),
+            open: () => handle.openInCalendar({ allowsEditing: true }),
+            setReminders: (alarms) => setAlarms(first ? withFollowing(first) : handle, alarms),
             update: (edit, scope) => update(found, edit, scope, zone),
             delete: (scope) =>
                 (record.recurring && scope === 'following' ? withFollowing(handle) : handle).delete(),
@@ -53,13 +71,9 @@ export const createIosBackend = (bridge: Bridge | null): CalendarBackend => ({
             ...libraryDatesOf(span, zone),
             ...(details.location && { location: details.location }),
             ...(details.notes && { notes: details.notes }),
+            ...(details.url && { url: details.url }),
             ...(!span.allDay && { timeZone: zone.name }),
             ...(series && { recurrenceRule: libraryRuleOf(series) }),
         });
-    },
-    async viewer(event, zone) {
-        const found = await findOccurrence(event, zone);
-        if (!found) throw new UserError(messages.gone);
-        return () => found.handle.openInCalendar({ allowsEditing: true });
     },
 });

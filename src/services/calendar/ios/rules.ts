@@ -1,16 +1,20 @@
 import type { Frequency, RecurrenceRule as LibraryRule } from 'expo-calendar';
-import { weekdayOfDay } from '@/events/repeat/begin';
-import { dayOf, ruleOf, WEEKDAY_CODES } from '@/events/repeat/rule';
+import { MONDAY, ruleOf, WEEKDAY_CODES, weekStartOf, weekStartText } from '@/events/repeat/rule';
 import { partsOf, stampOf, textOf, untilOf } from '@/events/repeat/ruleParts';
 import type { Series } from '@/events/repeat/series';
-import type { Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
-import type { RecurrenceRule } from '@/types/Calendar';
+import { messages } from '../messages';
 import { timeOf } from '../system/library';
+import { refuse } from '../writeRules';
 
 const listOf = (values: (number | string)[] | undefined) => values?.join(',') || undefined;
 
-export function ruleTextOfLibrary(rule: LibraryRule, allDay: boolean, zone: Zone): string {
+export function ruleTextOfLibrary(
+    rule: LibraryRule,
+    allDay: boolean,
+    zone: Zone,
+    weekStart = MONDAY,
+): string {
     const until = rule.endDate ? timeOf(rule.endDate) : null;
     return textOf({
         FREQ: rule.frequency.toUpperCase(),
@@ -22,26 +26,20 @@ export function ruleTextOfLibrary(rule: LibraryRule, allDay: boolean, zone: Zone
         BYMONTHDAY: listOf(rule.daysOfTheMonth),
         BYYEARDAY: listOf(rule.daysOfTheYear),
         BYSETPOS: listOf(rule.setPositions),
+        WKST: weekStart === MONDAY ? undefined : WEEKDAY_CODES[weekStart],
         UNTIL: until === null ? undefined : stampOf(allDay ? zone.toWall(until) : until, allDay),
         COUNT: rule.occurrence ? String(rule.occurrence) : undefined,
     });
-}
-
-/**
- * The library does not tell an event's zone. An occurrence that is on none of its rule's weekdays shows that the
- * series is kept where the date differs, and weekdays chosen here would be a day off there.
- */
-export function recurrenceOf(span: Span, rule: string, zone: Zone): RecurrenceRule {
-    const recurrence = ruleOf({ first: span, rule, zone });
-    const fits = recurrence.daysOfWeek?.includes(weekdayOfDay(dayOf(span, zone))) ?? true;
-    return fits ? recurrence : { ...recurrence, foreign: rule };
 }
 
 /** expo-calendar 57.0.7 reads weekdays from Sunday = 1, as its types say, but writes them from Monday = 1. */
 const writtenWeekday = (day: number) => ((day + 6) % 7) + 1;
 
 export function libraryRuleOf(series: Series): LibraryRule {
-    const { frequency, interval, daysOfWeek, occurrence } = ruleOf(series);
+    const rule = ruleOf(series);
+    const { frequency, interval, daysOfWeek, occurrence } = rule;
+    // EventKit begins the weeks of any rule that it is given on Monday.
+    if (weekStartText({ ...rule, weekStart: weekStartOf(series.rule) })) refuse(messages.weekStart);
     const until = untilOf(partsOf(series.rule), series.zone);
     return {
         frequency: frequency as Frequency,

@@ -1,22 +1,22 @@
 import type { ExpoCalendarEvent, ModifiableEventProperties } from 'expo-calendar';
 import { beginSeries } from '@/events/repeat/begin';
-import { dayOf, ruleOf, shiftedRule, weekdaysText } from '@/events/repeat/rule';
+import { ruleOf } from '@/events/repeat/rule';
 import { withParts } from '@/events/repeat/ruleParts';
-import { ruleFrom, skippedBy, type Series } from '@/events/repeat/series';
-import { movedTo, sameSpan, spanOf, type Span } from '@/events/repeat/span';
-import { CUSTOM_REPEAT_MOVED, tailOf } from '@/events/repeat/split';
+import { ruleFrom, type Series } from '@/events/repeat/series';
+import { clockNamed, sameSpan, type Span } from '@/events/repeat/span';
+import { tailOf } from '@/events/repeat/split';
+import { changesTiming } from '@/events/repeat/timingEdit';
 import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
-import { DAY } from '@/Limits';
+import type { Alarm } from '@/types/Calendar';
 import type { Scope } from '@/types/CalendarStore';
 import { messages } from '../messages';
 import { timeOf } from '../system/library';
 import { refuse, type Edit } from '../writeRules';
 import { libraryAlarmsOf } from './alarms';
-import { libraryDatesOf, spanOfLibrary } from './events';
+import { libraryDatesOf, listLibraryEvents, spanOfLibrary } from './events';
 import { firstOccurrence, type Found } from './findOccurrence';
-import { libraryRuleOf, ruleTextOfLibrary } from './rules';
-import { allOnRule, weekdaysAfter } from './weekdays';
+import { libraryRuleOf } from './rules';
 
 /** The native side also takes a calendarId, and null to clear the notes. */
 type Changes = Partial<Omit<ModifiableEventProperties, 'notes'>> & {
@@ -31,17 +31,8 @@ const send = (handle: ExpoCalendarEvent, changes: Changes) =>
 export const withFollowing = (handle: ExpoCalendarEvent): ExpoCalendarEvent =>
     handle.getOccurrenceSync({ futureEvents: true });
 
-/** Why "This and following" cannot be edited from this occurrence, if it cannot. */
-export async function followingRefusal({ handle, record, first }: Found, zone: Zone): Promise<string | null> {
-    const { recurrence } = record;
-    if (!recurrence) return null;
-    const span = spanOf(record);
-    // EventKit would start the new series at this occurrence's clock time, an hour late.
-    if (skippedBy({ first, zone }, span.start)) return messages.skippedHour;
-    return allOnRule(await weekdaysAfter(handle, recurrence, span, zone), recurrence)
-        ? null
-        : messages.otherZone;
-}
+export const setAlarms = (handle: ExpoCalendarEvent, alarms: Alarm[]): Promise<void> =>
+    send(handle, { alarms: libraryAlarmsOf(alarms, handle.alarms ?? []) });
 
 interface Retimed {
     series: Series;
@@ -50,45 +41,36 @@ interface Retimed {
 }
 
 /** The series from the edited occurrence on, or null if the edit gives it no new timing. */
-function retimed({ handle, record, first }: Found, edit: Edit, zone: Zone): Retimed | null {
-    if (edit.rule) return { series: beginSeries(edit.to, edit.rule, zone), needsRule: true };
-    const stored = handle.recurrenceRule;
-    if (edit.rule === null || !stored || sameSpan(edit.from, edit.to)) return null;
+function retimed({ record, series }: Found, edit: Edit, userZone: Zone): Retimed | null {
+    const { from, to, rule } = edit;
+    if (rule === null || !changesTiming(edit)) return null;
+    if (!series) {
+        const zone = record.timeZone ? clockNamed(record.timeZone) : userZone;
+        return rule ? { series: beginSeries(to, rule, userZone, zone), needsRule: true } : null;
+    }
+    const tail = tailOf(series, { cut: from.start, from, to, rule, userZone });
+    if (rule) return { series: tail, needsRule: true };
 
-    const { from, to } = edit;
-    const foreign = record.recurrence?.foreign !== undefined;
-    if (foreign && dayOf(from, zone) !== dayOf(to, zone)) refuse(CUSTOM_REPEAT_MOVED);
-    const series = {
-        first: movedTo(from, first.start),
-        rule: ruleTextOfLibrary(stored, from.allDay, zone),
-        zone,
-    };
-    // Counted to half a day before, as the series may keep its clock time in another zone than this one.
-    const rest = { ...series, first: to, rule: ruleFrom(series, from.start - DAY / 2) };
-    const tail = tailOf({ ...rest, first: from }, { cut: from.start, from, to, userZone: zone });
+    const rest = { ...series, first: to, rule: ruleFrom(series, from.start) };
     const pattern = ({ rule }: Series) => withParts(rule, { UNTIL: undefined });
-    const sameEnd =
-        !stored.endDate || (from.allDay === to.allDay && ruleOf(rest).endDate === ruleOf(tail).endDate);
+    const { endDate, foreign } = ruleOf(tail);
+    const sameEnd = !endDate || (from.allDay === to.allDay && ruleOf(rest).endDate === endDate);
     const needsRule = pattern(rest) !== pattern(tail) || !sameEnd;
-    if (foreign && needsRule) refuse(CUSTOM_REPEAT_MOVED);
-    return foreign ? null : { series: tail, needsRule };
+    if (needsRule && foreign !== undefined) refuse(messages.customRepeat);
+    return { series: tail, needsRule };
 }
 
-/** If the weekdays came out a day off, names them as they fall where the series is kept. */
-async function alignWeekdays(handle: ExpoCalendarEvent, series: Series, zone: Zone): Promise<void> {
-    const wanted = ruleOf(series);
-    const look = () => weekdaysAfter(handle, wanted, series.first, zone);
-    const seen = await look();
-    if (allOnRule(seen, wanted)) return;
-    // A short series can look both a day early and a day late.
-    for (const ahead of [1, -1].filter((days) => allOnRule(seen, shiftedRule(wanted, days)))) {
-        const BYDAY = weekdaysText(shiftedRule(wanted, -ahead).daysOfWeek ?? []);
-        await send(handle, {
-            recurrenceRule: libraryRuleOf({ ...series, rule: withParts(series.rule, { BYDAY }) }),
-        });
-        if (allOnRule(await look(), wanted)) return;
-    }
-    refuse(messages.partlySaved);
+/** EventKit can ignore new dates without an error. The saved object shows them anyway, so the event is listed anew. */
+async function isStoredAt(
+    { id, calendarId, title }: ExpoCalendarEvent,
+    span: Span,
+    zone: Zone,
+): Promise<boolean> {
+    const start = timeOf(libraryDatesOf(span, zone).startDate);
+    const there = await listLibraryEvents(calendarId, { start, end: start });
+    return there.some(
+        (other) => (other.id === id || other.title === title) && sameSpan(spanOfLibrary(other, zone), span),
+    );
 }
 
 /** Clearing a rule leaves only the first occurrence of the whole series, so this must be that one. */
@@ -99,7 +81,7 @@ async function clearRule(handle: ExpoCalendarEvent, span: Span, zone: Zone): Pro
 }
 
 export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone): Promise<Span> {
-    const { record } = found;
+    const { record, described } = found;
     const wholeRest = record.recurring ? scope === 'following' : Boolean(edit.rule);
     const rest = wholeRest ? retimed(found, edit, zone) : null;
     const span = rest?.series.first ?? edit.to;
@@ -114,7 +96,8 @@ export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone)
         ...(alarms && { alarms: libraryAlarmsOf(alarms, handle.alarms ?? []) }),
         ...(!sameSpan(span, edit.from) && dates),
         ...(allDayChanged && { allDay: span.allDay }),
-        ...(allDayChanged && !span.allDay && { timeZone: zone.name }),
+        // Without the bridge its zone is unknown, and a new rule's weekdays must count in the user's.
+        ...(rest && !described && !span.allDay && { timeZone: zone.name }),
         ...(rest?.needsRule && { recurrenceRule: libraryRuleOf(rest.series) }),
         // A rule that ends at once makes EventKit split this occurrence off with its guests, link and zone.
         ...(edit.rule === null &&
@@ -127,12 +110,14 @@ export async function update(found: Found, edit: Edit, scope: Scope, zone: Zone)
     });
 
     try {
-        // The library sets the dates before the all-day flag, so EventKit may have rounded them to whole days.
-        if (allDayChanged && !sameSpan(spanOfLibrary(handle, zone), span)) await send(handle, dates);
+        // The library sets the zone and the dates before the flag, while an all-day event takes neither.
+        if (allDayChanged && !span.allDay) await send(handle, { ...dates, timeZone: zone.name });
+        else if (allDayChanged && !sameSpan(spanOfLibrary(handle, zone), span)) await send(handle, dates);
         if (edit.rule === null) await clearRule(handle, span, zone);
-        if (rest) await alignWeekdays(handle, rest.series, zone);
     } catch (cause) {
         throw new UserError(messages.partlySaved, { cause });
     }
+    const moved = !sameSpan(span, edit.from);
+    if (moved && !(await isStoredAt(handle, span, zone).catch(() => true))) refuse(messages.datesNotSaved);
     return span;
 }

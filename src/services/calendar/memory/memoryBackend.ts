@@ -1,18 +1,22 @@
-import { startsAt } from '@/events/repeat/series';
+import { startsAt, type Series } from '@/events/repeat/series';
+import { isReadable } from '@/events/repeat/span';
+import { originalStartOf } from '@/events/repeat/timingEdit';
 import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
 import type { CalendarRef, EventRecord } from '@/types/Calendar';
-import type { Permission } from '@/types/CalendarStore';
+import type { Permission, Refusals } from '@/types/CalendarStore';
 import { messages } from '../messages';
 import type { CalendarBackend, Target } from '../store/CalendarBackend';
-import { originalStartOf, refusalsOf, refuse } from '../writeRules';
+import { cutRefusal, invitationRefusals, refusalsOf, refuse } from '../writeRules';
 import { occurrenceAt, occurrencesIn, seriesOf, singleRecordOf, type StoredEvent } from './storedEvent';
 import {
     editFollowing,
     editOccurrence,
     editSingle,
+    exceptionsOf,
     seriesBefore,
     withException,
+    withReminders,
     type Rewrite,
 } from './storedWrites';
 
@@ -36,6 +40,23 @@ export const storedWith = (memory: Memory, { id, calendarId }: Pick<EventRecord,
             stored.id === id && (stored.details.calendarId === calendarId || !memory.sharedIds.includes(id)),
     );
 
+function refusalsAt(stored: StoredEvent, series: Series | null, original: number, zone: Zone): Refusals {
+    const { organizer } = stored.details;
+    if (organizer && !organizer.isMe) return invitationRefusals();
+    const own = stored.exceptions[original];
+    const uncuttable = series && own ? cutRefusal(series, original, own.span, zone) : null;
+    return {
+        ...refusalsOf(null, stored.unreadable ? messages.customRepeat : uncuttable),
+        hasGuests: Boolean(organizer),
+        repeat: series && {
+            first: series.first,
+            rule: series.rule,
+            zoneName: stored.zoneName,
+            exceptions: exceptionsOf(stored),
+        },
+    };
+}
+
 export function createMemoryBackend(memory: Memory): CalendarBackend {
     let idCount = 0;
 
@@ -55,7 +76,7 @@ export function createMemoryBackend(memory: Memory): CalendarBackend {
 
     function targetOf(stored: StoredEvent, original: number, zone: Zone): Target | null {
         const series = seriesOf(stored);
-        if (series && !startsAt(series, original)) return null;
+        if (!isReadable(stored.span) || (series && !startsAt(series, original))) return null;
         const record = series ? occurrenceAt(stored, series, original, zone) : singleRecordOf(stored);
         if (!record) return null;
 
@@ -66,7 +87,9 @@ export function createMemoryBackend(memory: Memory): CalendarBackend {
 
         return {
             record,
-            refusals: refusalsOf(null, series && stored.unreadable ? messages.customRepeat : null),
+            refusals: refusalsAt(stored, series, original, zone),
+            open: () => Promise.reject(new UserError('The preview has no calendar app to open.')),
+            setReminders: async (alarms) => replace([withReminders(stored, alarms)]),
             guests: async () => stored.guests ?? [],
             async update(edit, scope) {
                 if (!series) return commit(editSingle(stored, edit, zone));
@@ -82,6 +105,7 @@ export function createMemoryBackend(memory: Memory): CalendarBackend {
     }
 
     return {
+        keepsWeekStart: true,
         getPermission: async () => memory.permission,
         async request() {
             await wait();
@@ -100,10 +124,11 @@ export function createMemoryBackend(memory: Memory): CalendarBackend {
             requireReadable();
             return { calendars: memory.calendars };
         },
-        async list(calendarId, range, zone) {
-            requireReadable(calendarId);
+        async list(calendarIds, range, zone) {
+            requireReadable(...calendarIds);
+            const wanted = new Set(calendarIds);
             return occurrencesIn(
-                memory.events.filter(({ details }) => details.calendarId === calendarId),
+                memory.events.filter(({ details }) => wanted.has(details.calendarId)),
                 range,
                 zone,
             );
@@ -116,7 +141,7 @@ export function createMemoryBackend(memory: Memory): CalendarBackend {
         async create({ details, span, series }, zone) {
             const stored: StoredEvent = {
                 id: newId(),
-                details: { url: null, status: 'confirmed', ...details },
+                details: { ...details, status: 'confirmed' },
                 span,
                 rule: series?.rule ?? null,
                 zoneName: zone.name,
@@ -124,6 +149,5 @@ export function createMemoryBackend(memory: Memory): CalendarBackend {
             };
             memory.events = [...memory.events, stored];
         },
-        viewer: () => Promise.reject(new UserError('The preview has no calendar app to open.')),
     };
 }

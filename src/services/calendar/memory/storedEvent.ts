@@ -1,11 +1,20 @@
 import { ruleOf, ruleTextOf, daysAhead, shiftedRule, unreadableRule } from '@/events/repeat/rule';
 import { startsBetween, type Series } from '@/events/repeat/series';
-import { movedTo, spanOf, startDateOf, within, type Span } from '@/events/repeat/span';
+import {
+    clockNamed,
+    isReadable,
+    lengthOf,
+    movedTo,
+    spanOf,
+    startDateOf,
+    within,
+    type Span,
+} from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
-import { DAY } from '@/Limits';
-import type { EventFields, EventRecord, Guest, TimeRange } from '@/types/Calendar';
+import { DAY, storeLimits } from '@/Limits';
+import type { EventFields, EventRecord, Guest, RecurrenceRule, TimeRange } from '@/types/Calendar';
 import { noRepeat, recordOf, type StoredDetails } from '../records';
-import { clockNamed } from '../zones';
+import type { Listed } from '../store/CalendarBackend';
 
 export interface Content {
     details: StoredDetails;
@@ -92,6 +101,8 @@ export function singleRecordOf(stored: StoredEvent): EventRecord {
     return record;
 }
 
+const rules = new WeakMap<StoredEvent, RecurrenceRule>();
+
 /** The occurrence for a start that the rule gives, or null if it was deleted. */
 export function occurrenceAt(
     stored: StoredEvent,
@@ -110,45 +121,52 @@ export function occurrenceAt(
         });
     }
     const span = movedTo(stored.span, original);
-    const rule = stored.unreadable ? unreadableRule : ruleOf(series);
+    let rule = rules.get(stored);
+    if (!rule) rules.set(stored, (rule = stored.unreadable ? unreadableRule : ruleOf(series)));
     const recurrence = shiftedRule(rule, daysAhead(span, series.zone, zone));
     return recordOf(stored.id, stored.details, span, { recurring: true, recurrence });
 }
 
 const expansions = new WeakMap<StoredEvent, { from: number; to: number; starts: number[] }>();
 const EXPANDED_BEYOND = 45 * DAY;
+const TOO_MANY = storeLimits.occurrences + 1;
 
 /** Expanding a rule is slow and a pan asks again and again, so each series is expanded well beyond the request. */
 function startsNear(stored: StoredEvent, series: Series, from: number, to: number): number[] {
     let known = expansions.get(stored);
     if (!known || from < known.from || to > known.to) {
         const wide = { from: from - EXPANDED_BEYOND, to: to + EXPANDED_BEYOND };
-        expansions.set(stored, (known = { ...wide, starts: startsBetween(series, wide.from, wide.to) }));
+        const starts = startsBetween(series, wide.from, wide.to, TOO_MANY);
+        if (starts.length === TOO_MANY) return startsBetween(series, from, to, TOO_MANY);
+        expansions.set(stored, (known = { ...wide, starts }));
     }
     return known.starts.filter((start) => start >= from && start <= to);
 }
 
-export function occurrencesIn(events: StoredEvent[], range: TimeRange, zone: Zone): EventRecord[] {
+export function occurrencesIn(events: StoredEvent[], range: TimeRange, zone: Zone): Listed {
     const inRange = within(range, zone);
-    const records: EventRecord[] = [];
-    for (const stored of events) {
-        const series = seriesOf(stored);
-        if (!series) {
-            if (inRange(stored.span)) records.push(singleRecordOf(stored));
-            continue;
-        }
+    const listed: Listed = { events: [], unreadable: 0, tooFrequent: 0 };
+
+    function addSeries(stored: StoredEvent, series: Series) {
         const { span, exceptions } = stored;
-        const regular = startsNear(
-            stored,
-            series,
-            range.start - (span.end - span.start) - DAY,
-            range.end + DAY,
-        );
+        const regular = startsNear(stored, series, range.start - lengthOf(span) - DAY, range.end + DAY);
+        if (regular.length === TOO_MANY) return void listed.tooFrequent++;
         for (const original of new Set([...regular, ...Object.keys(exceptions).map(Number)])) {
             if (!inRange(exceptions[original]?.span ?? movedTo(span, original))) continue;
             const record = occurrenceAt(stored, series, original, zone);
-            if (record) records.push(record);
+            if (record) listed.events.push(record);
         }
     }
-    return records;
+
+    for (const stored of events) {
+        const series = seriesOf(stored);
+        try {
+            if (!isReadable(stored.span)) listed.unreadable++;
+            else if (series) addSeries(stored, series);
+            else if (inRange(stored.span)) listed.events.push(singleRecordOf(stored));
+        } catch {
+            listed.unreadable++;
+        }
+    }
+    return listed;
 }

@@ -1,9 +1,10 @@
 import { beginSeries } from '@/events/repeat/begin';
 import { ruleBefore, type Series } from '@/events/repeat/series';
-import { movedTo, type Span } from '@/events/repeat/span';
-import { split } from '@/events/repeat/split';
+import { clockNamed, movedTo, type Span } from '@/events/repeat/span';
+import { split, type Exception } from '@/events/repeat/split';
 import type { Zone } from '@/events/time/zone';
-import type { Edit } from '../writeRules';
+import type { Alarm } from '@/types/Calendar';
+import { sharedChanges, type Edit } from '../writeRules';
 import type { Content, StoredEvent } from './storedEvent';
 
 /** The stored events that take the place of one, and the dates that the edited event ends up with. */
@@ -20,6 +21,25 @@ const edited = ({ details }: Content, edit: Edit): Content => ({
     span: edit.to,
 });
 
+/** An event keeps its zone. One that had none, being all-day, takes the user's. */
+const clockAfter = (stored: StoredEvent, zone: Zone) =>
+    stored.span.allDay ? zone : clockNamed(stored.zoneName);
+
+export const exceptionsOf = ({ exceptions }: StoredEvent): Exception[] =>
+    Object.entries(exceptions).map(([original, content]) => ({
+        original: Number(original),
+        span: content?.span ?? null,
+    }));
+
+export function withReminders(stored: StoredEvent, alarms: Alarm[]): StoredEvent {
+    const remind = (content: Content) => ({ ...content, details: { ...content.details, alarms } });
+    const exceptions = Object.entries(stored.exceptions).map(([original, own]) => [
+        original,
+        own && remind(own),
+    ]);
+    return { ...stored, ...remind(stored), exceptions: Object.fromEntries(exceptions) };
+}
+
 export const withException = (
     stored: StoredEvent,
     original: number,
@@ -30,14 +50,15 @@ export const withException = (
 });
 
 export function editSingle(stored: StoredEvent, edit: Edit, zone: Zone): Rewrite {
-    const series = edit.rule && beginSeries(edit.to, edit.rule, zone);
+    const clock = stored.details.timeZone ? clockAfter(stored, zone) : zone;
+    const series = edit.rule && beginSeries(edit.to, edit.rule, zone, clock);
     const span = series?.first ?? edit.to;
     const changed = {
         ...stored,
         ...edited(stored, edit),
         span,
         rule: series?.rule ?? null,
-        zoneName: zone.name,
+        zoneName: clock.name,
     };
     return { events: [changed], saved: span };
 }
@@ -77,22 +98,22 @@ export function editFollowing(
         return { events: [...events, single(edited(contentAt(stored, cut), edit), id)], saved: edit.to };
     }
 
-    const originals = Object.keys(stored.exceptions).map(Number);
-    const { tail, apart, carried } = split(series, { ...edit, rule: edit.rule, cut, userZone }, originals);
+    const { tail, apart, saved, ...later } = split(
+        { ...series, zone: clockAfter(stored, userZone) },
+        { ...edit, rule: edit.rule, cut, userZone },
+        exceptionsOf(stored),
+    );
     const exceptions: StoredEvent['exceptions'] = {};
-    let saved = apart ?? tail.first;
-    if (apart && !originals.includes(cut))
-        events.push(single({ ...edited(stored, edit), span: apart }, newId()));
-    for (const original of originals.filter((original) => original >= cut)) {
-        let content = stored.exceptions[original];
-        if (content && original === cut) {
-            saved = edit.to;
-            content = edited(content, edit);
-        }
-        const start = carried.get(original);
+    if (apart) events.push(single({ ...edited(stored, edit), span: apart }, newId()));
+    for (const { original, span, start } of later.exceptions) {
+        const { details } = contentAt(stored, original);
+        const changes =
+            original === cut ? edit.details : sharedChanges(edit.details, stored.details, details);
+        const content = span && { details: { ...details, ...changes }, span };
         if (start !== undefined) exceptions[start] = content;
         else if (content) events.push(single(content, newId()));
     }
-    events.push({ ...stored, ...edited(stored, edit), id, span: tail.first, rule: tail.rule, exceptions });
+    const timing = { span: tail.first, rule: tail.rule, zoneName: tail.zone.name };
+    events.push({ ...stored, ...edited(stored, edit), ...timing, id, exceptions });
     return { events, saved };
 }

@@ -2,7 +2,7 @@ import type { Series } from '@/events/repeat/series';
 import type { Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
-import type { CalendarRef, EventRecord, Guest, TimeRange } from '@/types/Calendar';
+import type { Alarm, CalendarRef, EventRecord, Guest, TimeRange } from '@/types/Calendar';
 import type { Permission, Refusals, Scope } from '@/types/CalendarStore';
 import { refusalsOf, type Details, type Edit } from '../writeRules';
 
@@ -11,25 +11,39 @@ export interface Target {
     record: EventRecord;
     refusals: Refusals;
     guests(): Promise<Guest[]>;
+    /** Shows this very occurrence in the calendar app. It may resolve only when the user comes back. */
+    open(): Promise<unknown>;
     /** Resolves with the dates that the event ends up with. */
     update(edit: Edit, scope: Scope): Promise<Span>;
+    /** In place, for the whole series. */
+    setReminders(alarms: Alarm[]): Promise<void>;
     delete(scope: Scope): Promise<void>;
 }
 
-/** An occurrence that can be read and not written. */
-export function untouchable(record: EventRecord, reason: string): Target {
+export type Writes = Pick<Target, 'refusals' | 'update' | 'setReminders' | 'delete'>;
+
+/** For an occurrence that can be read and not written. */
+export function noWrites(reason: string): Writes {
     const refuse = () => Promise.reject(new UserError(reason));
-    return { record, refusals: refusalsOf(reason), guests: async () => [], update: refuse, delete: refuse };
+    return { refusals: refusalsOf(reason), update: refuse, setReminders: refuse, delete: refuse };
 }
 
 export interface NewEvent {
-    details: Details;
+    details: Details & Pick<EventRecord, 'url'>;
     span: Span;
     series: Series | null;
 }
 
+export interface Listed {
+    events: EventRecord[];
+    /** How many events or series were left out, for each reason. */
+    unreadable: number;
+    tooFrequent: number;
+}
+
 /** What differs between Android, iOS and memory. The zone is the user's. */
 export interface CalendarBackend {
+    keepsWeekStart: boolean;
     getPermission(): Promise<Permission>;
     request(): Promise<Permission>;
     /** Calls back when another app has changed something. Returns the way to stop. */
@@ -38,13 +52,11 @@ export interface CalendarBackend {
     admit?(kind: 'read' | 'write'): Promise<void>;
     /** With the one that the phone prefers for new events, if it has one. */
     calendars(): Promise<{ calendars: CalendarRef[]; preferredId?: string }>;
-    /** May give more than the range holds. */
-    list(calendarId: string, range: TimeRange, zone: Zone): Promise<EventRecord[]>;
+    /** Rejects if any of the calendars cannot be read. */
+    list(calendarIds: string[], range: TimeRange, zone: Zone): Promise<Listed>;
     /** Null if this very occurrence is gone. */
     find(event: EventRecord, zone: Zone): Promise<Target | null>;
     create(event: NewEvent, zone: Zone): Promise<void>;
     /** Removes what a failed create left behind, where a create takes several steps. */
     discard?(event: EventRecord): Promise<void>;
-    /** Resolves with the way to show the event, which itself resolves only when the user comes back. */
-    viewer(event: EventRecord, zone: Zone): Promise<() => Promise<unknown>>;
 }

@@ -1,12 +1,11 @@
 import { beginSeries } from '@/events/repeat/begin';
-import { spanOf, within } from '@/events/repeat/span';
+import { spanOf, type Span } from '@/events/repeat/span';
+import { changesTiming, wholeSeconds } from '@/events/repeat/timingEdit';
 import type { Zone } from '@/events/time/zone';
 import { UserError } from '@/events/UserError';
-import { DAY } from '@/Limits';
-import type { EventRecord } from '@/types/Calendar';
-import type { CalendarStore, Listing } from '@/types/CalendarStore';
+import type { EventFields, EventRecord } from '@/types/Calendar';
+import type { CalendarStore, Refusals, Scope } from '@/types/CalendarStore';
 import { messages } from '../messages';
-import { nearestOccurrence } from './nearestOccurrence';
 import { savedStartOf } from '../records';
 import {
     changesNothing,
@@ -15,72 +14,83 @@ import {
     refusalsOf,
     refuse,
     requireWritable,
-    originalStartOf,
-    wholeSeconds,
+    type Edit,
 } from '../writeRules';
 import { deviceZone } from '../zones';
 import type { CalendarBackend, Target } from './CalendarBackend';
 import { createOnce } from './createOnce';
+import { listEvents } from './listing';
+import { locate } from './locate';
+import { createTurns, inTime, type Deadline } from './turns';
 
-/** How far an event that cannot be fetched by its id is looked for. */
-const SEARCH_REACH = 31 * DAY;
+type Work<Result> = (zone: Zone, deadline: Deadline) => Promise<Result>;
+
+/** Adds what holds on every backend. */
+function allRefusals({ record, refusals }: Target, writable: boolean): Refusals {
+    const { hasGuests, edit, repeat } = refusals;
+    if (!writable) return { ...refusalsOf(messages.readOnly), hasGuests };
+    const move = refusals.move ?? (hasGuests ? messages.guests : null);
+    return {
+        ...refusals,
+        move: record.recurring ? messages.seriesCannotMove : move,
+        repeat: edit.following ? null : repeat,
+    };
+}
+
+async function save(target: Target, edit: Edit, scope: Scope): Promise<Span> {
+    const { onlyReminders } = target.refusals;
+    if (changesNothing(edit)) return edit.to;
+    if (!onlyReminders) return target.update(edit, scope);
+    const { alarms, ...others } = edit.details;
+    if (!alarms || changesTiming(edit) || Object.keys(others).length > 0) throw new UserError(onlyReminders);
+    await target.setReminders(alarms);
+    return edit.to;
+}
 
 export function createStore(backend: CalendarBackend, userZone = deviceZone): CalendarStore {
-    const accessWasLost = async () => (await backend.getPermission().catch(() => 'granted')) !== 'granted';
     const listeners = new Set<() => void>();
     const create = createOnce(backend);
-    let lastInQueue: Promise<unknown> = Promise.resolve();
+    const inTurn = createTurns(backend.admit);
 
-    /** Calls take turns, so a write acts on what it has just read. A native error never reaches the user. */
-    function queued<Result>(failure: string, work: (zone: Zone) => Promise<Result>): Promise<Result> {
-        const turn = lastInQueue
-            .then(() => work(userZone()))
-            .catch(async (cause: unknown) => {
-                if (await accessWasLost()) throw new UserError(messages.noAccess);
-                throw cause instanceof UserError ? cause : new UserError(failure, { cause });
-            });
-        lastInQueue = turn.catch(() => {});
-        return turn;
+    /** A native error never reaches the user. */
+    async function explain(failure: string, cause: unknown): Promise<never> {
+        const permission = await backend.getPermission().catch(() => 'granted');
+        if (permission !== 'granted') refuse(messages.noAccess);
+        throw cause instanceof UserError ? cause : new UserError(failure, { cause });
     }
 
-    async function read<Result>(work: (zone: Zone) => Promise<Result>) {
-        await backend.admit?.('read');
-        return queued(messages.notRead, work);
-    }
-    async function write<Result>(failure: string, work: (zone: Zone) => Promise<Result>) {
-        await backend.admit?.('write');
-        return queued(failure, work).finally(() => [...listeners].forEach((listener) => listener()));
-    }
-
-    async function targetOf(event: EventRecord, zone: Zone): Promise<Target> {
-        const target = await backend.find(event, zone);
-        // The user chose a scope for what they saw. If it has since become a series, that choice is void.
-        if (!target || target.record.recurring !== event.recurring) throw new UserError(messages.gone);
-        const { calendars } = await backend.calendars();
-        const writable = isWritable(calendars, target.record.calendarId);
-        return writable ? target : { ...target, refusals: refusalsOf(messages.readOnly) };
-    }
-
-    async function search(event: EventRecord, zone: Zone): Promise<EventRecord | null> {
-        const { calendars } = await backend.calendars();
-        if (!calendars.some(({ id }) => id === event.calendarId)) return null;
-        const original = originalStartOf(event);
-        const range = { start: original - SEARCH_REACH, end: original + SEARCH_REACH };
-        const nearby = await backend.list(event.calendarId, range, zone);
-        if (!event.recurring) return nearby.find(({ id }) => id === event.id) ?? null;
-        // iOS may give an occurrence an id of its own when it is first changed by itself.
-        const changed = nearby.find(
-            (other) =>
-                other.originalStart && originalStartOf(other) === original && other.title === event.title,
+    const read = <Result>(work: Work<Result>) =>
+        inTurn('read', (deadline) =>
+            work(userZone(), deadline).catch((cause) => explain(messages.notRead, cause)),
         );
-        return changed ?? nearestOccurrence(event, nearby);
+    const write = <Result>(failure: string, work: Work<Result>) =>
+        inTurn('write', (deadline) =>
+            work(userZone(), deadline)
+                .catch((cause) => explain(failure, cause))
+                .finally(() => [...listeners].forEach((listener) => listener())),
+        );
+
+    async function targetOf(event: EventRecord, zone: Zone) {
+        const found = await backend.find(event, zone);
+        // The user chose a scope for what they saw. If it has since become a series, that choice is void.
+        if (!found || found.record.recurring !== event.recurring) throw new UserError(messages.gone);
+        const { calendars } = await backend.calendars();
+        const refusals = allRefusals(found, isWritable(calendars, found.record.calendarId));
+        return { target: { ...found, refusals }, calendars };
     }
+
+    const storable = <Fields extends Partial<EventFields>>(fields: Fields): Fields =>
+        fields.recurrence && !backend.keepsWeekStart
+            ? { ...fields, recurrence: { ...fields.recurrence, weekStart: undefined } }
+            : fields;
 
     return {
-        async getPermission() {
-            await backend.admit?.('read');
-            return backend.getPermission();
-        },
+        keepsWeekStart: backend.keepsWeekStart,
+        getPermission: () =>
+            inTime(messages.readTimedOut, async () => {
+                await backend.admit?.('read');
+                return backend.getPermission();
+            }),
         request: backend.request,
         listCalendars: () => read(async () => (await backend.calendars()).calendars),
         defaultCalendarId: () =>
@@ -89,48 +99,46 @@ export function createStore(backend: CalendarBackend, userZone = deviceZone): Ca
                 const writable = calendars.filter((calendar) => calendar.writable);
                 return (writable.find(({ id }) => id === preferredId) ?? writable[0])?.id ?? null;
             }),
-        listEvents: (calendarIds, range) =>
-            read(async (zone) => {
-                const inRange = within(range, zone);
-                const listing: Listing = { events: [], failedCalendarIds: [], notice: null };
-                for (const id of calendarIds) {
-                    try {
-                        const events = await backend.list(id, range, zone);
-                        for (const event of events) if (inRange(spanOf(event))) listing.events.push(event);
-                    } catch (error) {
-                        if (await accessWasLost()) throw error;
-                        listing.failedCalendarIds.push(id);
-                    }
-                }
-                return listing;
-            }),
-        locate: (event) =>
-            read(async (zone) => (await backend.find(event, zone))?.record ?? search(event, zone)),
+        listEvents: (calendarIds, range) => read((zone) => listEvents(backend, calendarIds, range, zone)),
+        locate: (event) => read((zone) => locate(backend, event, zone)),
         listGuests: (event) => read(async (zone) => (await backend.find(event, zone))?.guests() ?? []),
-        refusals: (event) => read(async (zone) => (await targetOf(event, zone)).refusals),
+        refusals: (event) => read(async (zone) => (await targetOf(event, zone)).target.refusals),
         create: (fields) =>
-            write(messages.notSaved, async (zone) => {
-                const { calendarId, title, location, notes, alarms, recurrence } = fields;
+            write(messages.notSaved, async (zone, deadline) => {
+                const {
+                    calendarId,
+                    title,
+                    location,
+                    notes,
+                    alarms,
+                    recurrence,
+                    url = null,
+                } = storable(fields);
                 requireWritable((await backend.calendars()).calendars, calendarId);
                 const given = wholeSeconds(spanOf(fields));
                 const series = recurrence && beginSeries(given, recurrence, zone);
                 const span = series?.first ?? given;
-                await create({ details: { calendarId, title, location, notes, alarms }, span, series }, zone);
+                const details = { calendarId, title, location, notes, alarms, url };
+                await create({ details, span, series }, zone, deadline);
                 return savedStartOf(span);
             }),
         update: (event, changes, scope) =>
-            write(messages.notSaved, async (zone) => {
-                const target = await targetOf(event, zone);
+            write(messages.notSaved, async (zone, deadline) => {
+                const { target, calendars } = await targetOf(event, zone);
                 refuse(target.refusals.edit[scope]);
-                const edit = editOf(target.record, event, changes, scope);
-                const { calendarId } = edit.details;
-                if (calendarId) requireWritable((await backend.calendars()).calendars, calendarId);
-                return savedStartOf(changesNothing(edit) ? edit.to : await target.update(edit, scope));
+                const edit = editOf(target.record, event, storable(changes), scope);
+                if (edit.details.calendarId) {
+                    refuse(target.refusals.move);
+                    requireWritable(calendars, edit.details.calendarId);
+                }
+                if (deadline.passed) refuse(messages.writeTimedOut);
+                return savedStartOf(await save(target, edit, scope));
             }),
         delete: (event, scope) =>
-            write(messages.notDeleted, async (zone) => {
-                const target = await targetOf(event, zone);
+            write(messages.notDeleted, async (zone, deadline) => {
+                const { target } = await targetOf(event, zone);
                 refuse(target.refusals.delete[scope]);
+                if (deadline.passed) refuse(messages.writeTimedOut);
                 const isGone = async () => !(await backend.find(event, zone));
                 try {
                     await target.delete(scope);
@@ -141,10 +149,9 @@ export function createStore(backend: CalendarBackend, userZone = deviceZone): Ca
                 if (!(await isGone().catch(() => true))) refuse(messages.notDeleted);
             }),
         async openInSystemCalendar(event) {
-            const show = await queued(messages.notOpened, (zone) => backend.viewer(event, zone));
-            await show().catch((cause: unknown) =>
-                Promise.reject(new UserError(messages.notOpened, { cause })),
-            );
+            const target = await read((zone) => backend.find(event, zone));
+            if (!target) throw new UserError(messages.gone);
+            await target.open().catch((cause) => explain(messages.notOpened, cause));
         },
         subscribe(onChange) {
             const stopWatching = backend.watch(() => onChange());

@@ -11,7 +11,7 @@ import type { Bridge } from './bridge';
 
 /** The part of a backend that is the same on both phones. */
 export const phoneAccess = (
-    bridge: Pick<Bridge, 'addListener'> | null,
+    bridge: Bridge | null,
 ): Pick<CalendarBackend, 'getPermission' | 'request' | 'watch'> => ({
     getPermission: async () => (await getCalendarPermissions()).status,
     request: async () => (await requestCalendarPermissions()).status,
@@ -29,9 +29,9 @@ export const timeOf = (date: string | Date): number =>
 export const calendarRefOf = ({ id, title, color, allowsModifications, source }: ExpoCalendar): CalendarRef =>
     calendarOf({ id, title, color, writable: allowsModifications, source: source?.name });
 
-export function detailsOf(event: ExpoCalendarEvent, calendarId: string, alarms: Alarm[]): StoredDetails {
+export function detailsOf(event: ExpoCalendarEvent, alarms: Alarm[]): StoredDetails {
     return {
-        calendarId,
+        calendarId: event.calendarId,
         title: event.title ?? '',
         location: event.location || null,
         notes: event.notes || null,

@@ -33,7 +33,8 @@ describe.each(['iOS', 'Android, synced'])('%s', (kind) => {
             notice: null,
         });
         phone.calls = [];
-        phone.fault = (_, number) => (number === 1 ? 'before' : null);
+        // The first call for all calendars, and then the first for that one.
+        phone.fault = (_, number) => (number <= 2 ? 'before' : null);
         expect(await store.listEvents([HOME, WORK], range)).toMatchObject({
             events: [{ calendarId: WORK }],
             failedCalendarIds: [HOME],
