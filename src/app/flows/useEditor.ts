@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { changesOf, draftOf, type Draft } from '@/events/editing/draft';
 import { onBackPress } from '@/services/backPress';
@@ -27,7 +27,7 @@ export function useEditor(openedWith: EditorTask) {
     const [saving, setSaving] = useState(false);
     // A ref as well, because the second tap of a double tap can come before the next render.
     const write = useRef<'none' | 'running' | 'done'>('none');
-    const editing = { task, opened, draft, zone };
+    const editing = useMemo(() => ({ task, opened, draft, zone }), [task, opened, draft, zone]);
     const changes = changesOf(editing);
 
     useEffect(() => {
@@ -63,13 +63,9 @@ export function useEditor(openedWith: EditorTask) {
         leave();
     }
 
-    return {
-        editing,
-        saving,
-        onSave,
-        onChange(change: Partial<Draft>) {
-            if (write.current === 'none') setDraft((current) => ({ ...current, ...change }));
-        },
-        onCancel: leave,
-    };
+    const onChange = useCallback((change: Partial<Draft>) => {
+        if (write.current === 'none') setDraft((current) => ({ ...current, ...change }));
+    }, []);
+
+    return { editing, saving, onSave, onChange, onCancel: leave };
 }

@@ -16,8 +16,13 @@ import { useEventActions } from '../flows/useEventActions';
 
 const SNAP_MINUTES = 15;
 
-export default function TimelineScreen() {
+/** By itself, so that opening the editor or Settings renders nothing of the timeline again. */
+function RunWhileFocused() {
     useTimelineRunning(useIsFocused());
+    return null;
+}
+
+export default function TimelineScreen() {
     const { create, edit, copy, remove, showMenu } = useEventActions();
     const zone = useRegion((state) => state.zone);
     const createNear = useCallback(
@@ -37,6 +42,7 @@ export default function TimelineScreen() {
                 <TimelineBanner />
             </BehindCard>
             <EventCard onEdit={edit} onCopy={copy} onDelete={remove} />
+            <RunWhileFocused />
         </View>
     );
 }

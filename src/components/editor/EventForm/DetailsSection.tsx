@@ -11,7 +11,6 @@ const NOTES = {
 export default function DetailsSection({
     editing: { task, opened, draft },
     problems,
-    saving,
     onChange,
 }: SectionProps) {
     const stored = task.fields.notes ?? '';
@@ -23,7 +22,6 @@ export default function DetailsSection({
                 value={draft.location}
                 onChangeText={(location) => onChange({ location })}
                 problem={problems.location}
-                readOnly={saving}
                 enterKeyHint="done"
             />
             <TextField
@@ -32,7 +30,7 @@ export default function DetailsSection({
                 value={draft.notes}
                 onChangeText={(notes) => onChange({ notes })}
                 problem={problems.notes}
-                readOnly={saving || locked}
+                readOnly={locked}
             />
         </RowGroup>
     );

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import FormPage from '@/components/ui/FormPage/FormPage';
 import PillButton from '@/components/ui/PillButton/PillButton';
@@ -8,37 +8,42 @@ import DetailsSection from './DetailsSection';
 import { styles } from './EventForm.styles';
 import RemindersSection from './RemindersSection';
 import RepeatSection from './RepeatSection';
+import { SavingContext } from './savingContext';
 import type { SectionProps } from './sectionProps';
 import TimesSection from './TimesSection';
 import TitleSection from './TitleSection';
 
 interface EventFormProps extends Omit<SectionProps, 'problems'> {
+    saving: boolean;
     /** Called only when no field is at fault. */
     onSave: () => void;
     onCancel: () => void;
 }
 
 const SECTIONS = [
-    { Section: TitleSection, fields: ['title'] },
-    { Section: TimesSection, fields: ['end'] },
-    { Section: RepeatSection, fields: ['interval', 'weekdays', 'repeatEnd', 'count'] },
-    { Section: RemindersSection, fields: ['reminders'] },
-    { Section: DetailsSection, fields: ['location', 'notes'] },
+    { Section: memo(TitleSection), fields: ['title'] },
+    { Section: memo(TimesSection), fields: ['end'] },
+    { Section: memo(RepeatSection), fields: ['interval', 'weekdays', 'repeatEnd', 'count'] },
+    { Section: memo(RemindersSection), fields: ['reminders'] },
+    { Section: memo(DetailsSection), fields: ['location', 'notes'] },
 ] as const;
 
 export default function EventForm({ editing, saving, onChange, onSave, onCancel }: EventFormProps) {
     const scroller = useRef<ScrollView>(null);
     const [triedToSave, setTriedToSave] = useState(false);
     const sectionViews = useRef<(View | null)[]>([]);
-    const problems = problemsOf(editing);
-    // A field that is being typed in is often empty for a moment, so those messages wait for Save.
-    const { end, weekdays, repeatEnd } = problems;
-    const shown: Problems = triedToSave ? problems : { end, weekdays, repeatEnd };
+    const shown = useMemo((): Problems => {
+        const problems = problemsOf(editing);
+        // A field that is being typed in is often empty for a moment, so those messages wait for Save.
+        const { end, weekdays, repeatEnd } = problems;
+        return triedToSave ? problems : { end, weekdays, repeatEnd };
+    }, [editing, triedToSave]);
 
     function trySave() {
-        setTriedToSave(true);
+        const problems = problemsOf(editing);
         const atFault = SECTIONS.findIndex(({ fields }) => fields.some((field) => problems[field]));
         if (atFault < 0) return onSave();
+        setTriedToSave(true);
         announce(Object.values(problems)[0]);
         sectionViews.current[atFault]?.measure((_, y) =>
             scroller.current?.scrollTo({ y: y - 8, animated: false }),
@@ -56,17 +61,19 @@ export default function EventForm({ editing, saving, onChange, onSave, onCancel 
                 </>
             }
         >
-            {SECTIONS.map(({ Section }, index) => (
-                <View
-                    key={index}
-                    collapsable={false}
-                    {...{ inert: saving }}
-                    style={saving && styles.locked}
-                    ref={(view) => void (sectionViews.current[index] = view)}
-                >
-                    <Section editing={editing} problems={shown} saving={saving} onChange={onChange} />
-                </View>
-            ))}
+            <SavingContext value={saving}>
+                {SECTIONS.map(({ Section }, index) => (
+                    <View
+                        key={index}
+                        collapsable={false}
+                        {...{ inert: saving }}
+                        style={saving && styles.locked}
+                        ref={(view) => void (sectionViews.current[index] = view)}
+                    >
+                        <Section editing={editing} problems={shown} onChange={onChange} />
+                    </View>
+                ))}
+            </SavingContext>
         </FormPage>
     );
 }

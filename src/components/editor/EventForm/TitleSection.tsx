@@ -3,7 +3,7 @@ import SelectRow from '@/components/ui/SelectRow/SelectRow';
 import type { SectionProps } from './sectionProps';
 import TextField from './TextField/TextField';
 
-export default function TitleSection({ editing: { task, draft }, problems, saving, onChange }: SectionProps) {
+export default function TitleSection({ editing: { task, draft }, problems, onChange }: SectionProps) {
     const inSeries = task.target?.event.recurring;
     return (
         <RowGroup note={inSeries ? 'A repeating event stays in its calendar.' : undefined}>
@@ -12,7 +12,6 @@ export default function TitleSection({ editing: { task, draft }, problems, savin
                 value={draft.title}
                 onChangeText={(title) => onChange({ title })}
                 problem={problems.title}
-                readOnly={saving}
                 autoFocus={!task.fields.title}
                 enterKeyHint="done"
             />
