@@ -78,13 +78,13 @@ export const coreShader: Shader = {
             vec2 churn = 2.0 * vec2(cos(PHASE * 9.0), sin(PHASE * 9.0)) + 20.0;
             float flames = blotches(vAt / max(away, 1e-3) * 5.0 + churn) * rise(0.0, 0.25, beyond) * (1.0 - 0.7 * chill);
             // The corona draws in, to leave the ring dark ground.
-            float corona = exp(-beyond * (6.0 - 3.2 * flames) * (1.0 + 0.9 * dial() + 1.2 * spent));
-            float haze = exp(-beyond * 2.6) * fall(1.3, 2.3, away) * (1.0 - 0.55 * dial()) * (1.0 - 0.6 * spent);
-            float level = 0.02 + 0.68 * corona - 0.25 * burnt - 0.5 * spent;
+            float corona = exp(-beyond * (6.0 - 3.2 * flames) * (1.0 + 0.9 * dial() * (1.0 - 0.7 * chill) * (1.0 - 0.5 * spent)));
+            float haze = exp(-beyond * 2.6) * fall(1.3, 2.3, away) * (1.0 - 0.55 * dial()) * (1.0 - 0.15 * spent);
+            float level = 0.02 + 0.68 * corona - 0.25 * burnt - 0.6 * spent;
             vec4 color = mix(
                 mix(vec4(0.72, 0.24, 0.3, 0.62), vec4(0.1, 0.2, 0.75, 0.6), chill) * haze * 0.7,
                 vec4(mix(heat(level), ice(level), chill), 1.0),
-                corona * (0.96 - 0.5 * spent) * fall(1.3, 2.3, away));
+                corona * (0.96 - 0.42 * spent) * fall(1.3, 2.3, away));
 
             if (away < radius + 0.02) {
                 float bulge = sqrt(unit(1.0 - away * away / (radius * radius)));
@@ -92,8 +92,8 @@ export const coreShader: Shader = {
                 float granules = blotches(onBall * 4.5 + churn + 1.4 * blotches(onBall * 6.0 - churn + 50.0));
                 level = mix(0.85, 0.46 + 0.6 * bulge * bulge + (0.44 - 0.24 * chill) * (granules - 0.5) + 0.5 * fresh, rise(0.0, 0.45, bulge)) - 0.36 * burnt;
                 // An ember is a dark crust with the last heat in its heart.
-                float vein = rise(0.25, 0.85, granules * 0.75 + 0.45 * bulge * bulge - 0.1) * (0.88 + 0.12 * sin(PHASE * 50.0));
-                vec3 ember = mix(vec3(0.12, 0.02, 0.07), heat(0.55 * vein - 0.32), vein * (0.35 + 0.65 * bulge));
+                float vein = rise(0.25, 0.85, granules * 0.5 + 0.7 * bulge * bulge - 0.12) * (0.88 + 0.12 * sin(PHASE * 50.0));
+                vec3 ember = mix(vec3(0.3, 0.04, 0.08), heat(0.6 * vein - 0.35), vein * (0.35 + 0.65 * bulge));
                 vec3 ball = mix(mix(heat(level), ice(level), chill), ember, spent);
                 color = mix(color, vec4(ball, 1.0), fall(radius - 0.02, radius + 0.02, away));
             }
@@ -122,8 +122,8 @@ export const coreShader: Shader = {
 
             vec3 glow = mix(vec3(0.25, 0.62, 1.0), vec3(1.0, 0.3, 0.06), uCore.z);
             vec3 wire = mix(vec3(0.8, 0.95, 1.0), heat(0.12 + 0.35 * flicker + 0.45 * nearEnd), uCore.z);
-            vec4 color = mix(under, vec4(0.03, 0.02, 0.14, 1.0), 0.55 * shown * bell(off * 6.5));
-            color.rgb += mix(vec3(0.3, 0.4, 0.8), vec3(0.5, 0.2, 0.2), uCore.z) * 0.55 * shown * bell(off * 60.0);
+            vec4 color = mix(under, vec4(0.03, 0.02, 0.14, 1.0), 0.4 * alight * bell(off * 5.0));
+            color.rgb += mix(vec3(0.3, 0.4, 0.8), vec3(0.5, 0.2, 0.2), uCore.z) * (0.2 * shown + 0.35 * alight) * bell(off * 60.0);
             color.rgb += glow * alight * exp(-fromArc * (15.0 - 7.0 * flicker * uCore.z)) * fall(0.25, 0.42, abs(off)) * (0.7 + 0.4 * nearEnd);
             color = mix(color, vec4(wire, 1.0), alight * fall(0.016, 0.036, fromArc));
             color.rgb += mix(wire, vec3(1.0), 0.4) * alight * (1.3 * bell(length(fromEnd) * 15.0) + 0.3 * bell(length(fromEnd) * 5.5));

@@ -16,7 +16,7 @@ interface CardSurfaceProps {
 const LIT_HEIGHT = 110;
 const RIM = 1.5;
 /** It leaves the core as smoked glass, which hides none of the burst and sets off the white-hot title. */
-const SMOKED = ['rgba(30, 10, 16, 0.94)', 'rgba(22, 4, 18, 0.8)'];
+const SMOKED = ['rgba(30, 10, 16, 0.94)', 'rgba(40, 4, 20, 0.5)'];
 
 /** Empty layers behind the content, so that their shape can change without any text being laid out again. */
 export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
@@ -31,7 +31,7 @@ export default memo(function CardSurface({ calendarColor }: CardSurfaceProps) {
         return { bottom: rolledUp, borderRadius: radii.card + (PILL_HEIGHT / 2 - radii.card) * roundness };
     });
     const face = useAnimatedStyle(() => ({
-        backgroundColor: interpolateColor(cardFrame.get().heat, [0.1, 0.5, 1], [palette.card, ...SMOKED]),
+        backgroundColor: interpolateColor(cardFrame.get().heat, [0.1, 0.75, 1], [palette.card, ...SMOKED]),
     }));
     const outlined = useAnimatedStyle(() => {
         const { outline, heat } = cardFrame.get();
