@@ -24,7 +24,7 @@ async function fromCard({ page, touch }, capsule, action) {
 test('acceptance check 3: a long-press at 14:07 creates "Dentist" from 14:00 to 15:00', async ({ open }) => {
     const { page, touch, counts } = await open({ calendar: calendarOf([]), now: NOW });
     await expect(page.getByText('No events here')).toBeVisible();
-    await touch.longPress(floorPoint(page, '2027-06-09T14:07+01:00', { leadingWith: NOW }));
+    await touch.longPress(await floorPoint(page, '2027-06-09T14:07+01:00'));
     await field(page, 'Title').fill('Dentist');
     await save(page);
 
@@ -91,7 +91,8 @@ test('a long-press in the week of a clock change opens the editor on the time th
         now: '2027-03-15T05:00-04:00',
     });
     const { page, touch } = app;
-    await touch.longPress(floorPoint(page, '2027-03-18T14:07-04:00', await showWeek(app)));
+    await showWeek(app);
+    await touch.longPress(await floorPoint(page, '2027-03-18T14:07-04:00'));
     await expect(field(page, 'Start date')).toHaveValue('2027-03-18');
     await expect(field(page, 'Start time')).toHaveValue('14:00');
     await expect(field(page, 'End time')).toHaveValue('15:00');

@@ -1,7 +1,7 @@
 import { calendarOf } from './support/calendars';
 import { cardOf, settle } from './support/card';
 import { expect, test } from './support/fixtures';
-import { capsulesOf, labelsOf, labelTexts, MIDDLE, ready, steer } from './support/timeline';
+import { capsulesOf, goToDate, labelsOf, labelTexts, MIDDLE, ready, steer } from './support/timeline';
 import { pointOf } from './support/touch';
 
 async function tapOpen(app, name) {
@@ -18,13 +18,10 @@ test('an all-day event west of Greenwich stands on its own date only', async ({ 
     ]);
     const at = async (now) => {
         const app = await ready(await open({ calendar, timezoneId: 'America/Los_Angeles', now }));
-        await steer(app, { spanDays: 0.25 });
-        await app.touch.tap(app.page.getByRole('button', { name: 'Today' }));
-        await settle(app);
         return app;
     };
     // Taken as UTC, the day would start at 17:00 the evening before, and end at 17:00.
-    await expect(capsulesOf((await at('2027-08-09T16:00-07:00')).page)).toHaveCount(0);
+    await expect(capsulesOf((await at('2027-08-09T09:00-07:00')).page)).toHaveCount(0);
     await expect(capsulesOf((await at('2027-08-11T03:00-07:00')).page)).toHaveCount(0);
     const card = await tapOpen(await at('2027-08-10T21:00-07:00'), 'Holiday, All day');
     await expect(card).toContainText(/All day\s*today/i);
@@ -42,8 +39,7 @@ for (const { now, days, changing, hours } of [
             await open({ calendar: calendarOf([]), timezoneId: 'Europe/Berlin', now, viewport }),
         );
         await steer(app, { spanDays: 9, yawDeg: 0 });
-        await app.touch.tap(app.page.getByRole('button', { name: 'Today' }));
-        await settle(app);
+        await goToDate(app, now.slice(0, 10));
 
         const dates = (await labelsOf(app.page, 'date')).sort((a, b) => a.x - b.x);
         const numbers = dates.map(({ text }) => Number(text.match(/\d+/)));
@@ -76,8 +72,8 @@ test('after a move to another zone, a resume shows its times on the ruler and th
     await settle(app);
     expect(await pointOf(capsulesOf(page, 'Call, 11:00'))).toEqual(place);
     expect(await labelTexts(page, 'now')).toEqual(['Now 08:00']);
-    const [noon] = (await labelsOf(page, 'time')).filter(({ text }) => text === '12:00');
-    expect(Math.abs(noon.y - place.y)).toBeLessThan(40);
+    const [eleven] = (await labelsOf(page, 'time')).filter(({ text }) => text === '11:00');
+    expect(Math.abs(eleven.y - place.y)).toBeLessThan(40);
     await expect(await tapOpen(app, 'Call')).toContainText(/11:00\s–\s11:30/);
 });
 
@@ -111,7 +107,8 @@ test('an event that ends at midnight keeps to its day, and shares a lane with th
                 now: '2027-05-05T17:00Z',
             }),
         );
-    const alone = await pointOf(capsulesOf((await inParis([next])).page));
+    const earlier = { ...late, endDate: '2027-05-05T23:00+02:00' };
+    const alone = await pointOf(capsulesOf((await inParis([earlier, next])).page, 'Night bus'));
 
     const app = await inParis([late, next]);
     const together = await pointOf(capsulesOf(app.page, 'Night bus'));

@@ -1,9 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { WHEEL_PIXELS_PER_DOUBLING } from '../../src/Limits';
 import { cameraFor, project } from '../../src/timeline/camera/camera';
-import { centerLeadingWith } from '../../src/timeline/camera/motion';
-import { OPENING_YAW, xOf } from '../../src/timeline/camera/view';
+import { xOf } from '../../src/timeline/camera/view';
 import { sizes } from '../../src/Tokens';
+import { drawnView, goToDate, ready, steer } from './timeline';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -23,8 +22,9 @@ export const storedEvents = (page) =>
         return events.sort((a, b) => a.startDate.localeCompare(b.startDate));
     });
 
-/** Where a time lies on the corridor's floor, in a view that leads with another time. */
-export function floorPoint(page, time, { leadingWith, spanDays = 1 }) {
+/** Where a time lies on the corridor's floor. */
+export async function floorPoint(page, time) {
+    const view = await drawnView(page);
     const { width, height } = page.viewportSize();
     const viewport = {
         width,
@@ -33,26 +33,16 @@ export function floorPoint(page, time, { leadingWith, spanDays = 1 }) {
         sceneTop: sizes.topBar,
         sceneBottom: height - sizes.tabBar,
     };
-    const view = {
-        centerTime: centerLeadingWith(Date.parse(leadingWith), { spanDays, yawDeg: OPENING_YAW }),
-        spanDays,
-    };
-    const { x, y } = project(cameraFor(OPENING_YAW, viewport), xOf(view, Date.parse(time)), 0, 0);
+    const { x, y } = project(cameraFor(view.yawDeg, viewport), xOf(view, Date.parse(time)), 0, 0);
     return { x, y };
 }
 
-/** Widens the opening view to a week that leads with now, and returns that view for floorPoint. */
-export async function showWeek({ page, clock }) {
-    await button(page, 'Today').waitFor();
-    await page.mouse.move(195, 420);
-    await page.mouse.wheel(0, WHEEL_PIXELS_PER_DOUBLING * Math.log2(7));
-    await page.evaluate(() => probe.realFrame());
-    await clock.pause();
-    await button(page, 'Today').tap();
-    const leadingWith = await page.evaluate(() => new Date().toISOString());
-    await clock.step(2000);
-    await clock.resume();
-    return { leadingWith, spanDays: 7 };
+/** Widens the opening view to a week that starts today. */
+export async function showWeek(app) {
+    const today = await (await ready(app)).page.getByLabel('Go to a date').inputValue();
+    await steer(app, { spanDays: 7 });
+    await goToDate(app, today);
+    await app.clock.resume();
 }
 
 export async function accessFaults(page) {

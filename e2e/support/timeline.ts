@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { DAY, HOUR, MINUTE, WHEEL_PIXELS_PER_DOUBLING } from '../../src/Limits';
 import { CORRIDOR_LENGTH, type ViewState } from '../../src/timeline/camera/view';
 import type { App } from './app';
-import { settle } from './card';
+import { enlargeText, settle } from './card';
 
 export const MIDDLE = { x: 195, y: 420 };
 
@@ -37,8 +37,10 @@ export async function steer(app: App, { spanDays, yawDeg }: Partial<ViewState>):
     const { mouse, keyboard } = app.page;
     const view = await drawnView(app.page);
     await mouse.move(MIDDLE.x, MIDDLE.y);
+    // Chromium divides a wheel's travel by the screen's density.
+    const density = await app.page.evaluate(() => devicePixelRatio);
     if (spanDays !== undefined)
-        await mouse.wheel(0, WHEEL_PIXELS_PER_DOUBLING * Math.log2(spanDays / view.spanDays));
+        await mouse.wheel(0, density * WHEEL_PIXELS_PER_DOUBLING * Math.log2(spanDays / view.spanDays));
     if (yawDeg !== undefined) {
         await keyboard.down('Shift');
         await mouse.down();
@@ -50,6 +52,21 @@ export async function steer(app: App, { spanDays, yawDeg }: Partial<ViewState>):
     await settle(app, 50);
 }
 
+/** Picks a date in the heading's picker. A span that was set by hand is kept. */
+export async function goToDate(app: App, date: string): Promise<void> {
+    await app.page.getByLabel('Go to a date').fill(date);
+    await settle(app);
+    await settle(app, 50);
+}
+
+/** Plays the phone's text size for the labels, as `enlargeText` does for the card. */
+export async function enlargeLabels(app: App, scale: number): Promise<void> {
+    await app.clock.resume();
+    await enlargeText(app.page, scale);
+    await app.page.addStyleTag({ content: `[data-testid$=-label] div[dir] { zoom: ${scale} }` });
+    await ready(app);
+}
+
 /** The labels that can be seen, of these kinds or of all. */
 export const labelsOf = (page: Page, ...kinds: string[]) =>
     page.evaluate(
@@ -57,11 +74,25 @@ export const labelsOf = (page: Page, ...kinds: string[]) =>
             [...document.querySelectorAll<HTMLElement>('[data-testid=timeline] [data-testid$=-label]')]
                 .filter((label) => label.getBoundingClientRect().right > 0)
                 .map((label) => {
-                    const line = label.firstElementChild as HTMLElement;
+                    const line = label.querySelector<HTMLElement>('div[dir]')!;
                     const { x, y, width, height } = label.getBoundingClientRect();
                     const kind = label.dataset.testid!.replace('-label', '');
                     const clipped = line.scrollWidth > line.clientWidth;
-                    return { kind, text: line.textContent!, clipped, x, y, width, height };
+                    const text = line.textContent!;
+                    // The ellipsis takes about two letters' room.
+                    const share = line.clientWidth / line.scrollWidth;
+                    const lettersShown = clipped ? Math.round(text.length * share) - 2 : text.length;
+                    return {
+                        kind,
+                        text,
+                        words: label.textContent!,
+                        lettersShown,
+                        clipped,
+                        x,
+                        y,
+                        width,
+                        height,
+                    };
                 })
                 .filter(({ kind }) => wanted.length === 0 || wanted.includes(kind)),
         kinds,

@@ -78,9 +78,9 @@ describe('loading', () => {
         await pass(500);
         panBy(30 * DAY);
         await pass(1000);
-        expect([useAgenda.getState().range, useOnScreen.getState().empty]).toEqual([null, false]);
+        expect([useAgenda.getState().range, useOnScreen.getState().content]).toEqual([null, 'loading']);
         await pass(1000);
-        expect(useOnScreen.getState().empty).toBe(true);
+        expect(useOnScreen.getState().content).toBe('empty');
     });
 
     test('names a calendar that fails, keeps its last events, and recovers', async () => {

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
+import { HOUR, MINUTE } from '@/Limits';
 import { cameraFor, floorAt, project, stretchOnScreen } from '@/timeline/camera/camera';
+import { framed } from '@/timeline/camera/framing';
 import { middleOf, pick, silhouettesOf } from '@/timeline/camera/silhouettes';
+import { xOf } from '@/timeline/camera/view';
+import { shapeOf } from '@/timeline/layout/capsule';
 import { layOut } from '@/timeline/layout/layout';
 import { timedTracks } from '@/timeline/layout/tracks';
 import {
@@ -9,6 +13,7 @@ import {
     anyViewport,
     check,
     eventAt,
+    NOON,
     OPENING_VIEW,
     PHONE,
     scheduleOf,
@@ -63,4 +68,55 @@ test('a tap says where along and across the capsule it fell', () => {
     const { touch } = pick(all, { x: at.x, y: at.y - radius * at.scale * 0.5 });
     expect(touch.x).toBeCloseTo(2, 1);
     expect(touch.across).toBeCloseTo(0.5, 1);
+});
+
+describe('position tells the truth', () => {
+    /** How far a capsule's two ends lie beyond a time's line on the floor, on screen, in points. */
+    function endsBeyond(time, capsule, view) {
+        const camera = cameraFor(view.yawDeg, PHONE);
+        const [left, right] = [-1, 1].map((z) => project(camera, xOf(view, time), 0, z));
+        const beyond = ({ x, y }) =>
+            ((x - left.x) * (right.y - left.y) - (y - left.y) * (right.x - left.x)) /
+            Math.hypot(right.x - left.x, right.y - left.y);
+        const { from, to, y, z, radius } = shapeOf(capsule, view);
+        const outline = [from, to].flatMap((x) =>
+            Array.from({ length: 90 }, (_, step) =>
+                beyond(
+                    project(camera, x + radius * Math.cos(step / 14), y + radius * Math.sin(step / 14), z),
+                ),
+            ),
+        );
+        return [Math.min(...outline), Math.max(...outline)];
+    }
+    const capsulesOf = (events, view) => layOut(scheduleOf(events), view).capsules;
+
+    test('at 11:32 the Now line crosses the meeting of 11:30, and not the one that ended at 11:25', () => {
+        const now = NOON - 28 * MINUTE;
+        const events = [eventAt('over', -1, 25 / 60), eventAt('running', -0.5, 0.5)];
+        const view = framed({ date: '2027-06-09', from: now }, 50, scheduleOf(events));
+        const [over, running] = capsulesOf(events, view).map((capsule) => endsBeyond(now, capsule, view));
+        expect([over, running].map(([near, far]) => near < 0 && far > 0)).toEqual([false, true]);
+    });
+
+    test('in every lane and at any depth, a capsule lies between its two ticks, within 2 pt of each', () => {
+        check(fc.integer({ min: -22, max: 14 }), fc.constantFrom(0.5, 1, 2), (quarters, hours) => {
+            const view = { ...OPENING_VIEW, spanDays: 0.5 };
+            for (const capsule of capsulesOf(
+                [...'abcd'].map((id) => eventAt(id, quarters / 4, hours)),
+                view,
+            )) {
+                const gaps = [
+                    endsBeyond(capsule.start, capsule, view)[0],
+                    -endsBeyond(capsule.end, capsule, view)[1],
+                ];
+                expect(gaps.filter((gap) => gap <= 0 || gap > 2)).toEqual([]);
+            }
+        });
+    });
+
+    test.each([7, 14])('at %d days, a dinner from 21:00 to 23:00 stays before midnight', (spanDays) => {
+        const view = { ...OPENING_VIEW, spanDays };
+        const [dinner] = capsulesOf([eventAt('dinner', 9, 2)], view);
+        expect(endsBeyond(NOON + 12 * HOUR, dinner, view)[1]).toBeLessThan(0.5);
+    });
 });

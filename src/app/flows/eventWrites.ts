@@ -1,10 +1,8 @@
-import { startOf } from '@/events/time/occurrence';
 import { eventRemoved, eventSaved } from '@/runtime/breakOpen/openEvent';
-import { showTime } from '@/runtime/view/steering';
+import { showEvent } from '@/runtime/view/steering';
 import { calendarStore } from '@/services/calendar/calendarStore';
 import { duringOwnWrite } from '@/state/breakOpen';
 import { setCalendarShown } from '@/state/preferences';
-import { useRegion } from '@/state/region';
 import type { EventFields, EventRecord } from '@/types/Calendar';
 import type { SavedStart, Scope } from '@/types/CalendarStore';
 import type { EditorTask } from '@/types/EditorTask';
@@ -21,7 +19,7 @@ export const saveEvent = (task: EditorTask, changes: Partial<EventFields>): Prom
         if (task.target) eventSaved(task.target.event, { ...task.target.event, ...changes, ...saved });
         else if (task.copyOf) eventSaved(task.copyOf);
         setCalendarShown(changes.calendarId ?? task.fields.calendarId, true);
-        showTime(startOf(saved, useRegion.getState().zone));
+        showEvent({ ...task.fields, ...changes, ...saved });
     });
 
 export const deleteEvent = (event: EventRecord, scope: Scope): Promise<void> =>

@@ -8,10 +8,10 @@ import TimelineBanner from '@/components/timeline/TimelineBanner/TimelineBanner'
 import TimelineBar from '@/components/timeline/TimelineBar/TimelineBar';
 import TimelineSurface from '@/components/timeline/TimelineSurface/TimelineSurface';
 import { useTimelineRunning } from '@/runtime/loop/useTimelineRunning';
-import { restingView } from '@/runtime/view/steering';
+import { suggestedStart } from '@/runtime/view/steering';
 import { usePalette } from '@/state/appearance';
 import { useRegion } from '@/state/region';
-import { snapped, suggestedStart } from '@/timeline/camera/motion';
+import { snapped } from '@/timeline/camera/framing';
 import { useEventActions } from '../flows/useEventActions';
 
 const SNAP_MINUTES = 15;
@@ -38,7 +38,7 @@ export default function TimelineScreen() {
                         <TimelineSurface canvas={canvas} onHoldTime={createNear} onHoldEvent={showMenu} />
                     )}
                 </SceneHost>
-                <TimelineBar onAdd={() => create(suggestedStart(restingView(), Date.now(), zone))} />
+                <TimelineBar onAdd={() => create(suggestedStart())} />
                 <TimelineBanner />
             </BehindCard>
             <EventCard onEdit={edit} onCopy={copy} onDelete={remove} />

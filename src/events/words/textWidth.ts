@@ -8,6 +8,9 @@ function advanceOf(letter: string): number {
     return letter < '\u2200' ? 0.73 : 1.15;
 }
 
+/** textWidth errs on the wide side: most text takes this share of it. */
+export const TYPICAL_SHARE = 0.92;
+
 /** A phone can only measure text by laying it out, which is too late for choosing where it goes. */
 export function textWidth(text: string, fontSize: number, limit = Infinity): number {
     let width = 2;

@@ -1,32 +1,22 @@
+import { shallow } from 'zustand/shallow';
 import { useAgenda } from '@/state/agenda';
 import { useOnScreen, type OnScreen } from '@/state/onScreen';
 import { useRegion } from '@/state/region';
+import { showsOneDay } from '@/timeline/camera/framing';
 import { rangeInSight } from '@/timeline/camera/motion';
 import { middleOf, silhouettesOf, type Silhouette } from '@/timeline/camera/silhouettes';
 import { covers } from '@/timeline/camera/view';
-import type { Box } from '@/timeline/labels/label';
 import { capsuleName, rangeHeading } from '@/timeline/labels/labelWords';
-import { planCaptions, planRuler } from '@/timeline/labels/planLabels';
+import { planLabels } from '@/timeline/labels/planLabels';
+import { nextStartIn } from '@/timeline/layout/schedule';
+import { bearing } from '../view/steering';
 import { world } from '../view/world';
-import { clearFreeLabels, showLabels, shownCaptions } from './labelPool';
-import { END_OF_FRAME, type SlicedWork } from './slicedWork';
+import { adopt } from './labelPool';
 
 export interface LabelRoom {
     textScale: number;
-    reserved: Box | null;
-}
-
-/** 'rushing' is too fast for a title to be read. */
-export type Pace = 'still' | 'moving' | 'rushing';
-
-function summaryOf(silhouettes: Silhouette[]): Omit<OnScreen, 'spots'> {
-    const { zone, formats } = useRegion.getState();
-    const { range, failure } = useAgenda.getState();
-    const inSight = rangeInSight(world.view, world.camera);
-    return {
-        heading: rangeHeading(inSight, world.now, zone, formats),
-        empty: silhouettes.length === 0 && range !== null && covers(range, inSight) && !failure,
-    };
+    /** Where a banner ends. */
+    bannerBottom: number;
 }
 
 function spotsOf(silhouettes: Silhouette[]): OnScreen['spots'] {
@@ -40,31 +30,44 @@ function spotsOf(silhouettes: Silhouette[]): OnScreen['spots'] {
         }));
 }
 
-/** Brings the heading, the labels and the capsules' buttons up to date, doing less the faster the view moves. */
-export function* describeScene(pace: Pace, labelRoom: LabelRoom): SlicedWork {
+/** Brings the heading and the labels up to date, in one commit at most. The capsules' buttons wait for rest. */
+export function describeScene(moving: boolean, { textScale, bannerBottom }: LabelRoom): void {
     const { view, camera, layout, ticks, now } = world;
     const { zone, formats } = useRegion.getState();
-    const still = pace === 'still';
-
+    const { range } = useAgenda.getState();
     const silhouettes = silhouettesOf(layout, view, camera);
+    const inSight = rangeInSight(view, camera);
+    const { date, view: resting } = bearing();
+    const day = showsOneDay(resting) ? date : null;
+    const nextStart = range && range.start <= now ? nextStartIn(layout.schedule, now) : null;
+    const top = Math.max(camera.viewport.sceneTop, bannerBottom) + 2;
+    const plan = planLabels({
+        view,
+        camera,
+        ticks,
+        silhouettes,
+        inSight,
+        day,
+        now,
+        nextStart,
+        zone,
+        formats,
+        textScale,
+        top,
+    });
 
-    const [summary, before] = [summaryOf(silhouettes), useOnScreen.getState()];
-    if (still) {
-        useOnScreen.setState({ ...summary, spots: spotsOf(silhouettes) });
-    } else if (summary.heading !== before.heading || summary.empty !== before.empty) {
-        yield END_OF_FRAME;
-        useOnScreen.setState(summary);
-    }
-    yield END_OF_FRAME;
-
-    const scene = { view, camera, ticks, now, silhouettes, zone, formats, ...labelRoom };
-    const { labels, room } = yield* planRuler(scene);
-    yield* showLabels('ruler', labels);
-
-    // A pinch or twist outdates a title's place at once, so titles wait for it to end.
-    const reframing = view.spanDays !== world.view.spanDays || view.yawDeg !== world.view.yawDeg;
-    if (pace === 'rushing' || reframing) return;
-    const captions = yield* planCaptions(scene, room, still ? [] : shownCaptions());
-    yield* showLabels('captions', captions);
-    if (still) yield* clearFreeLabels();
+    const before = useOnScreen.getState();
+    const next: OnScreen = {
+        heading: rangeHeading(
+            { start: zone.at(date), end: day ? zone.at(day) + 1 : rangeInSight(resting, camera).end },
+            now,
+            zone,
+            formats,
+        ),
+        date,
+        content: !range || !covers(range, inSight) ? 'loading' : silhouettes.length > 0 ? 'events' : 'empty',
+        spots: moving ? before.spots : spotsOf(silhouettes),
+        faces: adopt(plan, moving),
+    };
+    if (!shallow(next, before)) useOnScreen.setState(next);
 }

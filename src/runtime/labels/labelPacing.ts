@@ -1,29 +1,27 @@
 import { shallow } from 'zustand/shallow';
 import { useBreakOpen } from '@/state/breakOpen';
+import type { OnScreen } from '@/state/onScreen';
 import { useRegion } from '@/state/region';
 import { unitsPerMs } from '@/timeline/camera/view';
-import type { LabelFace } from '@/timeline/labels/label';
 import { requestFrame } from '../loop/frameLoop';
 import { world } from '../view/world';
-import { describeScene, type LabelRoom, type Pace } from './describeScene';
-import { moveLabels, type PooledLabel } from './labelPool';
-import { advanceWork, type SlicedWork } from './slicedWork';
+import { describeScene, type LabelRoom } from './describeScene';
+import { moveLabels, setRendered } from './labelPool';
 
 /** The view counts as still this long after it last moved or a finger lifted, as one gesture often follows another. */
-const STILL_MS = 150;
-/** How long each pace waits between one description of the scene and the next. */
-const PAUSE_MS: Record<Pace, number> = { still: 0, moving: 400, rushing: 0 };
-const RUSHING_UNITS_PER_MS = 0.024;
+const STILL_MS = 120;
+/** In motion, labels are chosen again this often, unless the corridor rushes by too fast to be read. */
+const MOVING_PAUSE_MS = 450;
+const RUSHING_UNITS_PER_MS = 0.02;
 
 /** The gestures that have a finger. */
 const touching = new Set<string>();
-let labelRoom: LabelRoom = { textScale: 1, reserved: null };
+let labelRoom: LabelRoom = { textScale: 1, bannerBottom: 0 };
 let last = { view: world.view, layout: world.layout, inputs: [] as unknown[] };
 let stillFor = Infinity;
 let sinceDescribed = Infinity;
-/** The pace for which the scene, as it is now, was last described. */
-let described: Pace | null = null;
-let work: SlicedWork | null = null;
+/** How the scene, as it is now, was last described. */
+let described: 'still' | 'moving' | null = null;
 let newlyRendered = false;
 
 export function setLabelRoom(room: Partial<LabelRoom>): void {
@@ -42,49 +40,40 @@ export function setTouching(gesture: string, down: boolean): void {
 /** For when the timeline stops, as a gesture that was cut short may never report its end. */
 export const forgetTouches = (): void => touching.clear();
 
-/** A pooled label's new text is on screen, so it can be put in its place. */
-export function noteRendered(pooled: PooledLabel, face: LabelFace | null): void {
-    pooled.rendered = face;
+/** New text is on screen, so it can be put in its place. */
+export function noteRendered(faces: OnScreen['faces']): void {
+    setRendered(faces);
     newlyRendered = true;
     requestFrame();
 }
 
-function paceNow(elapsedMs: number): Pace {
-    if (stillFor >= STILL_MS && (touching.size === 0 || described === 'still')) return 'still';
-    const units = Math.abs(world.view.centerTime - last.view.centerTime) * unitsPerMs(world.view);
-    return units / elapsedMs > RUSHING_UNITS_PER_MS ? 'rushing' : 'moving';
-}
-
-/** Keeps all that lies over the scene in step with it. Returns whether it needs more frames. */
-export function refreshLabels(elapsedMs: number): boolean {
+/** Keeps all that lies over the scene in step with it. Says whether it needs more frames, and this one drawn. */
+export function refreshLabels(elapsedMs: number): { busy: boolean; redraw: boolean } {
     // Labels are hidden behind a card, and catch up as it closes.
     const { phase } = useBreakOpen.getState();
-    if (phase === 'opening' || phase === 'open') return false;
-    const { view, layout, camera, ticks, now } = world;
-    const inputs = [view, layout, camera, ticks, now, labelRoom, useRegion.getState().formats];
+    if (phase === 'opening' || phase === 'open') return { busy: false, redraw: false };
+
+    const { view, layout, camera, ticks, now, framing } = world;
+    const inputs = [view, layout, camera, ticks, now, framing, labelRoom, useRegion.getState().formats];
     const changed = !shallow(inputs, last.inputs);
     const moved = view !== last.view;
     stillFor = moved ? 0 : stillFor + elapsedMs;
     sinceDescribed += elapsedMs;
-    if (changed) {
-        // One begun in motion is finished even so, or a long pan would never get new labels.
-        if (described === 'still') work = null;
-        described = null;
-    }
+    if (changed) described = null;
 
-    const pace = paceNow(elapsedMs);
-    const due = pace === 'still' ? described !== 'still' : !described && !work;
-    if (due && sinceDescribed >= PAUSE_MS[pace]) {
-        work = describeScene(pace, labelRoom);
-        described = pace;
+    const still = stillFor >= STILL_MS && touching.size === 0;
+    const speed = (Math.abs(view.centerTime - last.view.centerTime) * unitsPerMs(view)) / elapsedMs;
+    // A frame of motion that has laid the capsules out again has done its share.
+    const spare = speed < RUSHING_UNITS_PER_MS && !(moved && layout !== last.layout);
+    const due = still ? described !== 'still' : !described && spare && sinceDescribed >= MOVING_PAUSE_MS;
+    if (due) {
+        describeScene(!still, labelRoom);
+        described = still ? 'still' : 'moving';
         sinceDescribed = 0;
     }
 
-    // A frame of motion that has laid the capsules out again has done its share.
-    const finished = work !== null && !(moved && layout !== last.layout) && !advanceWork(work);
-    if (finished) work = null;
-    if (changed || newlyRendered || finished) moveLabels();
+    const redraw = (changed || due || newlyRendered) && moveLabels();
     newlyRendered = false;
     last = { view, layout, inputs };
-    return work !== null || !described || (described !== 'still' && touching.size === 0);
+    return { busy: !described || (described === 'moving' && touching.size === 0), redraw };
 }

@@ -1,120 +1,103 @@
-import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import { create, createStore, type StoreApi } from 'zustand';
-import { project, type Point } from '@/timeline/camera/camera';
-import { FADE_END, xOf } from '@/timeline/camera/view';
-import { boxesMeet, sameFace, type Box, type Label, type LabelFace } from '@/timeline/labels/label';
+import { makeMutable } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
+import { TYPICAL_SHARE } from '@/events/words/textWidth';
+import { useOnScreen, type OnScreen } from '@/state/onScreen';
+import type { Point } from '@/timeline/camera/camera';
+import { boxesMeet } from '@/timeline/labels/label';
+import { leaderOf, placeLabels, type PlacedLabel, type Plan } from '@/timeline/labels/planLabels';
 import type { Capsule } from '@/timeline/layout/capsule';
 import { world } from '../view/world';
-import { END_OF_FRAME, type SlicedWork } from './slicedWork';
 
-/** A view that stays mounted and shows one label after another, as mounting costs several times a change of text. */
-export interface PooledLabel {
-    face: StoreApi<LabelFace | null>;
-    /** Null hides it. */
-    position: SharedValue<Point | null>;
-    label: Label | null;
-    /** The face that React has put on screen. Until that is the label's, the view stays hidden. */
-    rendered: LabelFace | null;
-    /** As last sent. Reading a shared value back would wait for the UI thread. */
-    box: Box | null;
+type Faces = OnScreen['faces'];
+
+export const HIDDEN = -1000;
+const NO_LEADER = [0, 0, 0, 0];
+
+/** The x and y of each view in the pool. One value, as each write is a job for the UI thread. */
+export const labelPlaces = makeMutable<number[]>([]);
+
+/** For the scene to draw: each title's box, and both ends of its leader. */
+export const titleMarks = { rows: [] as number[][] };
+
+let plan: Plan = { labels: [], column: [], top: 0 };
+let placed: PlacedLabel[] = [];
+/** The view in which React has put each label's text. Until it has, the label stays hidden. */
+let slots = new Map<string, number>();
+let rendered: Faces = [];
+/** As last sent. Reading a shared value back would wait for the UI thread. */
+let sent: number[] = [];
+
+function findSlots(faces: Faces) {
+    slots = new Map();
+    faces.forEach((face, slot) => {
+        const shown = rendered[slot];
+        if (face && shown?.id === face.id && shown.align === face.align) slots.set(face.id, slot);
+    });
 }
 
-export type LabelGroup = 'ruler' | 'captions';
-
-/** A commit has a fixed cost of about one label, so a few share it, and still leave most of the frame free. */
-const FACES_PER_FRAME = 6;
-
-export const useLabelPool = create<{ pool: PooledLabel[] }>(() => ({ pool: [] }));
-
-/** The views in use, most important first. */
-const groups: Record<LabelGroup, PooledLabel[]> = { ruler: [], captions: [] };
-
-/** Where a label is now, unless it has left the screen or run into a more important one. */
-function boxOf({ time, y, z, offset, face }: Label, shown: Box[]): Box | null {
-    const x = xOf(world.view, time);
-    if (Math.abs(x) > FADE_END) return null;
-    const { width, sceneTop, sceneBottom } = world.viewport;
-    const at = project(world.camera, x, y, z);
-    const box = { x: at.x + offset.x, y: at.y + offset.y, width: face.width, height: face.height };
-    if (box.x + box.width < 0 || box.x > width || box.y < sceneTop - 1 || box.y > sceneBottom) return null;
-    for (let index = 0; index < shown.length; index++) if (boxesMeet(box, shown[index])) return null;
-    shown.push(box);
-    return box;
+export function setRendered(faces: Faces): void {
+    rendered = faces;
+    findSlots(useOnScreen.getState().faces);
 }
 
-function send(pooled: PooledLabel, box: Box | null) {
-    if (box?.x !== pooled.box?.x || box?.y !== pooled.box?.y)
-        pooled.position.set(box && { x: box.x, y: box.y });
-    pooled.box = box;
-}
-
-/** Moves the labels with the view, without React. */
-export function moveLabels(): void {
-    const shown: Box[] = [];
-    for (const pooled of groups.ruler.concat(groups.captions)) {
-        send(
-            pooled,
-            pooled.label && pooled.rendered === pooled.face.getState() ? boxOf(pooled.label, shown) : null,
-        );
+/**
+ * Takes up a plan, and returns the faces for React: the same list if none has changed. A label keeps its view,
+ * and while `moving` its width too, so that only a change of words costs a commit.
+ */
+export function adopt(next: Plan, moving: boolean): Faces {
+    const before = useOnScreen.getState().faces;
+    plan = next;
+    const waiting = new Map(plan.labels.map((label) => [label.face.id, label]));
+    const faces = before.map((face) => {
+        const label = face && waiting.get(face.id);
+        if (!face || !label) return null;
+        waiting.delete(face.id);
+        const { width, backed } = moving && face.kind === 'title' ? face : label.face;
+        const same = shallow(face, face.kind === 'title' ? { ...label.face, width, backed } : label.face);
+        return same ? (label.face = face) : label.face;
+    });
+    for (const { face } of waiting.values()) {
+        const free = faces.indexOf(null);
+        faces[free < 0 ? faces.length : free] = face;
     }
+    findSlots(faces);
+    return shallow(faces, before) ? before : faces;
 }
 
-/** Best of all is one that still holds the wanted text. */
-function freeLabel(wanted: LabelFace): PooledLabel {
-    const { pool } = useLabelPool.getState();
-    const free = pool.filter(({ label }) => !label);
-    if (free.length > 0) return free.find(({ face }) => face.getState()?.text === wanted.text) ?? free[0];
-    const face = createStore<LabelFace | null>(() => null);
-    const pooled = {
-        face,
-        position: makeMutable<Point | null>(null),
-        label: null,
-        rendered: null,
-        box: null,
-    };
-    useLabelPool.setState({ pool: [...pool, pooled] });
-    return pooled;
-}
+const sameNumbers = (a: number[], b: number[]) =>
+    a.length === b.length && a.every((value, index) => value === b[index]);
 
-/** Puts a plan on screen. Text that has to change does so a few labels a frame, each keeping its old text till then. */
-export function* showLabels(group: LabelGroup, labels: Label[]): SlicedWork {
-    const planned = new Map(labels.map((label) => [label.id, label]));
-    const kept = new Map<string, PooledLabel>();
-    for (const pooled of groups[group]) {
-        const label = pooled.label && planned.get(pooled.label.id);
-        if (!label) send(Object.assign(pooled, { label: null }), null);
-        else kept.set(label.id, pooled);
-        if (label && pooled.label && sameFace(label.face, pooled.label.face)) pooled.label = label;
+/** Moves the labels with the view, without React. Returns whether their marks in the scene have changed. */
+export function moveLabels(): boolean {
+    placed = placeLabels(plan, world.view, world.camera);
+    const places = new Array<number>(2 * rendered.length).fill(HIDDEN);
+    const rows: number[][] = [];
+    for (const each of placed) {
+        const { face, anchor, led } = each.label;
+        const { x, y, width, height } = each.box;
+        if (anchor && face.kind === 'title') {
+            const hazy = face.backed ? 0 : width * TYPICAL_SHARE;
+            rows.push(
+                [x + (width - hazy) * face.align, y, hazy, height].concat(led ? leaderOf(each) : NO_LEADER),
+            );
+        }
+        const slot = slots.get(face.id);
+        if (slot === undefined) continue;
+        places[2 * slot] = x + face.align * width;
+        places[2 * slot + 1] = y;
     }
-    groups[group] = [...kept.values()];
+    if (!sameNumbers(places, sent)) labelPlaces.set((sent = places));
 
-    const changed = labels.filter((label) => kept.get(label.id)?.label !== label);
-    for (const [index, label] of changed.entries()) {
-        if (index % FACES_PER_FRAME === 0) yield END_OF_FRAME;
-        const pooled = kept.get(label.id) ?? freeLabel(label.face);
-        if (!pooled.label) groups[group].push(pooled);
-        pooled.label = label;
-        if (!sameFace(label.face, pooled.face.getState())) pooled.face.setState(label.face, true);
-    }
-    if (changed.length > 0) yield END_OF_FRAME;
+    const before = titleMarks.rows;
+    if (rows.length !== before.length || !rows.every((row, index) => sameNumbers(row, before[index])))
+        titleMarks.rows = rows;
+    return titleMarks.rows !== before;
 }
-
-/** A free view keeps its last text, out of sight, until there is time to clear it. */
-export function* clearFreeLabels(): SlicedWork {
-    const stale = useLabelPool.getState().pool.filter(({ label, face }) => !label && face.getState());
-    for (const [index, { face }] of stale.entries()) {
-        if (index % FACES_PER_FRAME === 0) yield END_OF_FRAME;
-        face.setState(null, true);
-    }
-}
-
-export const shownCaptions = (): Label[] => groups.captions.flatMap(({ label }) => label ?? []);
 
 /** A title opens its capsule too. */
 export function capsuleTitledAt(point: Point): Capsule | undefined {
     const finger = { ...point, width: 0, height: 0 };
-    const pooled = groups.captions.find(
-        ({ label, box }) => label?.face.kind === 'title' && box && boxesMeet(box, finger, 2),
-    );
-    return pooled?.label ? world.layout.byKey.get(pooled.label.id) : undefined;
+    const key = placed.find(({ label, box }) => label.capsuleKey && boxesMeet(box, finger, 1))?.label
+        .capsuleKey;
+    return key ? world.layout.byKey.get(key) : undefined;
 }

@@ -45,9 +45,10 @@ function frame(elapsedMs: number, woken: boolean): boolean {
     const alive = breakOpenForm() === 'shatter' && draw !== null;
     if (alive)
         ambient.phase = (ambient.phase + (elapsedMs / AMBIENT_PERIOD_MS) * 2 * Math.PI) % (2 * Math.PI);
-    if (woken) draw?.();
+    const labels = refreshLabels(elapsedMs);
+    if (woken || labels.redraw) draw?.();
     if (gliding || breaking || giving || makingRoom || alive) wake();
-    return refreshLabels(elapsedMs);
+    return labels.busy;
 }
 
 /** Runs the timeline until the returned function is called. Nothing is drawn outside that time. */

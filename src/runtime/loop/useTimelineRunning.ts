@@ -3,7 +3,7 @@ import { HOUR } from '@/Limits';
 import { isAppActive, onAppActivity } from '@/services/appActivity';
 import { useEditorPresence } from '@/state/editorPresence';
 import { closeBreakOpen } from '../breakOpen/openEvent';
-import { showTime } from '../view/steering';
+import { showNow } from '../view/steering';
 import { runTimeline } from './frame';
 
 const RETURN_TO_NOW_AFTER = HOUR;
@@ -16,13 +16,14 @@ function returnToNowAfterAbsence(): () => void {
         leftAt = null;
         if (!longGone || useEditorPresence.getState().open) return;
         closeBreakOpen();
-        showTime(Date.now());
+        showNow({ atOnce: true });
     });
 }
 
 /** Runs the timeline while it can be seen. iOS freezes on GL calls from an inactive app. */
 export function useTimelineRunning(screenFocused: boolean): void {
     const running = useSyncExternalStore(onAppActivity, isAppActive) && screenFocused;
+    useEffect(() => showNow({ atOnce: true }), []);
     useEffect(returnToNowAfterAbsence, []);
     useEffect(() => (running ? runTimeline() : undefined), [running]);
 }

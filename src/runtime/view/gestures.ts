@@ -1,7 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { MathUtils } from 'three';
 import { floorAt, type Point } from '@/timeline/camera/camera';
-import { isFlick, timeDragged, turned, zoomed } from '@/timeline/camera/motion';
+import { isFlick, timeDragged } from '@/timeline/camera/motion';
 import { pick, silhouettesOf, type Touch } from '@/timeline/camera/silhouettes';
 import { timeAt } from '@/timeline/camera/view';
 import type { Capsule } from '@/timeline/layout/capsule';
@@ -11,7 +11,7 @@ import { pressCapsule, releasePress } from '../breakOpen/press';
 import { setTouching } from '../labels/labelPacing';
 import { tapCapsule } from '../breakOpen/tap';
 import { capsuleTitledAt } from '../labels/labelPool';
-import { coast, panBy, restingView, setView, stepDays, stopGlide } from './steering';
+import { bearing, coast, panBy, stepDays, stopGlide, turnBy, zoomBy } from './steering';
 import { world } from './world';
 
 export interface PressHandlers {
@@ -24,24 +24,22 @@ const TAP_SLOP = 10;
 const RESTED_MS = 120;
 
 const newTouch = (at: Point) => ({
-    heading: restingView(),
+    from: bearing(),
     stoppedGlide: false,
     twoFingers: false,
-    start: at,
     last: at,
+    startedAt: 0,
     movedAt: 0,
 });
 
+/** A title opens its capsule, unless it lies over another and the finger is right on that. */
 export function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
-    const capsule = capsuleTitledAt(point);
-    return capsule ? { capsule } : pick(silhouettesOf(world.layout, world.view, world.camera), point);
+    const hit = pick(silhouettesOf(world.layout, world.view, world.camera), point);
+    const capsule = hit?.direct ? undefined : capsuleTitledAt(point);
+    return capsule ? { capsule } : hit;
 }
 
-export const zoomAt = (point: Point, scale: number): void =>
-    setView(zoomed(world.view, scale, floorAt(world.camera, point).x));
-
-/** A clockwise turn of the fingers turns the corridor clockwise, which is a smaller yaw. */
-export const turnBy = (clockwiseDegrees: number): void => setView(turned(world.view, -clockwiseDegrees));
+export const zoomAt = (point: Point, scale: number): void => zoomBy(scale, floorAt(world.camera, point).x);
 
 /** Every callback runs on the JS thread, where the scene lives; as worklets they would change copies. */
 export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
@@ -59,13 +57,16 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
             const hit = !touch.stoppedGlide && capsuleAt({ x, y });
             if (hit) pressCapsule(hit.capsule);
         })
-        .onStart(releasePress)
+        .onStart(() => {
+            touch.startedAt = performance.now();
+            releasePress();
+        })
         .onFinalize(() => {
             releasePress();
             setTouching('pan', false);
         })
         .onUpdate(({ x, y, numberOfPointers }) => {
-            // iOS may keep a pan going under a second finger.
+            // iOS keeps a pan going under a second finger, and may not count it: the pinch and the twist mark it too.
             touch.twoFingers ||= numberOfPointers > 1;
             if (touch.twoFingers) return;
             const { last } = touch;
@@ -75,12 +76,11 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
             touch.movedAt = performance.now();
         })
         .onEnd(({ velocityX, velocityY }, succeeded) => {
-            const { start, last, heading, twoFingers, movedAt } = touch;
+            const { last, from, twoFingers, startedAt, movedAt } = touch;
             if (!succeeded || twoFingers || performance.now() - movedAt > RESTED_MS) return;
             const timePerSecond = timeDragged(world.view, world.camera, last, { x: velocityX, y: velocityY });
-            const travel = Math.hypot(last.x - start.x, last.y - start.y);
-            if (isFlick(travel, Math.hypot(velocityX, velocityY)))
-                stepDays(Math.sign(timePerSecond), heading);
+            if (isFlick(performance.now() - startedAt, Math.hypot(velocityX, velocityY)))
+                stepDays(Math.sign(timePerSecond), from);
             else coast(timePerSecond);
         });
 
@@ -97,7 +97,9 @@ export function timelineGestures({ onHoldTime, onHoldEvent }: PressHandlers) {
     const twist = Gesture.Rotation()
         .runOnJS(true)
         .onChange(({ rotationChange, numberOfPointers }) => {
-            if (numberOfPointers >= 2) turnBy(MathUtils.radToDeg(rotationChange));
+            if (numberOfPointers < 2) return;
+            touch.twoFingers = true;
+            turnBy(MathUtils.radToDeg(rotationChange));
         });
 
     const hold = Gesture.LongPress()

@@ -1,7 +1,8 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { WHEEL_PIXELS_PER_DOUBLING } from '@/Limits';
-import { turnBy, zoomAt } from './gestures';
+import { zoomAt } from './gestures';
+import { turnBy } from './steering';
 
 const DEGREES_PER_PIXEL = 0.4;
 

@@ -10,7 +10,7 @@ import { ROW_TEXELS, SHELL } from '@/timeline/breakOpen/shellFormat';
 import { shellPoseOf, tiltOf, traitOf } from '@/timeline/breakOpen/shellPose';
 import { stageAbove, stageFor } from '@/timeline/breakOpen/stage';
 import { shapeOf } from '@/timeline/layout/capsule';
-import { paintOf } from '../capsules/paint';
+import { clearnessOf, paintOf } from '../capsules/paint';
 import shells from './shells.json';
 
 /** Every baked pattern, so that a tap only has to name a row. It is read unfiltered, which any phone can do. */
@@ -63,13 +63,13 @@ export function fillShellUniforms(uniforms: ShellUniforms, shell: Shell | undefi
     uniforms.uBeat.value.set(breakOpen.progress * OPEN_MS, lift, breakOpen.scatter, seed % SHELL.PATTERNS);
     // On the stage it takes the calendar's own colour, which the card shows too.
     uniforms.uPaint.value
-        .set(...paintOf(capsule))
+        .set(...paintOf(capsule, world.now))
         .lerp(new Vector4(...paintOf({ ...capsule, shade: 0 })), lift);
     uniforms.uStretch.value.set(before, after, homeX, shape.radius);
     uniforms.uTraits.value.set(
         traitOf(seed, 3),
         traitOf(seed, 4),
-        Number(capsule.finish === 'glass'),
+        clearnessOf(capsule),
         (cardPlace.shownTop - stage.y) / stage.radius,
     );
     uniforms.uTemper.value.set(breakOpen.calm, away, core.spent, motesLight);

@@ -10,7 +10,7 @@ export const capsuleShader: Shader = {
         out vec3 vSeen;
         out vec3 vNormal;
         out vec4 vPaint;
-        out float vGlass;
+        out float vClearness;
 
         void main() {
             Placed capsule = placeCapsule();
@@ -26,7 +26,7 @@ export const capsuleShader: Shader = {
             vNormal = mat3(uView) * normal;
             // One that is swelling open stays bright while the rest dim.
             vPaint = vec4(aPaint.rgb, capsule.opacity * (swell > 0.0 ? 1.0 : 1.0 - DIM * 0.9));
-            vGlass = aTime.w;
+            vClearness = aTrack.w;
         }
     `,
     fragment: /* glsl */ `
@@ -35,14 +35,14 @@ export const capsuleShader: Shader = {
         in vec3 vSeen;
         in vec3 vNormal;
         in vec4 vPaint;
-        in float vGlass;
+        in float vClearness;
 
         void main() {
             vec3 normal = direction(vNormal);
             vec3 toEye = direction(-vSeen);
             float facing = unit(dot(normal, toEye));
             vec3 shaded = lacquer(vPaint.rgb, normal, toEye, uView[0].xyz);
-            pixel = finished(shaded, vPaint.rgb, facing, vGlass) * outline(facing) * vPaint.a * inSight(vPlace);
+            pixel = finished(shaded, vPaint.rgb, facing, vClearness) * outline(facing) * vPaint.a * inSight(vPlace);
         }
     `,
 };

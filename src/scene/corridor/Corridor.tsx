@@ -51,9 +51,9 @@ const shader: Shader = {
             if (RICH < 0.5 || vZ < 50.0) {
                 float pastRail = abs(vZ) - ${HALF_WIDTH};
                 float onFloor = unit(0.5 - pastRail / grain);
-                float fromSeam = abs(fract(vZ / ${float(LANE_WIDTH)} + 0.5) - 0.5) * ${float(LANE_WIDTH)};
+                float fromSeam = abs(fract(vZ / ${float(LANE_WIDTH)}) - 0.5) * ${float(LANE_WIDTH)};
                 float seam = unit(1.0 - fromSeam / grain) * step(pastRail, -0.5);
-                color = mix(color, vec4(mix(vec3(0.42, 0.38, 0.9), vNeon, DARK), 1.0), seam * 0.2) * onFloor;
+                color = mix(color, vec4(mix(vec3(0.42, 0.38, 0.9), vNeon, DARK), 1.0), seam * 0.13) * onFloor;
                 if (RICH > 0.5) {
                     color.rgb += vNeon * bell(pastRail * 3.4) * mix(0.1, 0.3, DARK);
                     float sinceNow = uClock.z - vPlace.x;

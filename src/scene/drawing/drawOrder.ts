@@ -1,2 +1,10 @@
 /** Back to front. Ribs come before capsules, so that an arch never cuts one in half. */
-export const DRAW_ORDER = { sky: 0, corridor: 1, pools: 2, ribs: 3, capsules: 4, breakOpen: 10 };
+export const DRAW_ORDER = {
+    sky: 0,
+    corridor: 1,
+    pools: 2,
+    ribs: 3,
+    capsules: 4,
+    titleMarks: 5,
+    breakOpen: 10,
+};

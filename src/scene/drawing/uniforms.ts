@@ -1,4 +1,4 @@
-import { MathUtils, Matrix4, Vector4 } from 'three';
+import { MathUtils, Matrix4, Vector3, Vector4 } from 'three';
 import { HOUR } from '@/Limits';
 import { corridorDimming } from '@/runtime/breakOpen/backdrop';
 import { ambient } from '@/runtime/loop/frame';
@@ -6,7 +6,6 @@ import { world } from '@/runtime/view/world';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { OPENING_YAW, unitsPerMs, xOf } from '@/timeline/camera/view';
-import { radiusCap } from '@/timeline/layout/capsule';
 
 /** Close together, because Android promises only 16 bits of depth. */
 const NEAR = 1;
@@ -19,7 +18,7 @@ export const sceneUniforms = {
     uScreen: { value: new Vector4() },
     uMood: { value: new Vector4() },
     uClock: { value: new Vector4() },
-    uRadiusCap: { value: 0 },
+    uEye: { value: new Vector3() },
 };
 
 /** Shaders count hours from the layout's window: as a 32-bit float, an epoch time is only good to two minutes. */
@@ -56,5 +55,5 @@ export function updateSceneUniforms(dark: boolean): void {
         MathUtils.clamp(xOf(view, now), -99, 99),
         hourOfDay,
     );
-    sceneUniforms.uRadiusCap.value = radiusCap(view);
+    sceneUniforms.uEye.value = camera.eye;
 }

@@ -21,11 +21,14 @@ vec3 lacquer(vec3 color, vec3 normal, vec3 toEye, vec3 axis) {
     return mix(shaded, vec3(1.0), unit(strip + 0.2 * bell(fromStrip * 3.2)));
 }
 
-// An all-day capsule is tinted glass: clear in the middle, solid at its rim and highlight.
-vec4 finished(vec3 shaded, vec3 color, float facing, float glass) {
+// At a clearness of 1 a capsule is tinted glass, solid only at its rim and highlight. At 2 it is hollow; at -1, striped.
+vec4 finished(vec3 shaded, vec3 color, float facing, float clearness) {
     float glint = rise(0.55, 0.9, min(shaded.r, min(shaded.g, shaded.b)));
-    float solidity = unit(0.42 + 0.9 * (1.0 - facing) + glint);
-    return mix(vec4(shaded, 1.0), vec4(max(shaded, color * 0.95), 1.0) * solidity, glass);
+    float stripe = rise(0.4, 0.6, abs(fract((gl_FragCoord.x + gl_FragCoord.y) / 15.0) - 0.5) * 2.0);
+    float hollow = unit(clearness - 1.0) + unit(-clearness) * stripe * 0.75;
+    vec4 glass = vec4(max(shaded, color * 0.95), 1.0) * unit(0.42 + 0.9 * (1.0 - facing) + glint);
+    vec4 rim = vec4(mix(vec3(0.0), vec3(0.2), DARK) + color * 0.9, 1.0) * (0.14 + 0.86 * fall(0.55, 0.68, facing));
+    return mix(mix(vec4(shaded, 1.0), glass, unit(clearness)), rim, hollow);
 }
 
 // Android has no multisampling, so the outline is smoothed here.

@@ -1,5 +1,5 @@
 import { MathUtils, Matrix4, Vector3 } from 'three';
-import { allDayTracks, FLOOR_HALF_WIDTH } from '../layout/tracks';
+import { FLOOR_HALF_WIDTH } from '../layout/tracks';
 import { CORRIDOR_LENGTH, FADE_END, FADE_START, OPENING_YAW } from './view';
 
 export interface Point {
@@ -36,11 +36,15 @@ export interface Projected extends Point {
 /** Poses at a yaw of 0°, the opening yaw and the limit. `reach` is the half-length that must fit on screen. */
 const poses = [
     { yaw: 0, pitch: 54, roll: 0, distance: 22, lookAt: 0, reach: 4.8 },
-    { yaw: OPENING_YAW, pitch: 34, roll: 32.5, distance: 18.5, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
-    { yaw: 60, pitch: 29, roll: 27, distance: 17, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
+    { yaw: OPENING_YAW, pitch: 46, roll: 41, distance: 19.5, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
+    { yaw: 60, pitch: 38, roll: 34, distance: 17, lookAt: -3, reach: CORRIDOR_LENGTH / 2 },
 ];
 const MARGIN = 8;
-const RULER_LABEL_ROOM = 14;
+/** Beside a steep corridor, the ruler's labels need this much, and the titles take up to this much of what is left. */
+const RULER_ROOM = 58;
+const TITLE_ROOM = 190;
+/** For a row of all-day titles. */
+const TOP_ROOM = 40;
 const UP = new Vector3(0, 1, 0);
 
 function poseAt(yaw: number) {
@@ -52,6 +56,9 @@ function poseAt(yaw: number) {
 /** The share of the span that is sure to be on screen. Side on, the camera crops it. */
 export const shareInSight = (yawDeg: number): number =>
     (2 * poseAt(Math.abs(yawDeg))('reach')) / CORRIDOR_LENGTH;
+
+/** Whether the corridor runs up the screen enough for titles to stand beside it. */
+export const isSteep = ({ yawDeg }: Camera): boolean => Math.abs(yawDeg) >= 40;
 
 export function project(
     { view, focal, center }: Pick<Camera, 'view' | 'focal' | 'center'>,
@@ -72,40 +79,41 @@ export function project(
 function fitLens(view: Matrix4, viewport: Viewport, yawDeg: number, reach: number) {
     const turn = MathUtils.clamp(yawDeg / OPENING_YAW, -1, 1);
     const unitLens = { view, focal: 1, center: { x: 0, y: 0 } };
-    const corners = [
-        ...[-reach, reach].flatMap((x) => [
-            project(unitLens, x, 0, FLOOR_HALF_WIDTH),
-            project(unitLens, x, 0.4, -1.3),
-        ]),
-        project(unitLens, -turn * reach * 0.56, allDayTracks[0].y ?? 0, allDayTracks[0].z),
-    ];
+    const corners = [-reach, reach].flatMap((x) => [
+        project(unitLens, x, 0, FLOOR_HALF_WIDTH),
+        project(unitLens, x, 0.4, -1.3),
+    ]);
     const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
     const [minX, maxX, minY, maxY] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
-    const left = MARGIN / 2 + RULER_LABEL_ROOM * Math.max(0, -turn);
-    const right = viewport.width - MARGIN - RULER_LABEL_ROOM * Math.max(0, turn);
-    const top = viewport.sceneTop + 4 * MARGIN;
-    const bottom = viewport.sceneBottom - MARGIN;
-    const focal = Math.max(1, Math.min((right - left) / (maxX - minX), (bottom - top) / (maxY - minY)));
+    const [top, bottom] = [viewport.sceneTop + TOP_ROOM, viewport.sceneBottom - MARGIN];
+    const room = viewport.width - 2 * MARGIN - RULER_ROOM * Math.abs(turn);
+    const focal = Math.max(1, Math.min(room / (maxX - minX), (bottom - top) / (maxY - minY)));
+    const aside = (turn * (Math.min(room - (maxX - minX) * focal, TITLE_ROOM) - RULER_ROOM)) / 2;
     return {
         focal,
         center: {
-            x: (left + right - (minX + maxX) * focal) / 2,
+            x: (viewport.width - (minX + maxX) * focal) / 2 + aside,
             y: (top + bottom - (minY + maxY) * focal) / 2,
         },
     };
 }
 
+let lastSight: { yawDeg: number; eye: Vector3; target: Vector3 } | undefined;
+
+/** Where the camera is and what it looks at. Each capsule's shape asks, so the last answer is kept. */
+export function sightAt(yawDeg: number) {
+    if (lastSight?.yawDeg === yawDeg) return lastSight;
+    const pose = poseAt(Math.abs(yawDeg));
+    const target = new Vector3(Math.sign(yawDeg) * pose('lookAt'), 0, 0);
+    const [fromAbove, around] = [MathUtils.degToRad(90 - pose('pitch')), MathUtils.degToRad(-yawDeg)];
+    const eye = new Vector3().setFromSphericalCoords(pose('distance'), fromAbove, around).add(target);
+    return (lastSight = { yawDeg, eye, target });
+}
+
 export function cameraFor(yawDeg: number, viewport: Viewport): Camera {
     const pose = poseAt(Math.abs(yawDeg));
     const side = Math.sign(yawDeg);
-    const target = new Vector3(side * pose('lookAt'), 0, 0);
-    const eye = new Vector3()
-        .setFromSphericalCoords(
-            pose('distance'),
-            MathUtils.degToRad(90 - pose('pitch')),
-            MathUtils.degToRad(-yawDeg),
-        )
-        .add(target);
+    const { eye, target } = sightAt(yawDeg);
     const roll = new Matrix4().makeRotationZ(MathUtils.degToRad(-side * pose('roll')));
     const view = new Matrix4().lookAt(eye, target, UP).multiply(roll).setPosition(eye).invert();
     return { viewport, yawDeg, eye, view, ...fitLens(view, viewport, yawDeg, pose('reach')) };

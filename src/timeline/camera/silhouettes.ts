@@ -25,6 +25,8 @@ export interface Touch {
 export interface Hit {
     capsule: Capsule;
     touch: Touch;
+    /** Whether the finger is on the capsule itself, not just near it. */
+    direct: boolean;
 }
 
 export function silhouettesOf(layout: Layout, view: ViewState, camera: Camera): Silhouette[] {
@@ -70,7 +72,11 @@ export function pick(silhouettes: readonly Silhouette[], point: Point): Hit | nu
         if (distance > Math.max(radius + 4, MIN_TOUCH_TARGET / 2) || gap >= nearestGap) continue;
         nearestGap = gap;
         const across = MathUtils.clamp((offX * runY - offY * runX) / run / radius, -1, 1);
-        nearest = { capsule, touch: { x: MathUtils.lerp(from, to, (share * b.scale) / scale), across } };
+        nearest = {
+            capsule,
+            touch: { x: MathUtils.lerp(from, to, (share * b.scale) / scale), across },
+            direct: gap < 0,
+        };
     }
     return nearest;
 }

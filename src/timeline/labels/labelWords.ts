@@ -4,6 +4,8 @@ import type { Zone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import type { PlainDate, TimeRange } from '@/types/Calendar';
 import type { Capsule } from '../layout/capsule';
+import type { Entry } from '../layout/schedule';
+import type { LabelScene } from './label';
 
 /** "Tue 11 – Wed 12 May", with the month once where it can be, and the year when it is not this one. */
 export function rangeHeading(range: TimeRange, now: number, zone: Zone, formats: Formats): string {
@@ -23,10 +25,23 @@ export function rangeHeading(range: TimeRange, now: number, zone: Zone, formats:
     return `${named(first, firstStyle)} – ${named(last, lastStyle)}`;
 }
 
-/** The line under a title. A clock time alone would mislead for an event that began days ago. */
-export function whenOf({ entries, start, end }: Capsule, zone: Zone, formats: Formats): string {
-    if (entries[0].event.allDay) return 'All day';
-    return end - start > DAY ? `to ${formats.date(zone.dateOf(end - 1), 'dayMonth')}` : formats.time(start);
+/** What follows a title. It names the weekday unless the heading does, and the end if the start is days behind. */
+export function whenOf({ event, start, end }: Entry, scene: LabelScene): string {
+    const { day, inSight, zone, formats } = scene;
+    const weekday = (date: PlainDate) => formats.date(date, 'weekday');
+    const onDay = (time: number, words: string, date = zone.dateOf(time)) =>
+        date === day ? words : `${weekday(date)} ${words}`;
+    const shownFrom = day ? zone.at(day) : inSight.start;
+
+    if (event.allDay) {
+        const [first, last] = [zone.dateOf(Math.max(start, shownFrom)), zone.dateOf(end - 1)];
+        if (first === day) return 'All day';
+        if (first === last) return weekday(first);
+        if (end - start <= 7 * DAY) return `${weekday(first)}–${weekday(last)}`;
+    } else if (start >= Math.min(shownFrom, inSight.start)) return onDay(start, formats.time(start));
+    if (event.allDay || end - shownFrom > 6 * DAY)
+        return `until ${formats.date(zone.dateOf(end - 1), 'dayMonth')}`;
+    return `until ${onDay(end, formats.time(end))}`;
 }
 
 /** What a screen reader calls a capsule. */

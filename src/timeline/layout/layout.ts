@@ -1,7 +1,8 @@
+import type { Zone } from '@/events/time/zone';
 import { DAY, MIN_CAPSULE_LENGTH } from '@/Limits';
 import type { TimeRange } from '@/types/Calendar';
 import { around, CORRIDOR_LENGTH, covers, drawnRange, type ViewState } from '../camera/view';
-import { SHADES, type Capsule } from './capsule';
+import { finishOf, SHADES, type Capsule } from './capsule';
 import { OVERFLOW, packLanes } from './lanes';
 import { gatherOverflow } from './overflow';
 import type { Entry, Schedule } from './schedule';
@@ -27,24 +28,54 @@ function minLengthFor({ spanDays }: ViewState): number {
     return Math.round((2 ** level * DAY * MIN_CAPSULE_LENGTH) / CORRIDOR_LENGTH);
 }
 
-export function capsuleOf(entry: Entry, lane = 0, shade = 0): Capsule {
+export function capsuleOf(entry: Entry, lane = 0, shade = 0, latestEnd = Infinity): Capsule {
     const { key, start, end, color, event } = entry;
     const track = (event.allDay ? allDayTracks : timedTracks)[lane];
-    const finish = event.status === 'cancelled' ? 'dimmed' : event.allDay ? 'glass' : 'solid';
-    return { key, start, end, lane, track, color, shade, finish, overflow: false, entries: [entry] };
+    const finish = finishOf(event);
+    return {
+        key,
+        start,
+        end,
+        latestEnd,
+        lane,
+        track,
+        color,
+        shade,
+        finish,
+        overflow: false,
+        entries: [entry],
+    };
 }
 
-function entriesIn(entries: readonly Entry[], from: number, to: number): Entry[] {
-    const found: Entry[] = [];
-    for (let index = 0; index < entries.length && entries[index].start < to; index++) {
-        if (entries[index].end >= from) found.push(entries[index]);
+/** The time that an entry's capsule takes up in its lane. */
+interface Drawn extends TimeRange {
+    entry: Entry;
+    latestEnd: number;
+}
+
+/** The entries in a range, in order. One that is stretched begins early, if it would else cross a midnight. */
+function drawnIn(entries: readonly Entry[], range: TimeRange, minLength: number, zone: Zone): Drawn[] {
+    const found: Drawn[] = [];
+    let midnight = -Infinity;
+    let inOrder = true;
+    for (let index = 0; index < entries.length && entries[index].start < range.end + minLength; index++) {
+        const entry = entries[index];
+        const { start, end } = entry;
+        if (end < range.start - minLength) continue;
+        if (start >= midnight) midnight = zone.fromWall((Math.floor(zone.toWall(start) / DAY) + 1) * DAY);
+        const latestEnd = end > midnight ? Infinity : midnight;
+        const early = latestEnd - minLength;
+        inOrder &&= start <= early;
+        found.push(
+            start <= early ? { start, end, entry, latestEnd } : { start: early, end, entry, latestEnd },
+        );
     }
-    return found;
+    return inOrder ? found : found.sort((a, b) => a.start - b.start);
 }
 
-function keptLanes(entries: readonly Entry[], previous: Layout): Uint8Array {
+function keptLanes(entries: readonly Drawn[], previous: Layout): Uint8Array {
     const lanes = new Uint8Array(entries.length).fill(OVERFLOW);
-    entries.forEach(({ key, start, end }, index) => {
+    entries.forEach(({ entry: { key, start, end } }, index) => {
         const before = previous.byKey.get(key);
         if (before && before.start === start && before.end === end) lanes[index] = before.lane;
     });
@@ -58,13 +89,13 @@ export function layOut(schedule: Schedule, view: ViewState, previous?: Layout): 
     const lastShades = new Map<string, number>();
 
     const place = (all: Entry[], tracks: Track[]) => {
-        const entries = entriesIn(all, window.start - minLength, window.end);
+        const entries = drawnIn(all, window, minLength, schedule.zone);
         const kept = previous?.minLength === minLength ? keptLanes(entries, previous) : undefined;
         const lanes = packLanes(entries, minLength, kept);
         const hidden: Entry[] = [];
         const byLane = tracks.map((): Capsule[] => []);
         for (let index = 0; index < entries.length; index++) {
-            const entry = entries[index];
+            const { entry, latestEnd } = entries[index];
             if (lanes[index] === OVERFLOW) {
                 hidden.push(entry);
                 continue;
@@ -73,9 +104,13 @@ export function layOut(schedule: Schedule, view: ViewState, previous?: Layout): 
                 previous?.byKey.get(entry.key)?.shade ??
                 ((lastShades.get(entry.color) ?? -1) + 1) % SHADES.length;
             lastShades.set(entry.color, shade);
-            byLane[lanes[index]].push(capsuleOf(entry, lanes[index], shade));
+            byLane[lanes[index]].push(capsuleOf(entry, lanes[index], shade, latestEnd));
         }
-        byLane[OVERFLOW] = gatherOverflow(hidden, 2 * minLength, tracks[OVERFLOW]);
+        byLane[OVERFLOW] = gatherOverflow(
+            hidden.sort((a, b) => a.start - b.start),
+            2 * minLength,
+            tracks[OVERFLOW],
+        );
         for (const lane of byLane.reverse()) capsules.push(...lane);
     };
     place(schedule.allDay, allDayTracks);

@@ -29,6 +29,7 @@ export function gatherOverflow(hidden: readonly Entry[], cellLength: number, tra
                 color: OVERFLOW_COLOR,
                 shade: 0,
                 finish: 'solid',
+                latestEnd: Infinity,
                 overflow: true,
                 entries,
             };

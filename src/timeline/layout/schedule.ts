@@ -1,4 +1,4 @@
-import { keyOf, rangeOf } from '@/events/time/occurrence';
+import { isOff, keyOf, rangeOf } from '@/events/time/occurrence';
 import type { Zone } from '@/events/time/zone';
 import { UNSET_CALENDAR_COLOR } from '@/Tokens';
 import type { CalendarRef, EventRecord, TimeRange } from '@/types/Calendar';
@@ -14,6 +14,7 @@ export interface Entry extends TimeRange {
 export interface Schedule {
     timed: Entry[];
     allDay: Entry[];
+    zone: Zone;
 }
 
 export function entryOf(event: EventRecord, color: string | undefined, zone: Zone): Entry {
@@ -24,6 +25,10 @@ export function entryOf(event: EventRecord, color: string | undefined, zone: Zon
 // Ties are broken fully, so that the order in which calendars answer never shows.
 export const byStartThenLongest = (a: Entry, b: Entry): number =>
     a.start - b.start || b.end - a.end || (a.key < b.key ? -1 : 1);
+
+/** When the next event starts. One that is cancelled or declined is never next. */
+export const nextStartIn = ({ timed }: Schedule, now: number): number | null =>
+    timed.find(({ start, event }) => start > now && !isOff(event))?.start ?? null;
 
 export function buildSchedule(
     events: readonly EventRecord[],
@@ -36,5 +41,5 @@ export function buildSchedule(
     for (const event of events) {
         (event.allDay ? allDay : timed).push(entryOf(event, colors.get(event.calendarId), zone));
     }
-    return { timed: timed.sort(byStartThenLongest), allDay: allDay.sort(byStartThenLongest) };
+    return { timed: timed.sort(byStartThenLongest), allDay: allDay.sort(byStartThenLongest), zone };
 }

@@ -1,31 +1,29 @@
 import { LANE_COUNT } from '@/Limits';
 
-/** A line along the corridor on which capsules stand: a lane, an all-day lane, or the "+N" above either. */
+/** A line along the corridor on which capsules stand: a lane, an all-day lane, or the "+N" beyond either. */
 export interface Track {
-    /** Height of the capsule's axis. Null rests it on the floor. */
-    y: number | null;
+    /** Height of the capsules' axis. */
+    y: number;
     z: number;
     maxRadius: number;
 }
 
 export const FLOOR_HALF_WIDTH = 1.9;
-export const FLOOR_CLEARANCE = 0.07;
-export const LANE_WIDTH = 0.86;
+export const LANE_WIDTH = (2 * FLOOR_HALF_WIDTH) / (LANE_COUNT + 1);
 
-const lanes = Array.from({ length: LANE_COUNT }, (_, lane) => lane);
-// Higher lanes also stand further out, so that none hides another from the camera.
-const raised = (step: number, maxRadius: number): Track => ({
-    y: 1.62 + step * 0.22,
-    z: -1.66 - step * 0.24,
-    maxRadius,
-});
+const tracksBy = (trackOf: (lane: number) => Track) =>
+    Array.from({ length: LANE_COUNT + 1 }, (_, lane) => trackOf(lane));
 
-/** Indexed by lane; the last of each is the "+N" track. */
-export const timedTracks: Track[] = [
-    ...lanes.map((lane) => ({ y: null, z: (1.5 - lane) * LANE_WIDTH, maxRadius: 0.35 })),
-    { y: 1.0, z: -1.55, maxRadius: 0.29 },
-];
-export const allDayTracks: Track[] = [
-    ...lanes.map((lane) => raised(lane, 0.15)),
-    raised(LANE_COUNT + 0.4, 0.24),
-];
+/** Indexed by lane, from the ruler's side; the last is the "+N" track. */
+export const timedTracks = tracksBy((lane) => ({
+    y: 0.36,
+    z: FLOOR_HALF_WIDTH - (lane + 0.5) * LANE_WIDTH,
+    maxRadius: 0.33,
+}));
+
+/** Raised over the ruler's rail, where they cross no title. */
+export const allDayTracks = tracksBy((lane) => ({
+    y: 0.7,
+    z: FLOOR_HALF_WIDTH + 0.36 + lane * 0.15 + (lane === LANE_COUNT ? 0.14 : 0),
+    maxRadius: lane === LANE_COUNT ? 0.2 : 0.06,
+}));

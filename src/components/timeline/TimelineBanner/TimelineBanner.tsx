@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import BodyText from '@/components/ui/BodyText/BodyText';
@@ -23,11 +23,13 @@ function Banner({ message, children }: BannerProps) {
         maxWidth: useSafeAreaFrame().width - 2 * sizes.gutter,
     };
     const fading = useAnimatedStyle(() => ({ opacity: chromeOpacity.get() }));
-    useEffect(() => () => setLabelRoom({ reserved: null }), []);
+    useEffect(() => () => setLabelRoom({ bannerBottom: 0 }), []);
     return (
         <Animated.View
             style={[styles.banner, place, fading]}
-            onLayout={({ nativeEvent }) => setLabelRoom({ reserved: nativeEvent.layout })}
+            onLayout={({ nativeEvent: { layout } }) =>
+                setLabelRoom({ bannerBottom: layout.y + layout.height })
+            }
         >
             <BodyText
                 role="status"
@@ -43,12 +45,24 @@ function Banner({ message, children }: BannerProps) {
     );
 }
 
+/** Most answers come sooner than this, and then nothing flashes by. */
+const LOADING_PATIENCE_MS = 250;
+
+function LoadingBanner() {
+    const [late, setLate] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setLate(true), LOADING_PATIENCE_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return late && <Banner message="Loading events…" />;
+}
+
 /** Says why the corridor is empty or incomplete. */
 export default function TimelineBanner() {
     const failure = useAgenda((state) => state.failure);
     const calendars = useAgenda((state) => state.calendars);
     const hiddenIds = usePreferences((state) => state.hiddenCalendarIds);
-    const empty = useOnScreen((state) => state.empty);
+    const content = useOnScreen((state) => state.content);
 
     if (failure) {
         return (
@@ -57,7 +71,7 @@ export default function TimelineBanner() {
             </Banner>
         );
     }
-    if (!empty) return null;
+    if (content !== 'empty') return content === 'loading' ? <LoadingBanner /> : null;
     const allHidden = calendars.length > 0 && calendars.every(({ id }) => hiddenIds.includes(id));
     return (
         <Banner

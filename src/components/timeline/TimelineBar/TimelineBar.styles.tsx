@@ -13,7 +13,8 @@ export const useStyles = themed((palette) =>
             alignItems: 'center',
             gap: 8,
         },
-        titles: { flex: 1 },
+        heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+        words: { flexShrink: 1 },
         today: { paddingHorizontal: 14, backgroundColor: palette.sceneControl },
     }),
 );

@@ -1,12 +1,9 @@
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import BodyText from '@/components/ui/BodyText/BodyText';
 import PillButton from '@/components/ui/PillButton/PillButton';
 import RoundButton from '@/components/ui/RoundButton/RoundButton';
 import { chromeOpacity } from '@/runtime/breakOpen/backdrop';
-import { showTime } from '@/runtime/view/steering';
-import { isSampleCalendar } from '@/services/calendar/calendarStore';
+import { showNow } from '@/runtime/view/steering';
 import RangeHeading from './RangeHeading';
 import { useStyles } from './TimelineBar.styles';
 
@@ -20,15 +17,8 @@ export default function TimelineBar({ onAdd }: TimelineBarProps) {
 
     return (
         <Animated.View style={[styles.bar, { top: useSafeAreaInsets().top }, fading]}>
-            <View style={styles.titles}>
-                <RangeHeading />
-                {isSampleCalendar && (
-                    <BodyText size="fine" weight="semibold" tone="rulerText">
-                        Sample calendar
-                    </BodyText>
-                )}
-            </View>
-            <PillButton label="Today" onPress={() => showTime(Date.now())} style={styles.today} />
+            <RangeHeading />
+            <PillButton label="Today" onPress={() => showNow()} style={styles.today} />
             <RoundButton accent icon="add" label="Add event" diameter={44} onPress={onAdd} />
         </Animated.View>
     );

@@ -1,27 +1,19 @@
-import { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Pressable } from 'react-native';
 import { usePalette } from '@/state/appearance';
-import { showNotice } from '@/state/notice';
-import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import BodyText from '../BodyText/BodyText';
 import { useStyles } from './MomentPicker.styles';
-import { nativePickerProps, type MomentPickerProps } from './pickerProps';
+import { dialogProps, nativePickerProps, type MomentPickerProps } from './pickerProps';
 import { useMomentWords } from './useMomentWords';
 
 /** Android's pickers are dialogs, opened by a call: as components they reopen whenever they are rendered. */
 export default function DialogPicker(props: MomentPickerProps) {
     const styles = useStyles();
-    const { zone, formats } = useRegion();
+    const { zone } = useRegion();
     const words = useMomentWords(props);
 
-    const open = () =>
-        DateTimePickerAndroid.open({
-            ...nativePickerProps(props, zone),
-            is24Hour: formats.uses24HourClock,
-            firstDayOfWeek: usePreferences.getState().weekStart as AndroidNativeProps['firstDayOfWeek'],
-            onError: () => showNotice('The picker could not be opened. Try again.'),
-        });
+    const open = () => DateTimePickerAndroid.open({ ...nativePickerProps(props, zone), ...dialogProps() });
 
     return (
         <Pressable

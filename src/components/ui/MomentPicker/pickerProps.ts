@@ -1,5 +1,9 @@
+import type { AndroidNativeProps } from '@react-native-community/datetimepicker';
 import type { Moment } from '@/events/editing/draftTimes';
 import type { Zone } from '@/events/time/zone';
+import { showNotice } from '@/state/notice';
+import { usePreferences } from '@/state/preferences';
+import { useRegion } from '@/state/region';
 
 export interface MomentPickerProps {
     label: string;
@@ -11,7 +15,10 @@ export interface MomentPickerProps {
 }
 
 /** What both phones' pickers take. They are told the zone, because Date's own goes stale on Hermes. */
-export const nativePickerProps = ({ mode, value, onChange }: MomentPickerProps, zone: Zone) => ({
+export const nativePickerProps = (
+    { mode, value, onChange }: Omit<MomentPickerProps, 'label'>,
+    zone: Zone,
+) => ({
     mode,
     value: new Date(zone.at(value.date, value.minutes)),
     timeZoneName: zone.name,
@@ -23,4 +30,11 @@ export const nativePickerProps = ({ mode, value, onChange }: MomentPickerProps, 
         };
         if (moment.date !== value.date || moment.minutes !== value.minutes) onChange(moment);
     },
+});
+
+/** What Android's dialogs take besides. */
+export const dialogProps = () => ({
+    is24Hour: useRegion.getState().formats.uses24HourClock,
+    firstDayOfWeek: usePreferences.getState().weekStart as AndroidNativeProps['firstDayOfWeek'],
+    onError: () => showNotice('The picker could not be opened. Try again.'),
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { MIN_TOUCH_TARGET } from '@/Limits';
 import { openCapsule } from '@/runtime/breakOpen/openEvent';
 import { world } from '@/runtime/view/world';
@@ -13,7 +13,8 @@ interface CapsuleButtonProps {
     y: number;
 }
 
-const ACTIONS = [{ name: 'activate' }];
+/** VoiceOver would list it as an action of its own, and has onAccessibilityTap instead. */
+const ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : undefined;
 
 function CapsuleButton({ capsuleKey, name, x, y }: CapsuleButtonProps) {
     const open = () => {

@@ -1,20 +1,30 @@
 import { memo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { HIDDEN, labelPlaces } from '@/runtime/labels/labelPool';
+import type { LabelFace } from '@/timeline/labels/label';
+import LabelText from './LabelText';
+import type { useStyles } from './SceneLabels.styles';
 
-import LabelText, { type LabelTextProps } from './LabelText';
+interface SceneLabelProps {
+    slot: number;
+    face: LabelFace | null;
+    styles: ReturnType<typeof useStyles>;
+}
 
-/** Hiding by position leaves one property to animate, and the cheapest. */
-const OFF_SCREEN = { x: -1000, y: 0 };
+/** Hiding by position leaves one property to animate. As one object, it costs nothing while it stays hidden. */
+const OFF_SCREEN = [{ translateX: HIDDEN }, { translateY: HIDDEN }];
 
-function SceneLabel({ pooled, styles }: LabelTextProps) {
-    const { position } = pooled;
+function SceneLabel({ slot, face, styles }: SceneLabelProps) {
     const placed = useAnimatedStyle(() => {
-        const { x, y } = position.get() ?? OFF_SCREEN;
-        return { transform: [{ translateX: x }, { translateY: y }] };
+        const places = labelPlaces.get();
+        const x = places[2 * slot] ?? HIDDEN;
+        return {
+            transform: x === HIDDEN ? OFF_SCREEN : [{ translateX: x }, { translateY: places[2 * slot + 1] }],
+        };
     });
     return (
         <Animated.View style={[styles.pooled, placed]}>
-            <LabelText pooled={pooled} styles={styles} />
+            {face && <LabelText face={face} styles={styles} />}
         </Animated.View>
     );
 }
