@@ -1,5 +1,5 @@
 import type { CalendarRef, EventFields, EventRecord } from './Calendar';
-import type { Scope } from './CalendarStore';
+import type { Refusals, Scope } from './CalendarStore';
 
 /** What the editor opens with. */
 export interface EditorTask {
@@ -7,6 +7,8 @@ export interface EditorTask {
     /** The writable ones. */
     calendars: CalendarRef[];
     /** The event that Save changes. Without one, Save creates an event. */
-    target?: { event: EventRecord; scope: Scope };
+    target?: { event: EventRecord; scope: Scope; refusals: Refusals };
     copyOf?: EventRecord;
+    /** The user's first weekday, if the phone can store it with a repeat. */
+    weekStart?: number;
 }

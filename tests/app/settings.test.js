@@ -67,3 +67,9 @@ test('a toast goes away by itself, and a second one gets its own time', async ()
     act(() => jest.advanceTimersByTime(1000));
     expect(screen.queryByText('Second')).toBeNull();
 });
+
+test('a calendar whose sync is off says so', async () => {
+    await launch({ calendars: [{ ...WORK, syncOff: true }] });
+    await press('Settings');
+    expect(screen.getByRole('switch', { name: /^Work, Local · Sync is off/ })).toBeVisible();
+});

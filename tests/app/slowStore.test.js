@@ -2,7 +2,7 @@ import { appFails, editorIsOpen, launch, press, pressSave, resume, settle, type 
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { DAY } from '@/Limits';
-import { useAgenda, wantRangeOf } from '@/state/agenda';
+import { refetchAgenda, useAgenda, wantRangeOf } from '@/state/agenda';
 import { useBreakOpen } from '@/state/breakOpen';
 import { eventAt, NOON, OPENING_VIEW } from '../support/timeline';
 
@@ -100,6 +100,48 @@ test.each(['remove', 'showMenu'])(
     },
 );
 
+test('a write that does not answer gives the form back after 10 s, and a retry makes no second event', async () => {
+    const { store, begin, stored } = await launch();
+    await begin('create', NOON);
+    type('Title', 'Swim');
+    store.setDelay(30_000);
+    await pressSave();
+    await pass(10_000);
+    expect(screen.getByText(/not answering/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeEnabled();
+    store.setDelay(0);
+    await pressSave();
+    expect(screen.getByText(/has not answered an earlier request/)).toBeVisible();
+    await pass(60_000);
+    await pressSave();
+    expect(await stored()).toMatchObject([{ title: 'Swim' }]);
+});
+
+test('a read that does not answer is a failure after 10 s, and later reads go past it', async () => {
+    const { store } = await launchWithTwo();
+    store.setDelay(DAY);
+    await resume();
+    await pass(10_000);
+    expect(useAgenda.getState()).toMatchObject({
+        failure: "Couldn't load your calendars",
+        events: { length: 2 },
+    });
+    store.setDelay(0);
+    await settle(refetchAgenda);
+    expect(useAgenda.getState().failure).toBeNull();
+});
+
+test("the store's word on events that it left out reaches the agenda", async () => {
+    const { store } = await launchWithTwo();
+    jest.spyOn(store, 'listEvents').mockResolvedValueOnce({
+        events: [],
+        failedCalendarIds: [],
+        notice: 'One is left out',
+    });
+    await resume();
+    expect(useAgenda.getState().notice).toBe('One is left out');
+});
+
 test('a draft waits behind the gate while access is withdrawn', async () => {
     const { store, begin, stored } = await launch();
     await begin('create', NOON);
@@ -115,13 +157,11 @@ test('a draft waits behind the gate while access is withdrawn', async () => {
 });
 
 test('a permission check that does not answer at launch is shown, and can be tried again', async () => {
-    let fail;
-    await launch({}, (store) =>
-        jest.spyOn(store, 'getPermission').mockReturnValueOnce(new Promise((_, reject) => (fail = reject))),
-    );
+    const { store } = await launch({}, (store) => store.setDelay(DAY));
     await pass(1500);
     expect(screen.getByText('Opening your calendar')).toBeVisible();
-    await settle(() => fail(new Error('No answer')));
+    await pass(8500);
+    store.setDelay(0);
     await press('Retry');
     expect(screen.getByText('The timeline')).toBeVisible();
 });

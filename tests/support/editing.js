@@ -30,7 +30,12 @@ export function edited(stored, steps, scope = 'following') {
     };
     const opened = draftOf(event);
     const draft = steps.reduce((draft, step) => ({ ...draft, ...step(draft) }), opened);
-    return { task: { fields: event, calendars: [], target: { event, scope } }, opened, draft, zone };
+    return {
+        task: { fields: event, calendars: [], target: { event, scope, refusals: {} } },
+        opened,
+        draft,
+        zone,
+    };
 }
 
 export const set = (change) => () => change;

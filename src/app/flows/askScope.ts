@@ -23,7 +23,8 @@ function cutWords(event: EventRecord): string {
 
 async function answerFor(action: Action, event: EventRecord, all: Refusals): Promise<Answer | undefined> {
     const refusals = all[action];
-    const scopes: Scope[] = event.recurring ? ['this', 'following'] : ['this'];
+    const hasScopes = event.recurring && !(action === 'edit' && all.onlyReminders);
+    const scopes: Scope[] = hasScopes ? ['this', 'following'] : ['this'];
     const refused = scopes.filter((scope) => refusals[scope] !== null);
     const destructive = action === 'delete';
 
@@ -34,7 +35,7 @@ async function answerFor(action: Action, event: EventRecord, all: Refusals): Pro
             choices: [ELSEWHERE],
         });
     }
-    if (!destructive && !event.recurring) return 'this';
+    if (!destructive && !hasScopes) return 'this';
 
     const choices = scopes.map((scope) => ({
         label: event.recurring ? SCOPE_LABELS[scope] : 'Delete',
@@ -46,6 +47,7 @@ async function answerFor(action: Action, event: EventRecord, all: Refusals): Pro
     const sentences = [
         event.recurring && 'This event repeats.',
         event.recurring && !refusals.following && cutWords(event),
+        destructive && all.hasGuests && 'Its guests may be told.',
     ];
     return askAbout(event, {
         title: `${destructive ? 'Delete' : 'Edit'} “${titleOf(event)}”${destructive ? '?' : ''}`,

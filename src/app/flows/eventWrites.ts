@@ -7,8 +7,11 @@ import type { EventFields, EventRecord } from '@/types/Calendar';
 import type { SavedStart, Scope } from '@/types/CalendarStore';
 import type { EditorTask } from '@/types/EditorTask';
 
-async function write({ fields, target }: EditorTask, changes: Partial<EventFields>): Promise<SavedStart> {
-    if (!target) return calendarStore.create({ ...fields, ...changes });
+async function write(
+    { fields, target, copyOf }: EditorTask,
+    changes: Partial<EventFields>,
+): Promise<SavedStart> {
+    if (!target) return calendarStore.create({ ...fields, ...changes, url: copyOf?.url });
     return Object.keys(changes).length ? calendarStore.update(target.event, changes, target.scope) : fields;
 }
 

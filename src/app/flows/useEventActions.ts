@@ -52,7 +52,11 @@ const explainNoCalendar = () =>
 
 function createEventActions(navigation: NavigationProp<StackRoutes>) {
     const runFlow = createFlowRunner(() => navigation.isFocused());
-    const openEditor = (task: EditorTask) => navigation.navigate('Editor', task);
+    const openEditor = (task: EditorTask) =>
+        navigation.navigate('Editor', {
+            ...task,
+            weekStart: calendarStore.keepsWeekStart ? usePreferences.getState().weekStart : undefined,
+        });
 
     async function openNew(wait: Wait, fieldsIn: (calendarId: string) => EventFields, copyOf?: EventRecord) {
         const calendars = await writableCalendars(wait);
@@ -79,7 +83,7 @@ function createEventActions(navigation: NavigationProp<StackRoutes>) {
         const calendars = await writableCalendars(wait);
         const refusals = await wait(calendarStore.refusals(event));
         const scope = await askScope('edit', event, refusals);
-        if (scope) openEditor({ fields: event, calendars, target: { event, scope } });
+        if (scope) openEditor({ fields: event, calendars, target: { event, scope, refusals } });
     });
 
     const remove = eventFlow('remove', async (event, wait) => {

@@ -39,6 +39,7 @@ export const anchorOf = ({ task, opened, draft, zone }: Editing): RepeatAnchor =
     rule: task.fields.recurrence,
     openedOn: momentOf(opened.times, 'startDate', zone).date,
     startsOn: momentOf(draft.times, 'startDate', zone).date,
+    weekStart: task.weekStart,
 });
 
 /** Why the repeat cannot be changed. A detached occurrence was changed by itself, and comes without its rule. */

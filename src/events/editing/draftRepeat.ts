@@ -20,6 +20,7 @@ export interface RepeatAnchor {
     rule: RecurrenceRule | null;
     openedOn: PlainDate;
     startsOn: PlainDate;
+    weekStart?: number;
 }
 
 export const draftRepeatOf = (rule: RecurrenceRule | null): DraftRepeat => ({
@@ -47,6 +48,7 @@ export function ruleOfDraft(repeat: DraftRepeat, anchor: RepeatAnchor): Recurren
             frequency,
             interval: wholeNumberOf(repeat.interval),
             daysOfWeek: frequency === 'weekly' ? weekdaysOf(repeat, anchor) : null,
+            weekStart: frequency === 'weekly' ? anchor.weekStart : undefined,
             endDate: ends === 'onDate' ? repeatEndOf(repeat, anchor) : null,
             occurrence: ends === 'afterCount' ? wholeNumberOf(repeat.count) : null,
         }

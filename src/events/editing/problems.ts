@@ -63,7 +63,9 @@ export function problemsOf(editing: Editing): Problems {
     const { title, reminders } = editing.draft;
     const changes = changesOf(editing);
     const problems: Problems = {
-        title: when(!title.trim(), 'Enter a title.') ?? tooLong(changes.title, maxTitleLength),
+        title:
+            when(!title.trim() && !editing.task.target?.refusals.onlyReminders, 'Enter a title.') ??
+            tooLong(changes.title, maxTitleLength),
         end: endProblem(editing, changes),
         ...repeatProblems(editing, changes),
         reminders: when(

@@ -28,10 +28,15 @@ const SECTIONS = [
     { Section: memo(DetailsSection), fields: ['location', 'notes'] },
 ] as const;
 
+const INVITATION_SECTIONS = SECTIONS.filter(
+    ({ fields }) => fields[0] === 'title' || fields[0] === 'reminders',
+);
+
 export default function EventForm({ editing, saving, onChange, onSave, onCancel }: EventFormProps) {
     const scroller = useRef<ScrollView>(null);
     const [triedToSave, setTriedToSave] = useState(false);
     const sectionViews = useRef<(View | null)[]>([]);
+    const sections = editing.task.target?.refusals.onlyReminders ? INVITATION_SECTIONS : SECTIONS;
     const shown = useMemo((): Problems => {
         const problems = problemsOf(editing);
         // A field that is being typed in is often empty for a moment, so those messages wait for Save.
@@ -41,7 +46,7 @@ export default function EventForm({ editing, saving, onChange, onSave, onCancel 
 
     function trySave() {
         const problems = problemsOf(editing);
-        const atFault = SECTIONS.findIndex(({ fields }) => fields.some((field) => problems[field]));
+        const atFault = sections.findIndex(({ fields }) => fields.some((field) => problems[field]));
         if (atFault < 0) return onSave();
         setTriedToSave(true);
         announce(Object.values(problems)[0]);
@@ -62,7 +67,7 @@ export default function EventForm({ editing, saving, onChange, onSave, onCancel 
             }
         >
             <SavingContext value={saving}>
-                {SECTIONS.map(({ Section }, index) => (
+                {sections.map(({ Section }, index) => (
                     <View
                         key={index}
                         collapsable={false}

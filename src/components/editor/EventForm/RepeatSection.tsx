@@ -7,6 +7,7 @@ import SelectRow from '@/components/ui/SelectRow/SelectRow';
 import { anchorOf, changesOf, repeatLockOf, type Editing } from '@/events/editing/draft';
 import { repeatEndOf, weekdaysOf, type DraftRepeat } from '@/events/editing/draftRepeat';
 import type { Choice } from '@/state/question';
+import DatesLine from './DatesLine/DatesLine';
 import NumberRow from './NumberRow/NumberRow';
 import type { SectionProps } from './sectionProps';
 import WeekdayChips from './WeekdayChips/WeekdayChips';
@@ -105,6 +106,7 @@ export default function RepeatSection({ editing, problems, onChange }: SectionPr
                     )}
                 </>
             )}
+            <DatesLine editing={editing} />
         </RowGroup>
     );
 }

@@ -3,16 +3,20 @@ import SelectRow from '@/components/ui/SelectRow/SelectRow';
 import type { SectionProps } from './sectionProps';
 import TextField from './TextField/TextField';
 
+const WHOLE_SERIES = 'They change for the whole series.';
+
 export default function TitleSection({ editing: { task, draft }, problems, onChange }: SectionProps) {
-    const inSeries = task.target?.event.recurring;
+    const { onlyReminders, move } = task.target?.refusals ?? {};
+    const note = onlyReminders ?? move ?? undefined;
     return (
-        <RowGroup note={inSeries ? 'A repeating event stays in its calendar.' : undefined}>
+        <RowGroup note={onlyReminders && task.target?.event.recurring ? `${note} ${WHOLE_SERIES}` : note}>
             <TextField
                 label="Title"
                 value={draft.title}
                 onChangeText={(title) => onChange({ title })}
                 problem={problems.title}
-                autoFocus={!task.fields.title}
+                readOnly={!!onlyReminders}
+                autoFocus={!task.fields.title && !onlyReminders}
                 enterKeyHint="done"
             />
             <SelectRow
@@ -24,7 +28,7 @@ export default function TitleSection({ editing: { task, draft }, problems, onCha
                     value: id,
                 }))}
                 value={draft.calendarId}
-                disabled={inSeries}
+                disabled={!!note}
                 onChange={(calendarId) => onChange({ calendarId })}
             />
         </RowGroup>

@@ -28,11 +28,15 @@ export default function CalendarsGroup() {
                     {why === 'failed' && <PillButton label="Retry" onPress={refetchAgenda} />}
                 </FieldRow>
             )}
-            {calendars.map(({ id, title, color, source, writable }) => (
+            {calendars.map(({ id, title, color, source, writable, syncOff }) => (
                 <SwitchRow
                     key={id}
                     label={title}
-                    detail={[source !== title && source, !writable && 'Read-only']
+                    detail={[
+                        source !== title && source,
+                        !writable && 'Read-only',
+                        syncOff && 'Sync is off, so it shows no events',
+                    ]
                         .filter(Boolean)
                         .join(' · ')}
                     color={color}

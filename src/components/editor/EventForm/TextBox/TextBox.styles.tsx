@@ -19,6 +19,7 @@ export const useStyles = themed((palette) =>
         },
         number: { width: 76, textAlign: 'center' },
         lines: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
+        fixed: { color: palette.mutedText },
         invalid: { borderColor: palette.danger },
     }),
 );

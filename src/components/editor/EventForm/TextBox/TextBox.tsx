@@ -28,6 +28,7 @@ export default function TextBox({ label, invalid, numeric, readOnly, ...input }:
                 styles.box,
                 numeric && styles.number,
                 input.multiline && styles.lines,
+                readOnly && styles.fixed,
                 invalid && styles.invalid,
             ]}
             {...(numeric && FOR_NUMBERS)}
