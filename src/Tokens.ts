@@ -11,6 +11,10 @@ const dark = {
     /** The accent, where it is text on a card, panel or control. */
     accentText: '#FF8A5C',
     danger: '#FF8A80',
+    success: '#63DC9C',
+    warning: '#FFC252',
+    /** The warning, where it is a shape and not text. */
+    warningFill: '#FFC252',
     ripple: 'rgba(255, 255, 255, 0.16)',
     scrim: 'rgba(4, 4, 20, 0.6)',
     sky: '#171A6B',
@@ -35,6 +39,9 @@ const light: Palette = {
     onAccent: '#121212',
     accentText: '#B03500',
     danger: '#B3261E',
+    success: '#0B6E40',
+    warning: '#855200',
+    warningFill: '#E08A00',
     ripple: 'rgba(0, 0, 0, 0.12)',
     scrim: 'rgba(26, 21, 80, 0.45)',
     sky: '#999CFC',

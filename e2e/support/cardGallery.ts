@@ -32,7 +32,50 @@ const TEAMS_NOTES = `<html><head><style>p { margin: 0 }</style></head><body>
 <p><b>Agenda</b></p><ol><li>Numbers so far</li><li>Hiring<ul><li>Design</li><li>Support</li></ul></li></ol>
 <div>${'_'.repeat(80)}</div><div><b>Microsoft Teams meeting</b></div>
 <div><a href="https://teams.microsoft.com/l/meetup-join/19%3ameeting_x%40thread.v2/0">Click here to join</a></div>
+<div>Meeting ID: 234 567 890 123 4</div><div>Passcode: aB3cD4eF</div>
 <div>Or call in: +1 202-555-0143,,123456#</div><img src="https://example.com/logo.png"></body></html>`;
+
+const ZOOM_NOTES = `Bring the numbers for both options.
+
+──────────
+Product is inviting you to a scheduled Zoom meeting.
+
+Join Zoom Meeting
+https://us02web.zoom.us/j/5550001111?pwd=c2FtcGxl
+
+Meeting ID: 555 000 1111
+Passcode: 482913
+
+---
+
+One tap mobile
++12025550143,,5550001111#,,,,*482913# US
++442079460958,,5550001111#,,,,*482913# United Kingdom
+
+Find your local number: https://us02web.zoom.us/u/abc
+──────────`;
+
+const team = (name: string) => ({ name, email: `${name.toLowerCase().replaceAll(' ', '-')}@example.com` });
+const TEAMS = ['Product', 'Design', 'Finance', 'Support', 'Sales', 'Legal', 'Room 4'];
+
+/** An invitation from Product to the user and `count` teams. */
+export function invited(reply: string, count = TEAMS.length) {
+    const others = Array.from({ length: count }, (_, index) => ({
+        ...team(TEAMS[index] ?? `Team ${index}`),
+        reply: ['yes', 'yes', 'none', 'yes', 'no', 'none', 'yes', 'maybe'][index % 8],
+    }));
+    return { organizer: team('Product'), guests: [...others, { ...team('Me'), reply, isMe: true }] };
+}
+
+const workingDay = [
+    { title: 'Inbox', ...between('09:30', '10:00') },
+    { title: 'Stand-up', ...between('10:00', '10:25') },
+    { title: 'Vendor call', ...between('11:15', '11:45') },
+    { title: 'Hiring sync', ...between('11:45', '12:15') },
+    { title: 'Lunch', calendarId: 'home', ...between('12:30', '13:15') },
+    { title: 'Interview: backend', ...between('13:15', '14:15') },
+];
+const roadmap = { title: 'Roadmap review', notes: ZOOM_NOTES, ...invited('yes'), alarms: before(10) };
 
 const crowd = [
     'Keynote',
@@ -47,6 +90,37 @@ const crowd = [
 
 /** Very different cards. The first event of each is the one to open. */
 const EVENTS = {
+    soon: [{ ...roadmap, ...between('10:45', '11:45') }, ...workingDay],
+    late: [
+        {
+            ...roadmap,
+            title: 'Roadmap review: pricing options for the spring release',
+            ...between('10:33', '11:30'),
+            ...invited('none', 199),
+            timeZone: 'America/New_York',
+        },
+        ...workingDay,
+    ],
+    declined: [{ ...roadmap, ...between('13:00', '13:30'), ...invited('no') }, ...workingDay],
+    lunch: [
+        {
+            title: 'Lunch with Design',
+            calendarId: 'home',
+            ...between('15:30', '16:15'),
+            location: 'Cafe Rosa, 12 Mill Lane, Leeds, +44 113 496 0000',
+            notes: 'Table by the window.',
+        },
+        { title: 'Print check', ...between('17:15', '18:00') },
+        ...workingDay,
+    ],
+    conference: [
+        { title: 'Summit', ...between('09:00', '2027-05-15T17:30'), ...invited('maybe', 1999) },
+        ...['12', '13', '14', '15'].map((day) => ({
+            title: `Dinner on the ${day}th`,
+            calendarId: 'home',
+            ...between(`2027-05-${day}T15:00`, `2027-05-${day}T21:00`),
+        })),
+    ],
     everyday: [
         {
             title: 'Design review',
@@ -75,6 +149,7 @@ const EVENTS = {
             ...between('14:00', '16:00'),
             location: 'Microsoft Teams Meeting',
             notes: TEAMS_NOTES,
+            ...invited('maybe'),
             recurrence: { frequency: 'monthly', interval: 3, foreign: 'FREQ=MONTHLY;INTERVAL=3;BYDAY=2TU' },
             alarms: before(15),
         },

@@ -1,41 +1,54 @@
-import { cardLimits, DAY } from '@/Limits';
+import { cardLimits } from '@/Limits';
 import { UNSET_CALENDAR_COLOR } from '@/Tokens';
-import type { CalendarRef, EventRecord, TimeRange } from '@/types/Calendar';
-import { meetingOf, type Meeting } from './invitation/meeting';
-import { placesOf, type Place } from './invitation/places';
-import { rangeOf, titleOf } from './time/occurrence';
+import type { CalendarRef, EventRecord, PlainDate, Reply } from '@/types/Calendar';
+import type { Invitation } from '@/types/Invitation';
+import { readInvitation } from './invitation/invitation';
+import { isOff, rangeOf, titleOf } from './time/occurrence';
+import { ownReplyWords } from './words/guestWords';
 import type { Viewpoint } from './words/phrases';
-import { reminderTimes, reminderWords } from './words/reminderWords';
+import { reminderWords } from './words/reminderWords';
 import { repeatWords, type RepeatWords } from './words/repeatWords';
 import { shortened } from './words/text';
-import { daysOf, durationWords, liveStatus, whenWords, type LiveStatus } from './words/timeWords';
+import { daysOf, liveStatus, whenWords, type LiveStatus } from './words/timeWords';
+import { ownZoneWords } from './words/zoneWords';
 
-export interface RulerFacts {
-    range: TimeRange;
-    now: number;
-    reminders: number[];
-    duration: string;
-    labels: { now: string; start: string; end: string };
+/** How an event stands. It is coloured like the reply that means the same. */
+export interface Mark {
+    words: string;
+    like: Reply;
 }
 
-/** All that the card says about an event, but for its notes and its neighbours. */
-export interface EventFacts {
+/** All that the card says about an event, but for its neighbours and its guests. */
+export interface EventFacts extends Invitation {
     title: string;
     color: string;
     calendarName: string;
-    mark: string | null;
+    colleague: boolean;
     readOnly: boolean;
+    marks: Mark[];
+    off: boolean;
     when: string[];
+    /** Null for an event that spans days. */
+    day: PlainDate | null;
+    ownZone: string | null;
     live: LiveStatus | null;
-    ruler: RulerFacts;
-    meeting: Meeting | null;
-    places: Place[];
+    /** Until the call has ended. */
+    joinLink: string | null;
+    /** An address, while the event is still to come. */
+    destination: string | null;
     repeat: RepeatWords | null;
     reminders: string[];
+    handOff: string;
 }
 
-const MARKS = { confirmed: null, tentative: 'Tentative', cancelled: 'Cancelled' } as const;
-const CALENDAR_NAME_LENGTH = 120;
+interface Reader {
+    calendars: CalendarRef[];
+    weekStart: number;
+    /** The phone's country, which chooses the dial-in. */
+    region: string | null;
+}
+
+const NAME_LENGTH = 120;
 
 const calendarOf = (event: EventRecord, calendars: CalendarRef[]): CalendarRef | undefined =>
     calendars.find(({ id }) => id === event.calendarId);
@@ -43,42 +56,46 @@ const calendarOf = (event: EventRecord, calendars: CalendarRef[]): CalendarRef |
 export const colorOf = (event: EventRecord, calendars: CalendarRef[]): string =>
     calendarOf(event, calendars)?.color ?? UNSET_CALENDAR_COLOR;
 
-function rulerFacts(event: EventRecord, { now, zone, formats }: Viewpoint): RulerFacts {
-    const range = rangeOf(event, zone);
-    const { first, last } = daysOf(range, zone);
-    const [start, end] =
-        event.allDay || range.end - range.start > DAY
-            ? [formats.date(first, 'dayMonth'), first === last ? '' : formats.date(last, 'dayMonth')]
-            : [formats.time(range.start), range.start === range.end ? '' : formats.time(range.end)];
-    return {
-        range,
-        now,
-        reminders: reminderTimes(event, zone),
-        duration: durationWords(event, zone),
-        labels: { now: 'Now', start, end },
-    };
+/** The title, for where another event is mentioned. */
+export const nameOf = (event: EventRecord): string => shortened(titleOf(event), NAME_LENGTH);
+
+function marksOf({ status, reply }: EventRecord, colleague: boolean): Mark[] {
+    if (status === 'cancelled') return [{ words: 'Cancelled', like: 'no' }];
+    const marks: Mark[] = reply ? [{ words: ownReplyWords(reply, colleague), like: reply }] : [];
+    // Some servers also mark an invitation as tentative for as long as the user has not said yes.
+    const isTentative = status === 'tentative' && (reply ?? 'yes') === 'yes';
+    return isTentative ? [...marks, { words: 'Tentative', like: 'maybe' }] : marks;
 }
 
 export function factsOf(
     event: EventRecord,
-    calendars: CalendarRef[],
-    weekStart: number,
+    { calendars, weekStart, region }: Reader,
     viewpoint: Viewpoint,
 ): EventFacts {
     const calendar = calendarOf(event, calendars);
-    const meeting = meetingOf(event);
+    const colleague = calendar?.colleague ?? false;
+    const invitation = readInvitation(event, region);
+    const live = liveStatus(event, viewpoint);
+    const { first, last } = daysOf(rangeOf(event, viewpoint.zone), viewpoint.zone);
+    const address = invitation.places.find((place) => place.kind === 'address')?.address;
+    const canReply = !!event.reply && !colleague && !!live && live.stage !== 'over';
     return {
+        ...invitation,
         title: shortened(titleOf(event), cardLimits.titleLength),
         color: colorOf(event, calendars),
-        calendarName: shortened(calendar?.title ?? '', CALENDAR_NAME_LENGTH),
-        mark: MARKS[event.status],
+        calendarName: shortened(calendar?.title ?? '', NAME_LENGTH),
+        colleague,
         readOnly: !calendar?.writable,
+        marks: marksOf(event, colleague),
+        off: isOff(event),
         when: whenWords(event, viewpoint),
-        live: liveStatus(event, viewpoint),
-        ruler: rulerFacts(event, viewpoint),
-        meeting,
-        places: placesOf(event, meeting),
+        day: first === last ? first : null,
+        ownZone: ownZoneWords(event, viewpoint),
+        live,
+        joinLink: (live && live.stage !== 'over' && invitation.meeting?.href) || null,
+        destination: (live?.stage === 'ahead' && address) || null,
         repeat: repeatWords(event, weekStart, viewpoint),
         reminders: reminderWords(event, viewpoint),
+        handOff: canReply ? 'Reply in the calendar app' : 'Open in the calendar app',
     };
 }

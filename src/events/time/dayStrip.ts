@@ -29,7 +29,7 @@ export interface StripLabel {
 export interface DayStrip {
     own: Stretch;
     /** Inside the open event's capsule if there is room, and otherwise on the axis. */
-    duration: StripLabel & { inside: boolean };
+    duration: StripLabel & { half: number; inside: boolean };
     marks: StripMark[];
     ticks: number[];
     labels: StripLabel[];
@@ -203,7 +203,12 @@ export function layOutDayStrip(
     }
 
     const own = stretchOf(range, scale);
-    const duration = { x: (own.from + own.to) / 2, text, inside: own.to - own.from >= durationWidth };
+    const duration = {
+        x: (own.from + own.to) / 2,
+        text,
+        half: durationWidth / 2 - 4,
+        inside: own.to - own.from >= durationWidth,
+    };
     const marks = marksOf(event, range, neighbours, scale);
     const { ticks, labels } = (inDays ? dayAxis : hourAxis)(scale, viewpoint);
     const hasRoom = (label: StripLabel) => {

@@ -1,10 +1,8 @@
 import { DAY, MINUTE } from '@/Limits';
 import type { Alarm, EventFields } from '@/types/Calendar';
-import { startOf } from '../time/occurrence';
-import type { Zone } from '../time/zone';
 import { capitalised, counted, dayWords, lengthWords, listed, type Viewpoint } from './phrases';
 
-type Reminded = Pick<EventFields, 'alarms' | 'allDay' | 'startDate'>;
+type Reminded = Pick<EventFields, 'alarms' | 'allDay'>;
 
 const MINUTES_A_DAY = DAY / MINUTE;
 const MINUTES_A_WEEK = 7 * MINUTES_A_DAY;
@@ -66,13 +64,4 @@ export function reminderWords({ alarms, allDay }: Reminded, viewpoint: Viewpoint
         ...alarms.flatMap(({ trigger }) => (trigger ? TRIGGER_WORDS[trigger] : [])),
     ];
     return [...new Set(lines)];
-}
-
-/** The instants at which the reminders that have a time go off, earliest first. */
-export function reminderTimes(event: Reminded, zone: Zone): number[] {
-    const start = startOf(event, zone);
-    const relative = leadsOf(event.alarms).map((lead) =>
-        event.allDay ? zone.at(event.startDate, -lead) : start - lead * MINUTE,
-    );
-    return ascending([...relative, ...fixedTimesOf(event.alarms)]);
 }

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/Limits';
 import type { EventFields, EventRecord, PlainDate, TimeRange } from '@/types/Calendar';
-import { rangeOf } from '../time/occurrence';
+import { rangeOf, startOf } from '../time/occurrence';
 import { daysBetween } from '../time/plainDate';
 import type { Zone } from '../time/zone';
 import { capitalised, counted, dayWords, lengthWords, type Viewpoint } from './phrases';
@@ -95,4 +95,12 @@ export function briefWhenWords(event: Timed, day: PlainDate | null, viewpoint: V
     const { first, last } = daysOf(rangeOf(event, viewpoint.zone), viewpoint.zone);
     if (first !== day || last !== day) return phrases.join(' ');
     return phrases[event.allDay ? 0 : 1];
+}
+
+/** When an event starts, with its day unless that is `day`. */
+export function startWords(event: Timed, day: PlainDate | null, viewpoint: Viewpoint): string {
+    const start = startOf(event, viewpoint.zone);
+    const date = viewpoint.zone.dateOf(start);
+    const time = viewpoint.formats.time(start);
+    return date === day ? time : `${dayWords(date, viewpoint)} at ${time}`;
 }

@@ -1,17 +1,23 @@
 import { closeBreakOpen, pickEvent, stepTo } from '@/runtime/breakOpen/openEvent';
-import { openInMaps, openLink } from '@/services/otherApps';
+import { calendarStore } from '@/services/calendar/calendarStore';
+import { copyText } from '@/services/clipboard';
+import { openDirections, openInMaps, openLink } from '@/services/otherApps';
 import { eventOf, useBreakOpen } from '@/state/breakOpen';
-import { showNotice } from '@/state/notice';
+import { shieldLastTap } from '@/state/doubleTap';
+import { showFailure, showNotice } from '@/state/notice';
 import type { EventRecord } from '@/types/Calendar';
 
 export type CardCommand =
-    | { kind: 'edit' | 'copy' | 'delete' | 'close' }
+    | { kind: 'edit' | 'copy' | 'delete' | 'handOff' | 'close' }
     | { kind: 'step'; event: EventRecord }
     | { kind: 'pick'; event: EventRecord | null }
     | { kind: 'link'; href: string }
-    | { kind: 'maps'; place: string };
+    | { kind: 'maps' | 'directions'; address: string }
+    | { kind: 'clipboard'; text: string; onCopied: () => void };
 
 type EventHandlers = Record<'edit' | 'copy' | 'delete', (event: EventRecord) => void>;
+
+const noMaps = () => showNotice('No maps app could open that place');
 
 export function runCommand(command: CardCommand, handlers: EventHandlers): void {
     switch (command.kind) {
@@ -20,16 +26,21 @@ export function runCommand(command: CardCommand, handlers: EventHandlers): void 
         case 'step':
             return stepTo(command.event);
         case 'pick':
+            shieldLastTap();
             return pickEvent(command.event);
         case 'link':
             return void openLink(command.href).catch(() => showNotice('No app here can open that link'));
         case 'maps':
-            return void openInMaps(command.place).catch(() =>
-                showNotice('No maps app could open that place'),
-            );
+            return void openInMaps(command.address).catch(noMaps);
+        case 'directions':
+            return void openDirections(command.address).catch(noMaps);
+        case 'clipboard':
+            return void copyText(command.text).then(command.onCopied, showFailure);
         default: {
             const event = eventOf(useBreakOpen.getState().subject);
-            if (event) handlers[command.kind](event);
+            if (!event) return;
+            if (command.kind === 'handOff') calendarStore.openInSystemCalendar(event).catch(showFailure);
+            else handlers[command.kind](event);
         }
     }
 }

@@ -1,23 +1,37 @@
 import { useMemo } from 'react';
-import BodyText from '@/components/ui/BodyText/BodyText';
 import { factsOf } from '@/events/eventFacts';
 import { keyOf } from '@/events/time/occurrence';
+import { overlapsOf } from '@/events/time/overlaps';
+import { inListOrder } from '@/events/words/guestWords';
+import { isRightToLeft } from '@/events/words/text';
 import { useAgenda } from '@/state/agenda';
+import { useGuests } from '@/state/guests';
+import { useNeighbours } from '@/state/neighbours';
 import { usePreferences } from '@/state/preferences';
+import { useRegion } from '@/state/region';
 import type { EventRecord } from '@/types/Calendar';
 import Arrival from '../Arrival/Arrival';
+import Byline from '../Byline/Byline';
+import { useCard } from '../cardContext';
 import CardHeading from '../CardHeading/CardHeading';
-import CardScroller from '../CardScroller/CardScroller';
+import { useTitleFit } from '../CardHeading/useTitleFit';
+import CardScroller, { type Lines } from '../CardScroller/CardScroller';
 import CardSheet from '../CardSheet/CardSheet';
+import EventLine from '../EventLine/EventLine';
+import { useTextScale } from '../textScale';
 import { useViewpoint } from '../useViewpoint';
-import { blankFacts } from './blankCard';
+import { blankEvent } from './blankCard';
 import CardActions from './CardActions/CardActions';
 import DetailRow from './DetailRow/DetailRow';
+import { styles } from './EventDetails.styles';
+import GuestLine from './GuestLine/GuestLine';
+import GuestsRow from './GuestsRow/GuestsRow';
+import MeetingRow from './MeetingRow/MeetingRow';
 import NotesRow from './NotesRow/NotesRow';
-import OverlapsRow from './OverlapsRow/OverlapsRow';
 import PlaceRows from './PlaceRows/PlaceRows';
-import RowText from './RowText/RowText';
+import ClashRows, { foldedClashes } from './TimePanel/ClashRows/ClashRows';
 import TimePanel from './TimePanel/TimePanel';
+import { useFolds } from './useFolds';
 
 interface EventDetailsProps {
     /** Null while the card is closed. */
@@ -25,50 +39,138 @@ interface EventDetailsProps {
     fromList: boolean;
 }
 
-export default function EventDetails({ event, fromList }: EventDetailsProps) {
-    const viewpoint = useViewpoint(event !== null);
-    const calendars = useAgenda((agenda) => event && agenda.calendars);
+/** The page of one event. Its rows stand in the order in which a hurried reader needs them. */
+export default function EventDetails({ event: open, fromList }: EventDetailsProps) {
+    const event = open ?? blankEvent;
+    const page = keyOf(event);
+    const { run } = useCard();
+    const { large } = useTextScale();
+    const viewpoint = useViewpoint(open !== null);
+    const calendars = useAgenda((agenda) => agenda.calendars);
     const weekStart = usePreferences((preferences) => preferences.weekStart);
+    const region = useRegion(({ locale }) => locale.region);
     const facts = useMemo(
-        () => (event && calendars ? factsOf(event, calendars, weekStart, viewpoint) : blankFacts),
-        [event, calendars, weekStart, viewpoint],
+        () => factsOf(event, { calendars, weekStart, region }, viewpoint),
+        [event, calendars, weekStart, region, viewpoint],
     );
-    const { repeat, reminders, readOnly } = facts;
-    return (
-        <CardSheet footer={<CardActions joinLink={facts.meeting?.href} readOnly={readOnly} />}>
-            <CardScroller page={event ? keyOf(event) : ''}>
-                <CardHeading
-                    title={facts.title}
-                    color={facts.color}
-                    byline={facts.calendarName}
-                    mark={facts.mark}
-                    cancelled={event?.status === 'cancelled'}
-                    buttons={fromList ? 2 : 1}
+    const { title, day, meeting, repeat, reminders, colleague, readOnly } = facts;
+    const { organizer } = event;
+    const fit = useTitleFit(title, fromList ? 2 : 1);
+    const folds = useFolds(page);
+
+    const neighbours = useNeighbours(({ events }) => events);
+    const clashes = useMemo(
+        () => overlapsOf(event, neighbours, viewpoint.zone),
+        [event, neighbours, viewpoint.zone],
+    );
+    const moreClashes = folds.list === 'clashes' ? foldedClashes(clashes) : [];
+    const unfoldedGuests = useGuests(({ key, guests }) =>
+        folds.list === 'guests' && key === page ? guests : null,
+    );
+    const guests = useMemo(() => inListOrder(unfoldedGuests ?? [], organizer), [unfoldedGuests, organizer]);
+
+    const clashLines: Lines | null =
+        moreClashes.length === 0
+            ? null
+            : {
+                  count: moreClashes.length,
+                  render: (index) => (
+                      <EventLine
+                          event={moreClashes[index]}
+                          day={day}
+                          viewpoint={viewpoint}
+                          command="step"
+                          last={index === moreClashes.length - 1}
+                      />
+                  ),
+              };
+    const guestLines: Lines | null =
+        guests.length === 0
+            ? null
+            : {
+                  count: guests.length,
+                  render: (index) => (
+                      <GuestLine guest={guests[index]} organizer={organizer} colleague={colleague} />
+                  ),
+              };
+
+    const byline = (
+        <Byline
+            color={facts.color}
+            name={facts.calendarName}
+            marks={facts.marks}
+            onRight={isRightToLeft(title)}
+            style={large && styles.scrollingByline}
+        />
+    );
+    const whereAndWho = (
+        <Arrival block="places">
+            {meeting && <MeetingRow meeting={meeting} joinsBelow={facts.joinLink !== null} />}
+            <PlaceRows places={facts.places} />
+            {organizer && (
+                <GuestsRow
+                    event={event}
+                    organizer={organizer}
+                    colleague={colleague}
+                    expanded={folds.list === 'guests'}
+                    onToggle={folds.toggle.guests}
                 />
-                <TimePanel facts={facts} />
-                <PlaceRows meeting={facts.meeting} places={facts.places} />
-                <Arrival block="schedule">
-                    {repeat && (
-                        <DetailRow icon="repeat-outline">
-                            <RowText main={repeat.pattern} detail={repeat.detail} />
-                        </DetailRow>
-                    )}
-                    {reminders.length > 0 && (
-                        <DetailRow icon="notifications-outline">
-                            <RowText main={reminders.join('\n')} />
-                        </DetailRow>
-                    )}
-                </Arrival>
-                <Arrival block="notes">
-                    <NotesRow source={event && (event.notes ?? '')} />
-                    {event && <OverlapsRow event={event} viewpoint={viewpoint} />}
-                    {readOnly && (
-                        <DetailRow icon="lock-closed-outline">
-                            <BodyText tone="mutedText">This calendar is read-only</BodyText>
-                        </DetailRow>
-                    )}
-                </Arrival>
-            </CardScroller>
+            )}
+        </Arrival>
+    );
+    const before = (
+        <>
+            {large && <Arrival block="time">{byline}</Arrival>}
+            <TimePanel event={event} facts={facts} viewpoint={viewpoint} continued={clashLines !== null}>
+                <ClashRows
+                    clashes={clashes}
+                    day={day}
+                    viewpoint={viewpoint}
+                    expanded={clashLines !== null}
+                    onToggle={folds.toggle.clashes}
+                />
+            </TimePanel>
+            {!clashLines && whereAndWho}
+        </>
+    );
+    const after = (
+        <>
+            {clashLines && whereAndWho}
+            <Arrival block="notes">
+                {fit.mayBeCut && <DetailRow icon="text-outline" main={title} />}
+                <NotesRow
+                    event={event}
+                    lead={facts.notes}
+                    expanded={folds.notes}
+                    onToggle={folds.toggle.notes}
+                />
+                {repeat && <DetailRow icon="repeat-outline" main={repeat.pattern + repeat.detail} />}
+                {reminders.length > 0 && (
+                    <DetailRow icon="notifications-outline" main={reminders.join('\n')} />
+                )}
+                {readOnly && <DetailRow icon="lock-closed-outline" main="This calendar is read-only" />}
+                <DetailRow
+                    icon="calendar-outline"
+                    main={facts.handOff}
+                    action={{
+                        icon: 'open-outline',
+                        label: facts.handOff,
+                        onPress: () => run({ kind: 'handOff' }),
+                    }}
+                />
+            </Arrival>
+        </>
+    );
+    return (
+        <CardSheet
+            footer={
+                <CardActions joinLink={facts.joinLink} destination={facts.destination} readOnly={readOnly} />
+            }
+        >
+            <CardHeading title={title} fit={fit} struck={facts.off}>
+                {!large && byline}
+            </CardHeading>
+            <CardScroller page={page} before={before} lines={clashLines ?? guestLines} after={after} />
         </CardSheet>
     );
 }

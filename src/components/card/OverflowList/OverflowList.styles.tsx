@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-    list: { paddingBottom: 8 },
+    list: { flexShrink: 1, paddingBottom: 10 },
 });

@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
-import { startOf } from '@/events/time/occurrence';
+import { keyOf, startOf } from '@/events/time/occurrence';
 import { capitalised, counted, dayWords } from '@/events/words/phrases';
+import { useBreakOpen } from '@/state/breakOpen';
 import { OVERFLOW_COLOR } from '@/Tokens';
 import type { EventRecord } from '@/types/Calendar';
 import Arrival from '../Arrival/Arrival';
-import { useCard } from '../cardContext';
+import Byline from '../Byline/Byline';
 import CardHeading from '../CardHeading/CardHeading';
+import { useTitleFit } from '../CardHeading/useTitleFit';
 import CardScroller from '../CardScroller/CardScroller';
 import CardSheet from '../CardSheet/CardSheet';
-import EventLines from '../EventLines/EventLines';
+import EventLine from '../EventLine/EventLine';
 import { useViewpoint } from '../useViewpoint';
 import { styles } from './OverflowList.styles';
 
@@ -16,37 +18,49 @@ interface OverflowListProps {
     events: EventRecord[];
 }
 
+/** How far each list was scrolled, by its first event. A list is unmounted while one of its events shows. */
+const offsets = new Map<string, number>();
+useBreakOpen.subscribe(({ phase }) => phase === 'closed' && offsets.clear());
+
 /** The events that a "+N" capsule stands for. */
 export default function OverflowList({ events }: OverflowListProps) {
-    const { run } = useCard();
     const viewpoint = useViewpoint(true);
     const { zone } = viewpoint;
     const sorted = useMemo(
-        () => [...events].sort((a, b) => startOf(a, zone) - startOf(b, zone)),
+        () =>
+            events.map((event) => ({ event, start: startOf(event, zone) })).sort((a, b) => a.start - b.start),
         [events, zone],
     );
-    const days = [
-        ...new Set([sorted[0], sorted[sorted.length - 1]].map((event) => zone.dateOf(startOf(event, zone)))),
-    ];
+    const last = sorted.length - 1;
+    const days = [...new Set([sorted[0], sorted[last]].map(({ start }) => zone.dateOf(start)))];
+    const title = counted(events.length, 'more event');
+    const page = keyOf(sorted[0].event);
+    const line = (index: number) => (
+        <EventLine
+            event={sorted[index].event}
+            day={days.length === 1 ? days[0] : null}
+            viewpoint={viewpoint}
+            command="pick"
+            first={index === 0}
+            last={index === last}
+        />
+    );
     return (
         <CardSheet>
-            <CardScroller page="list">
-                <CardHeading
-                    title={counted(events.length, 'more event')}
+            <CardHeading title={title} fit={useTitleFit(title, 1)}>
+                <Byline
                     color={OVERFLOW_COLOR}
-                    byline={capitalised(days.map((day) => dayWords(day, viewpoint)).join(' – '))}
-                    buttons={1}
+                    name={capitalised(days.map((day) => dayWords(day, viewpoint)).join(' – '))}
                 />
-                <Arrival block="time" style={styles.list}>
-                    <EventLines
-                        events={sorted}
-                        first={8}
-                        day={days.length === 1 ? days[0] : null}
-                        viewpoint={viewpoint}
-                        onPick={(event) => run({ kind: 'pick', event })}
-                    />
-                </Arrival>
-            </CardScroller>
+            </CardHeading>
+            <Arrival block="time" style={styles.list}>
+                <CardScroller
+                    page={page}
+                    lines={{ count: sorted.length, render: line }}
+                    startOffset={offsets.get(page)}
+                    onScroll={(offset) => offsets.set(page, offset)}
+                />
+            </Arrival>
         </CardSheet>
     );
 }

@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_TARGET } from '@/Limits';
+
+export const GAP = 8;
 
 export const styles = StyleSheet.create({
-    actions: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 8,
-    },
-    main: { flexGrow: 1 },
-    others: { flexDirection: 'row', gap: 8 },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+    stacked: { gap: GAP },
+    main: { flex: 1 },
+    others: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', justifyContent: 'center', gap: GAP },
 });

@@ -1,13 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useCard } from '@/components/card/cardContext';
+import { CARD_PADDING } from '@/components/card/EventCard/EventCard.styles';
+import { useTextScale } from '@/components/card/textScale';
 import PillButton from '@/components/ui/PillButton/PillButton';
 import RoundButton from '@/components/ui/RoundButton/RoundButton';
+import { textWidth } from '@/events/words/textWidth';
 import { MIN_TOUCH_TARGET } from '@/Limits';
-import { styles } from './CardActions.styles';
+import { typeSizes } from '@/Tokens';
+import { GAP, styles } from './CardActions.styles';
 
 interface CardActionsProps {
-    joinLink: string | undefined;
+    joinLink: string | null;
+    destination: string | null;
     readOnly: boolean;
 }
 
@@ -17,24 +22,33 @@ const DELETE = { label: 'Delete', icon: 'trash-outline', command: { kind: 'delet
 
 const join = (href: string) =>
     ({ label: 'Join', icon: 'videocam', command: { kind: 'link', href } }) as const;
+const directions = (address: string) =>
+    ({ label: 'Directions', icon: 'navigate', command: { kind: 'directions', address } }) as const;
+
+const PILL_PADDING = 32;
+const PILL_ICON = 27;
 
 /** The first thing that the user can do is the main button. */
-export default memo(function CardActions({ joinLink, readOnly }: CardActionsProps) {
-    const { run } = useCard();
-    const [main, ...others] = [
-        ...(joinLink ? [join(joinLink)] : []),
-        ...(readOnly ? [COPY] : [EDIT, COPY, DELETE]),
-    ];
+export default memo(function CardActions({ joinLink, destination, readOnly }: CardActionsProps) {
+    const { run, width } = useCard();
+    const { scale } = useTextScale();
+    const going = joinLink ? join(joinLink) : destination && directions(destination);
+    const [main, ...others] = [...(going ? [going] : []), ...(readOnly ? [COPY] : [EDIT, COPY, DELETE])];
+
+    // The fullest footer decides for all, so that the height is the same from event to event.
+    const room = width - 2 * CARD_PADDING - 3 * (MIN_TOUCH_TARGET + GAP) - PILL_PADDING;
+    const widthOf = (label: string) => textWidth(label, typeSizes.body) * scale;
+    const stacked = widthOf('Directions') > room;
     return (
-        <View style={styles.actions}>
+        <View style={stacked ? styles.stacked : styles.actions}>
             <PillButton
                 label={main.label}
-                icon={main.icon}
-                accent={main !== COPY}
+                icon={stacked || widthOf(main.label) + PILL_ICON <= room ? main.icon : undefined}
+                accent={!!going}
                 onPress={() => run(main.command)}
-                style={styles.main}
+                style={!stacked && styles.main}
             />
-            {others.length > 0 && (
+            {(stacked || others.length > 0) && (
                 <View style={styles.others}>
                     {others.map(({ label, icon, command }) => (
                         <RoundButton

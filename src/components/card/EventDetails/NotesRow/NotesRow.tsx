@@ -1,31 +1,40 @@
-import { memo, useMemo, useState } from 'react';
-import { Text } from 'react-native';
+import { memo, useMemo } from 'react';
+import { Pressable, Text } from 'react-native';
 import { useCard } from '@/components/card/cardContext';
 import { directions } from '@/components/card/direction';
-import FoldToggle from '@/components/card/FoldToggle/FoldToggle';
 import BodyText from '@/components/ui/BodyText/BodyText';
-import type { Run } from '@/events/notes/html';
-import { readNotes } from '@/events/notes/notes';
-import { blankNotes } from '../blankCard';
+import { readWholeNotes } from '@/events/invitation/invitation';
+import { useRegion } from '@/state/region';
+import type { EventRecord } from '@/types/Calendar';
+import type { Notes, Run } from '@/types/Invitation';
+import Chevron from '../Chevron/Chevron';
 import DetailRow from '../DetailRow/DetailRow';
 import { useStyles } from './NotesRow.styles';
 
 interface NotesRowProps {
-    /** Null while the card is closed. */
-    source: string | null;
+    event: EventRecord;
+    /** The start of what a person wrote. */
+    lead: Notes;
+    expanded: boolean;
+    onToggle: () => void;
 }
 
-export default memo(function NotesRow({ source }: NotesRowProps) {
+const ICON = 'document-text-outline';
+
+export default memo(function NotesRow({ event, lead, expanded, onToggle }: NotesRowProps) {
     const styles = useStyles();
     const { run } = useCard();
-    const [expandedSource, setExpandedSource] = useState<string | null>(null);
-    if (expandedSource !== null && expandedSource !== source) setExpandedSource(null);
-    const expanded = source !== null && expandedSource === source;
+    const region = useRegion(({ locale }) => locale.region);
     const { passages, cut } = useMemo(
-        () => (source === null ? blankNotes : readNotes(source, expanded)),
-        [source, expanded],
+        () => (expanded ? readWholeNotes(event, region) : lead),
+        [event, region, lead, expanded],
     );
-    if (passages.length === 0 && !cut && !expanded) return null;
+    const folds = lead.cut || lead.folded;
+    const label = expanded ? 'Show less' : lead.folded ? 'Show the whole invitation' : 'Show more';
+    if (passages.length === 0)
+        return (
+            folds && <DetailRow icon={ICON} main={label} action={{ label, expanded, onPress: onToggle }} />
+        );
 
     function styled({ text, bold, href }: Run, index: number) {
         if (!bold && !href) return text;
@@ -38,31 +47,38 @@ export default memo(function NotesRow({ source }: NotesRowProps) {
     }
 
     return (
-        <DetailRow icon="document-text-outline">
-            {passages.map(({ rightToLeft, runs }, index) => (
-                <BodyText
-                    key={index}
-                    selectable
-                    tone="mutedText"
-                    style={[styles.text, rightToLeft ? directions.rightToLeft : directions.leftToRight]}
+        <>
+            <DetailRow icon={ICON}>
+                {passages.map(({ rightToLeft, runs }, index) => (
+                    <BodyText
+                        key={index}
+                        selectable
+                        style={rightToLeft ? directions.rightToLeft : directions.leftToRight}
+                    >
+                        {runs.map(styled)}
+                        {cut && index === passages.length - 1 && '…'}
+                    </BodyText>
+                ))}
+                {cut && expanded && (
+                    <BodyText size="caption" tone="mutedText" style={styles.limit}>
+                        These notes are too long to show in full. The event keeps all of them.
+                    </BodyText>
+                )}
+            </DetailRow>
+            {folds && (
+                <Pressable
+                    role="button"
+                    aria-label={label}
+                    aria-expanded={expanded}
+                    onPress={() => onToggle()}
+                    style={({ pressed }) => [styles.toggle, pressed && styles.pressed]}
                 >
-                    {runs.map(styled)}
-                    {cut && index === passages.length - 1 && '…'}
-                </BodyText>
-            ))}
-            {cut && expanded && (
-                <BodyText size="caption" style={styles.limit}>
-                    These notes are too long to show in full. The event keeps all of them.
-                </BodyText>
+                    <BodyText size="caption" weight="semibold" tone="mutedText" style={styles.label}>
+                        {label}
+                    </BodyText>
+                    <Chevron open={expanded} size={14} />
+                </Pressable>
             )}
-            {(cut || expanded) && (
-                <FoldToggle
-                    label={expanded ? 'Show less' : 'Show more'}
-                    expanded={expanded}
-                    onPress={() => setExpandedSource(expanded ? null : source)}
-                    style={styles.toggle}
-                />
-            )}
-        </DetailRow>
+        </>
     );
 });

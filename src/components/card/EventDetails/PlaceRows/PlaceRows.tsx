@@ -1,50 +1,48 @@
-import { View } from 'react-native';
-import Arrival from '@/components/card/Arrival/Arrival';
+import { memo } from 'react';
 import { useCard } from '@/components/card/cardContext';
-import type { Meeting } from '@/events/invitation/meeting';
-import type { Place } from '@/events/invitation/places';
+import type { Place } from '@/types/Invitation';
 import DetailRow from '../DetailRow/DetailRow';
-import RowText from '../RowText/RowText';
-import { styles } from './PlaceRows.styles';
 
 interface PlaceRowsProps {
-    meeting: Meeting | null;
     places: Place[];
 }
 
-function lookOf(href: string | null) {
-    if (!href)
-        return { icon: 'location-outline', arrow: 'navigate-outline', action: 'open in maps' } as const;
-    if (href.startsWith('tel:'))
-        return { icon: 'call-outline', arrow: 'open-outline', action: 'call' } as const;
-    return { icon: 'link-outline', arrow: 'open-outline', action: 'open link' } as const;
-}
+const ICONS = {
+    address: 'location-outline',
+    room: 'business-outline',
+    link: 'link-outline',
+    phone: 'call-outline',
+} as const;
+const ACTIONS = {
+    address: { icon: 'map-outline', words: 'open in maps' },
+    link: { icon: 'open-outline', words: 'open link' },
+    phone: { icon: 'call', words: 'call' },
+} as const;
 
-export default function PlaceRows({ meeting, places }: PlaceRowsProps) {
+/** Each part of the location is a row of its own, so that a tap goes where the row says. */
+export default memo(function PlaceRows({ places }: PlaceRowsProps) {
     const { run } = useCard();
-    return (
-        <Arrival block="places">
-            {meeting && (
-                <DetailRow icon="videocam-outline">
-                    <RowText main={meeting.service} detail={` · ${meeting.host}`} />
-                </DetailRow>
-            )}
-            <View style={places.length > 0 && styles.tappable}>
-                {places.map(({ name, detail, href }, index) => {
-                    const { icon, arrow, action } = lookOf(href);
-                    const place = name + detail;
-                    const onPress = () => run(href ? { kind: 'link', href } : { kind: 'maps', place });
-                    return (
-                        <DetailRow
-                            key={index}
-                            icon={icon}
-                            link={{ label: `${place}, ${action}`, icon: arrow, onPress }}
-                        >
-                            <RowText main={name} detail={detail} />
-                        </DetailRow>
-                    );
-                })}
-            </View>
-        </Arrival>
-    );
-}
+    function actionOf(place: Place) {
+        if (place.kind === 'room') return undefined;
+        const { icon, words } = ACTIONS[place.kind];
+        return {
+            icon,
+            label: [place.name, place.detail, words].filter(Boolean).join(', '),
+            onPress: () =>
+                run(
+                    place.kind === 'address'
+                        ? { kind: 'maps', address: place.address }
+                        : { kind: 'link', href: place.href },
+                ),
+        };
+    }
+    return places.map((place, index) => (
+        <DetailRow
+            key={index}
+            icon={ICONS[place.kind]}
+            main={place.name}
+            detail={place.detail}
+            action={actionOf(place)}
+        />
+    ));
+});

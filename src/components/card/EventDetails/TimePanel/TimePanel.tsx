@@ -1,56 +1,64 @@
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Arrival from '@/components/card/Arrival/Arrival';
 import { useCard } from '@/components/card/cardContext';
 import { directions } from '@/components/card/direction';
 import { CARD_PADDING } from '@/components/card/EventCard/EventCard.styles';
+import { useTextScale } from '@/components/card/textScale';
 import BodyText from '@/components/ui/BodyText/BodyText';
 import type { EventFacts } from '@/events/eventFacts';
+import type { Viewpoint } from '@/events/words/phrases';
 import { textWidth } from '@/events/words/textWidth';
 import { typeSizes } from '@/Tokens';
-import MiniRuler from '../MiniRuler/MiniRuler';
+import type { EventRecord } from '@/types/Calendar';
+import DayStrip from './DayStrip/DayStrip';
 import { PANEL_PADDING, useStyles } from './TimePanel.styles';
 
 interface TimePanelProps {
+    event: EventRecord;
     facts: EventFacts;
+    viewpoint: Viewpoint;
+    /** Whether a list goes on under it, on the same ground. */
+    continued: boolean;
+    children: ReactNode;
 }
 
-const CHIP_TONES = { ahead: 'text', running: 'accentText', over: 'mutedText' } as const;
-const SHELL_STATES = { ahead: 'hot', running: 'hot', over: 'cooled' } as const;
-const CHIP_ROOM = 36;
+const LIVE_TONES = { ahead: 'text', running: 'accentText', over: 'mutedText' } as const;
 
-export default function TimePanel({ facts: { when, live, ruler, color } }: TimePanelProps) {
+export default function TimePanel({ event, facts, viewpoint, continued, children }: TimePanelProps) {
     const styles = useStyles();
-    const { fontScale } = useWindowDimensions();
-    const width = useCard().width - 2 * (CARD_PADDING + PANEL_PADDING);
-    const wordsWidth =
-        textWidth(when.join(' '), typeSizes.body) + textWidth(live?.words ?? '', typeSizes.caption);
-    const fitsOneLine = wordsWidth * fontScale + (live ? CHIP_ROOM : 0) <= width;
+    const { when, live, ownZone } = facts;
+    const { scale } = useTextScale();
+    const width = useCard().width - 2 * CARD_PADDING;
+    const fitsOneLine = textWidth(when.join(' '), typeSizes.body) * scale <= width - 2 * PANEL_PADDING;
     return (
-        <Arrival block="time" style={styles.panel}>
-            <View style={styles.words}>
+        <Arrival block="time" style={[styles.panel, continued && styles.continued]}>
+            <View accessible style={styles.words}>
                 <BodyText weight="semibold" style={[styles.when, directions.leftToRight]}>
                     {when.join(fitsOneLine ? ' ' : '\n')}
                 </BodyText>
                 {live && (
-                    <View style={styles.chip}>
-                        {live.stage === 'running' && <View style={styles.liveDot} />}
-                        <BodyText
-                            size="caption"
-                            weight="semibold"
-                            tone={CHIP_TONES[live.stage]}
-                            style={styles.chipText}
-                        >
-                            {live.words}
-                        </BodyText>
-                    </View>
+                    <BodyText
+                        size="caption"
+                        weight="semibold"
+                        tone={LIVE_TONES[live.stage]}
+                        style={styles.when}
+                    >
+                        {live.words}
+                    </BodyText>
+                )}
+                {!!ownZone && (
+                    <BodyText
+                        size="caption"
+                        tone="mutedText"
+                        style={[styles.ownZone, directions.leftToRight]}
+                    >
+                        {ownZone}
+                    </BodyText>
                 )}
             </View>
-            <MiniRuler
-                facts={ruler}
-                color={color}
-                width={width}
-                state={live ? SHELL_STATES[live.stage] : 'cancelled'}
-            />
+            <DayStrip event={event} width={width} viewpoint={viewpoint} />
+            {children}
         </Arrival>
     );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-    overlaps: { marginBottom: 6 },
+    scrollingByline: { paddingHorizontal: 4, paddingBottom: 10 },
 });

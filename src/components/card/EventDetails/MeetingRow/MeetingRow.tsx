@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useCard } from '@/components/card/cardContext';
+import { useTextScale } from '@/components/card/textScale';
+import type { DialIn, Meeting } from '@/types/Invitation';
+import DetailRow from '../DetailRow/DetailRow';
+import CopyTile from './CopyTile/CopyTile';
+import { styles } from './MeetingRow.styles';
+
+interface MeetingRowProps {
+    meeting: Meeting;
+    /** Whether the main button is Join. When it no longer is, a call that runs over can still be opened here. */
+    joinsBelow: boolean;
+}
+
+/** The number, and all that is keyed in after it. */
+function dialWords({ number, href }: DialIn): string {
+    const [, ...codes] = href.replaceAll('%23', '#').split(/[,;]+/);
+    return codes.length > 0 ? `${number} · ${codes.join(' ')}` : number;
+}
+
+const hostOf = (href: string) => href.split(/[/?#]/)[2];
+
+/** All that it takes to get into a call. */
+export default memo(function MeetingRow({ meeting, joinsBelow }: MeetingRowProps) {
+    const { run } = useCard();
+    const { large } = useTextScale();
+    const { service, href, id, passcode, dialIn } = meeting;
+    const open = {
+        icon: 'open-outline',
+        label: `${service}, open the call`,
+        onPress: () => run({ kind: 'link', href }),
+    } as const;
+    const dial =
+        dialIn &&
+        ({
+            icon: 'call',
+            label: `${service}, dial in on ${dialWords(dialIn)}`,
+            onPress: () => run({ kind: 'link', href: dialIn.href }),
+        } as const);
+    const dialsFirst = joinsBelow && dial;
+    return (
+        <>
+            <DetailRow
+                icon="videocam-outline"
+                main={service}
+                detail={dialsFirst ? dialWords(dialIn) : hostOf(href)}
+                action={dialsFirst ? dial : open}
+            />
+            {!!(id || passcode) && (
+                <View style={[styles.tiles, large && styles.fullWidth]}>
+                    {!!id && <CopyTile name="Meeting ID" shown={id} text={id.replaceAll(' ', '')} />}
+                    {!!passcode && <CopyTile name="Passcode" shown={passcode} text={passcode} />}
+                </View>
+            )}
+            {dial && !dialsFirst && (
+                <DetailRow icon="call-outline" main="Dial in" detail={dialWords(dialIn)} action={dial} />
+            )}
+        </>
+    );
+});
