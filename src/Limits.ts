@@ -49,9 +49,11 @@ export const cardLimits = {
     linkLength: 4000,
     /** Notes within `unfolded` show whole. Longer ones start as `folded` and open to `expanded`. */
     notes: {
-        folded: { characters: 150, lines: 3, markup: 12_000 },
-        unfolded: { characters: 260, lines: 6, markup: 12_000 },
-        expanded: { characters: 10_000, lines: 300, markup: 100_000 },
+        folded: { characters: 150, lines: 3 },
+        unfolded: { characters: 260, lines: 6 },
+        expanded: { characters: 20_000, lines: 800, markup: 100_000, links: 0 },
+        /** What a tap reads to find the meeting and what a person wrote. */
+        search: { characters: 12_000, lines: 400, markup: 16_000, links: 60 },
     },
     styledRuns: 150,
     meetingSearchLength: 200_000,

@@ -1,52 +1,117 @@
 import { cardLimits } from '@/Limits';
-import type { EventRecord } from '@/types/Calendar';
+import type { Place } from '@/types/Invitation';
+import { withoutUnseen } from '../notes/labels';
 import { shortened } from '../words/text';
-import { findLinks, safeLink, webAddressOf } from './links';
-import { meetingAt, type Meeting } from './meeting';
+import { holdsCredential } from './credentials';
+import { findLinks, safeLink, scanAddresses, webAddressOf, writtenLink, type FoundLink } from './links';
+import { findPhoneNumbers } from './phoneNumbers';
+import { callAt, isSameCall, type Call } from './services';
+import { SERVICE_NAME } from './vocabulary';
+import { unwrapped } from './wrappers';
 
-/** Somewhere to go: an address for the maps app, or a link. */
-export interface Place {
-    name: string;
-    /** What follows the name, with the comma or slash that parts them. */
-    detail: string;
-    href: string | null;
-}
-
-const LOOSE_ENDS = /^[\s,;|/–-]+|[\s,;:|/(–-]+$/g;
-const ONLY_A_SERVICE = /^(?:(?:microsoft )?teams|zoom|google meet|webex|online)(?: meeting| call)?$/i;
 const SHOWN_PATH_LENGTH = 40;
+const MAX_PLACES = 6;
 
-function linkPlace(href: string): Place {
-    const address = webAddressOf(href);
-    if (!address) return { name: href.replace(/^(?:mailto|tel):/, ''), detail: '', href };
+const wholeWords = (words: string) => `(?:^|[^a-zà-ÿ])(?:${words.replace(/\s+/g, '|')})(?![a-zà-ÿ])`;
+const ROOM = new RegExp(
+    `${wholeWords(`[a-z]{0,12}room rm conf floor level building bldg desk booth office [a-z]{0,14}raum zimmer [a-z]{0,8}saal
+        etage étage stock og gebäude büro salle bureau bâtiment sala aula piso planta zaal`)}|会議室|会议室|회의실|переговорн|\\(\\d{1,3}\\)(?: \\[.*\\])?$`,
+    'i',
+);
+const STREET_OR_VENUE = new RegExp(
+    `${wholeWords(`street st road rd avenue ave av lane ln drive boulevard blvd way square place highway rue quai calle
+        avenida plaza paseo rua praça via piazza ul [a-zà-ÿß]{0,20}(?:straße|strasse|str|weg|platz|allee|gasse|straat|gracht|gatan|vej)
+        caf[eé] coffee restaurant bar pub hotel station airport terminal park museum library school university college hospital
+        clinic church stadium arena theat(?:re|er) cinema gym cent(?:re|er) market [a-z]{0,6}bahnhof flughafen gare aéroport`)}|ул\\.|улица|[区市路駅]|丁目`,
+    'i',
+);
+const HOUSE_OR_POSTCODE =
+    /^\d{1,5}[a-z]? [a-zà-ÿ]{2,} [a-zà-ÿ]|\b\d{5}\b|\b[a-z]{1,2}\d\w? \d[a-z]{2}\b|^-?\d+\.\d{3}/i;
+const isSpot = (part: string) => STREET_OR_VENUE.test(part) || HOUSE_OR_POSTCODE.test(part);
+const isRoom = (part: string) =>
+    ROOM.test(part) && !(/\d/.test(part) && STREET_OR_VENUE.test(part) && !part.includes('('));
+
+// What is left of "Microsoft Teams-Besprechung" or "Tel:" without these says nothing that the card does not.
+const ABOUT_A_CALL = new RegExp(
+    `${SERVICE_NAME.source}|microsoft|cisco|meeting|besprechung|réunion|reuni[oóã][no]e?|vergadering|möte|会議|会议|online|virtual|remote|video|call|conference|(?:tele)?phone|link|join|\\b(?:tel|dial|in|on|via|or|and|by|de|do|di)\\b|\\(instructions in description\\)|[\\s.,:&+()/-]`,
+    'gi',
+);
+const isAboutCall = (text: string) => text.replace(ABOUT_A_CALL, '') === '';
+const LOOSE_ENDS = /^(?:[\s,:/)–-]|(?:or|and) )+|(?:[\s,:/(–-]| (?:or|and))+$/g;
+
+function linkPlace(href: string, written: string): Place {
+    if (href.startsWith('tel:')) {
+        const [{ number, code } = { number: written, code: '' }] = findPhoneNumbers(written);
+        return { kind: 'phone', name: number, detail: code.replace(/^[,;]+/, 'Code '), href };
+    }
+    const target = safeLink(unwrapped(href)) ?? href;
+    const address = webAddressOf(target);
+    if (!address) return { kind: 'link', name: writtenLink(href), detail: '', href };
     const detail = address.path === '/' ? '' : shortened(address.path, SHOWN_PATH_LENGTH);
-    return { name: address.host.replace(/^www\./, ''), detail, href };
+    return { kind: 'link', name: address.host.replace(/^www\./, ''), detail, href: target };
 }
 
-function locationPlace(stored: string, meeting: Meeting | null): Place | null {
-    const location = stored.trim().slice(0, cardLimits.linkLength + cardLimits.locationLength);
-    const links = findLinks(location);
-    const link = links.find(({ href }) => !meetingAt(href) || meetingAt(href)?.href !== meeting?.href);
-    if (link && link.end - link.start === location.length && webAddressOf(link.href))
-        return linkPlace(link.href);
+const named = ([name, ...rest]: string[]) => ({ name, detail: rest.join(', ') });
 
-    // The meeting has a row of its own.
-    const joined = links.find((other) => other !== link && meetingAt(other.href));
-    const words = joined ? location.slice(0, joined.start) + location.slice(joined.end) : location;
-    const lines = shortened(words, cardLimits.locationLength).replace('()', '').split('\n');
-    const text = lines
-        .map((line) => (joined ? line.replace(LOOSE_ENDS, '') : line.trim().replace(/,$/, '')))
-        .filter(Boolean)
-        .join(', ');
-    if (!text || (meeting && ONLY_A_SERVICE.test(text))) return null;
-    const nameEnd = text.search(/, | · | \(|$/);
-    return { name: text.slice(0, nameEnd), detail: text.slice(nameEnd), href: link?.href ?? null };
+/** Rooms before or after an address are no part of it. A bare name may be either, and is kept off the map. */
+function placesNamed(parts: string[]): Place[] {
+    const first = parts.findIndex((part) => !isRoom(part));
+    const last = parts.findLastIndex((part) => !isRoom(part));
+    const spot = first < 0 ? [] : parts.slice(first, last + 1);
+    if (spot.filter((part) => !isRoom(part)).length < 2 && !spot.some(isSpot))
+        return [{ kind: 'room', ...named(parts) }];
+    const rooms = [...parts.slice(0, first), ...parts.slice(last + 1)];
+    const address: Place = { kind: 'address', ...named(spot), address: spot.join(', ') };
+    return rooms.length ? [{ kind: 'room', ...named(rooms) }, address] : [address];
 }
 
-/** The location and the url, without what the meeting already says. */
-export function placesOf(event: Pick<EventRecord, 'url' | 'location'>, meeting: Meeting | null): Place[] {
-    const location = locationPlace(event.location ?? '', meeting);
-    const url = safeLink(event.url ?? '');
-    const isNew = url && url !== location?.href && !meetingAt(url);
-    return [...(location ? [location] : []), ...(isNew ? [linkPlace(url)] : [])];
+function placesInWords(words: string, hasTarget: boolean): Place[] {
+    return words.split(/[;|]| \/ /).flatMap((segment) => {
+        const parts = segment
+            .split(/, |\n| · | [-–] (?=\D)|、/)
+            .map((part) =>
+                part
+                    .replace('()', '')
+                    .replace(LOOSE_ENDS, '')
+                    .replace(/^\((.*)\)$|^\((?=[^)]*$)/, '$1'),
+            )
+            .filter((part) => part && !(hasTarget && (isAboutCall(part) || holdsCredential(part))));
+        if (parts.length === 0) return [];
+        return parts.every(isAboutCall) ? [{ kind: 'room', ...named(parts) }] : placesNamed(parts);
+    });
+}
+
+/** Calls and app links are found by their slashes. The costly search gets only the text between them. */
+function linksIn(location: string): { words: string; links: (FoundLink & { written: string })[] } {
+    const cutOut = (text: string, links: FoundLink[]) =>
+        links.reduceRight((rest, { start, end }) => `${rest.slice(0, start)};${rest.slice(end)}`, text);
+    const long = scanAddresses(location, '/', MAX_PLACES * 2).filter(
+        ({ start, href }) => location.startsWith(href, start) || callAt(href),
+    );
+    const rest = shortened(cutOut(location, long), cardLimits.locationLength);
+    const short = findLinks(rest);
+    return {
+        words: cutOut(rest, short),
+        links: [
+            ...long.map((link) => ({ ...link, written: link.href })),
+            ...short.map((link) => ({ ...link, written: rest.slice(link.start, link.end) })),
+        ],
+    };
+}
+
+/** What the location and the url hold, without what the meeting already says. */
+export function placesOf(location: string, url: string, call: Call | null): Place[] {
+    const { words, links } = linksIn(withoutUnseen(location));
+    const targets = new Map<string, Place>();
+    const refused: Place[] = [];
+    for (const { href: link, written } of [...links, { href: url, written: writtenLink(url) }]) {
+        const other = callAt(link);
+        if (other && call && isSameCall(other, call)) continue;
+        const href = other?.href ?? safeLink(link);
+        if (href) targets.set(href, targets.get(href) ?? linkPlace(href, written));
+        else if (link !== url)
+            refused.push({ kind: 'room', name: shortened(written, SHOWN_PATH_LENGTH * 2), detail: '' });
+    }
+    const places = placesInWords(words, call !== null || targets.size > 0);
+    return [...places.slice(0, MAX_PLACES), ...[...targets.values(), ...refused].slice(0, MAX_PLACES)];
 }

@@ -1,18 +1,46 @@
 import { Parser } from 'htmlparser2';
+import type { Run } from '@/types/Invitation';
 import { safeLink } from '../invitation/links';
-
-/** A stretch of notes in one style. */
-export interface Run {
-    text: string;
-    bold: boolean;
-    href: string | null;
-}
+import { throughWeb } from '../invitation/wrappers';
 
 // A lone "<b>" or "a<b and c>d" is somebody's plain text. These are not.
 const MARKUP =
-    /<\/(?:a|b|i|u|p|em|strong|div|span|font|li|ul|ol|td|table|h[1-6]|pre|style|script|body|html)>|<(?:br|hr) ?\/?>|<(?:p|li)>|<(?:html|!doctype)[\s>]|<(?:a|img|p|div|span|br|meta)\s+[a-z-]{1,20}=/i;
+    /<\/(?:a|b|i|u|p|em|strong|div|span|font|li|ul|ol|td|table|h[1-6]|pre|style|script|body|html)>|<(?:br|hr) ?\/?>|<(?:p|li)>|<(?:html|!doctype)[\s>]|<(?:a|img|p|div|span|br|meta)\s+[a-z-]{1,20}=/iy;
+const HIDDEN = /display: ?none/i;
+const TAGS_TRIED = 500;
 
-export const isHtml = (source: string): boolean => MARKUP.test(source);
+export function isHtml(source: string): boolean {
+    for (let at = -1, tried = 0; tried < TAGS_TRIED && (at = source.indexOf('<', at + 1)) >= 0; tried++) {
+        MARKUP.lastIndex = at;
+        if (MARKUP.test(source)) return true;
+    }
+    return false;
+}
+
+const STYLES_DROPPED = 1000;
+
+function without(source: string, open: string, close: string, isNeeded?: (part: string) => boolean): string {
+    let kept = '';
+    let done = 0;
+    for (let from = 0, count = 0, start; count < STYLES_DROPPED; count++) {
+        if ((start = source.indexOf(open, from)) < 0) break;
+        const end = source.indexOf(close, start + open.length);
+        if (end < 0) break;
+        from = end + close.length;
+        if (isNeeded?.(source.slice(start, from))) continue;
+        kept += source.slice(done, start);
+        done = from;
+    }
+    return kept + source.slice(done);
+}
+
+/** Most of a mail program's HTML is styling and pictures, which the parser would walk letter by letter. */
+export function withoutStyles(source: string): string {
+    const bare = without(without(source, '<style', '</style>'), '<STYLE', '</STYLE>');
+    if (!isHtml(bare)) return bare;
+    const hides = (style: string) => style.includes('display') && HIDDEN.test(style);
+    return without(without(without(bare, '<!--', '-->'), ' src="', '"'), ' style="', '"', hides);
+}
 
 // Mail programs write <https://…> and <name@host> beside real tags, and the parser would swallow them.
 const BRACKETED_ADDRESS = /<(?=https?:|mailto:|tel:|[\w.+-]{1,64}@)/gi;
@@ -38,9 +66,9 @@ function enter(outer: Context, tag: string, attributes: Record<string, string>):
     const isList = tag === 'ul' || tag === 'ol';
     const first = tag === 'ol' ? Number.parseInt(attributes.start, 10) || 1 : null;
     return {
-        unseen: outer.unseen || UNSEEN.has(tag) || /display: ?none/i.test(attributes.style ?? ''),
+        unseen: outer.unseen || UNSEEN.has(tag) || (!!attributes.style && HIDDEN.test(attributes.style)),
         bold: outer.bold || BOLD.has(tag),
-        href: tag === 'a' ? safeLink(attributes.href ?? '') : outer.href,
+        href: tag === 'a' ? safeLink(throughWeb(attributes.href ?? '')) : outer.href,
         keepsLineEnds: tag === 'pre' || (outer.keepsLineEnds && !BLOCKS.has(tag)),
         list: isList ? { depth: (outer.list?.depth ?? -1) + 1, next: first } : outer.list,
     };

@@ -1,63 +1,28 @@
 import { cardLimits } from '@/Limits';
+import type { Notes, Passage, Run } from '@/types/Invitation';
 import { findLinks } from '../invitation/links';
 import { firstCharacters, isRightToLeft } from '../words/text';
-import { isHtml, readHtml, type Run } from './html';
-
-/** Lines that are read in one direction. */
-export interface Passage {
-    rightToLeft: boolean;
-    runs: Run[];
-}
-
-export interface Notes {
-    passages: Passage[];
-    /** Whether the stored notes go on. */
-    cut: boolean;
-}
+import { withHonestLabels, type LabelledRun } from './labels';
+import { textOf, type Line } from './lines';
 
 interface Budget {
     characters: number;
     lines: number;
-    markup: number;
 }
 
-// The longest phone number, which unlike other links may hold spaces.
-const LOOK_AHEAD = 100;
+// The longest phone number with its code, which unlike other links may hold spaces.
+const LOOK_AHEAD = 60;
 const WORD_REACH = 24;
-// The rules that meeting services draw with punctuation wrap into a mess on a phone.
-const DRAWN_RULE = /^[-_=~:─]{24,}$/gm;
-
-const tidy = (text: string) =>
-    text
-        .replace(/\r\n?/g, '\n')
-        .replace(DRAWN_RULE, '')
-        .replace(/\n{3,}/g, '\n\n');
-
-function readSource(source: string, budget: Budget): { runs: Run[]; finished: boolean } {
-    const head = source.slice(0, budget.markup + cardLimits.linkLength);
-    const whole = head.length === source.length;
-    const wanted = budget.characters + cardLimits.linkLength;
-    if (isHtml(head)) {
-        // Ending on a space leaves no half address to be taken for a link.
-        const end = whole ? head.length : Math.max(head.lastIndexOf(' '), budget.markup);
-        const { runs, finished } = readHtml(head.slice(0, end), wanted);
-        return { runs, finished: finished && whole };
-    }
-    const text = head.trim();
-    return {
-        runs: [{ text: text.slice(0, wanted + 1), bold: false, href: null }],
-        finished: whole && text.length <= wanted,
-    };
-}
+const RULE_LENGTH = 24;
 
 /** Splits a run at its links. It is read a little past `shown`, so that no link is made from half an address. */
-function withLinks(run: Run, shown: number): Run[] {
-    if (run.href) return [run];
-    const wordEnd = run.text.slice(shown + LOOK_AHEAD).search(/\s/);
-    const searched = wordEnd < 0 ? run.text : run.text.slice(0, shown + LOOK_AHEAD + wordEnd);
+function withLinks({ isInert, ...run }: LabelledRun, shown: number): Run[] {
+    if (run.href || isInert) return [run];
+    const rest = run.text.slice(shown + LOOK_AHEAD, shown + LOOK_AHEAD + cardLimits.linkLength);
+    const wordEnd = rest.search(/[^!-~\u00c0-\u1fff]|$/);
     const pieces: Run[] = [];
     let done = 0;
-    for (const { start, end, href } of findLinks(searched)) {
+    for (const { start, end, href } of findLinks(run.text.slice(0, shown + LOOK_AHEAD + wordEnd))) {
         pieces.push({ ...run, text: run.text.slice(done, start) });
         pieces.push({ ...run, text: run.text.slice(start, (done = end)), href });
     }
@@ -74,21 +39,24 @@ function fittingLength(text: string, budget: Budget): number {
     return wordEnd > head.length - WORD_REACH ? wordEnd : head.length;
 }
 
-function takeRuns(runs: Run[], length: number): Run[] {
+/** Past the limit of styled runs, the text goes on plain. */
+function takeRuns(runs: LabelledRun[], length: number): Run[] {
     const taken: Run[] = [];
     let left = length;
     for (const run of runs) {
         if (left <= 0) break;
-        for (const piece of withLinks(run, left)) {
-            if (left <= 0 || taken.length === cardLimits.styledRuns) return taken;
-            taken.push({ ...piece, text: piece.text.slice(0, left) });
-            left -= piece.text.length;
+        for (const piece of taken.length < cardLimits.styledRuns ? withLinks(run, left) : [run]) {
+            if (left <= 0) break;
+            const text = piece.text.slice(0, left);
+            const { bold, href } = taken.length < cardLimits.styledRuns ? piece : { bold: false, href: null };
+            const last = taken.at(-1);
+            if (last?.bold === bold && !last.href && !href) last.text += text;
+            else taken.push({ text, bold, href });
+            left -= text.length;
         }
     }
     return taken;
 }
-
-const textOf = (runs: Run[]) => runs.map(({ text }) => text).join('');
 
 function passagesOf(runs: Run[]): Passage[] {
     const directions = textOf(runs).split('\n').map(isRightToLeft);
@@ -106,22 +74,49 @@ function passagesOf(runs: Run[]): Passage[] {
     return passages;
 }
 
-function readWithin(source: string, whole: Budget, part: Budget): Notes {
-    const read = readSource(source, whole);
-    const runs = read.runs.map((run) => ({ ...run, text: tidy(run.text) }));
-    if (runs.length) runs[0].text = runs[0].text.trimStart();
-    const text = textOf(runs).trimEnd();
-    const fitsWhole = read.finished && fittingLength(text, whole) === text.length;
-    const length = fitsWhole ? text.length : text.slice(0, fittingLength(text, part)).trimEnd().length;
-    const shown = takeRuns(runs, length);
-    const cut = !fitsWhole || textOf(shown).length < length;
-    return { passages: shown.length ? passagesOf(shown) : [], cut };
+/** The lines as runs, until there is more than the budget takes. Each gap becomes one blank line. */
+function joined(lines: Line[], leftOut: Set<Line> | null, budget: Budget): LabelledRun[] {
+    const runs: LabelledRun[] = [];
+    let length = 0;
+    let gap = '';
+    for (const line of lines) {
+        // The rules that services draw with punctuation wrap into a mess on a phone.
+        const isDrawn = line.isRule && (!!leftOut?.size || line.words.length >= RULE_LENGTH);
+        if (line.isBlank || isDrawn || leftOut?.has(line)) {
+            gap &&= '\n\n';
+            continue;
+        }
+        if (gap) runs.push({ text: gap, bold: false, href: null });
+        for (const run of withHonestLabels(line.runs.slice(0, budget.characters))) {
+            runs.push(run);
+            length += run.text.length;
+        }
+        if (length > budget.characters) break;
+        gap = '\n';
+    }
+    return runs;
 }
 
-/** Notes as the card shows them. The work depends on how much is shown, never on how much is stored. */
-export function readNotes(source: string, expanded: boolean): Notes {
-    const limits = cardLimits.notes;
-    return expanded
-        ? readWithin(source, limits.expanded, limits.expanded)
-        : readWithin(source, limits.unfolded, limits.folded);
+/** All of the runs if they fit `whole`, and otherwise as much as fits `part`. */
+function fitted(runs: LabelledRun[], finished: boolean, whole: Budget, part: Budget): Omit<Notes, 'folded'> {
+    const text = textOf(runs).slice(0, whole.characters + 1);
+    const fits = finished && fittingLength(text, whole) === text.length;
+    const shown = takeRuns(
+        runs,
+        fits ? text.length : text.slice(0, fittingLength(text, part)).trimEnd().length,
+    );
+    return { passages: shown.length ? passagesOf(shown) : [], cut: !fits };
 }
+
+const limits = cardLimits.notes;
+
+/** The start of what a person wrote. */
+export const leadOf = (lines: Line[], folded: Set<Line>, finished: boolean): Notes => ({
+    ...fitted(joined(lines, folded, limits.unfolded), finished, limits.unfolded, limits.folded),
+    folded: folded.size > 0,
+});
+
+export const wholeOf = (lines: Line[], finished: boolean): Notes => ({
+    ...fitted(joined(lines, null, limits.expanded), finished, limits.expanded, limits.expanded),
+    folded: false,
+});
