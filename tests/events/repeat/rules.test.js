@@ -3,7 +3,7 @@ import { beginSeries } from '@/events/repeat/begin';
 import { ruleOf } from '@/events/repeat/rule';
 import { ruleBefore, startsBetween } from '@/events/repeat/series';
 import { movedTo } from '@/events/repeat/span';
-import { tailOf } from '@/events/repeat/split';
+import { split, tailOf } from '@/events/repeat/split';
 import { DAY, HOUR } from '@/Limits';
 import { expand, zoneNamed } from '../../support/phones/expand';
 
@@ -102,4 +102,43 @@ test('the two halves of a split are together the whole series', () => {
         }),
         { seed: 1 },
     );
+});
+
+test('a window far into a series holds what a walk from its start finds there', () => {
+    fc.assert(
+        fc.property(anySeries, fc.nat(400), ({ series }, days) => {
+            const from = series.first.start + days * DAY;
+            expect(startsBetween(series, from, HORIZON)).toEqual(
+                startsOf(series).filter((start) => start >= from),
+            );
+        }),
+        { seed: 1 },
+    );
+});
+
+test('the work of a split grows no faster than its deleted days', () => {
+    function clockReadings(count) {
+        const fromWall = jest.fn(berlin.fromWall);
+        const series = { ...seriesWith('FREQ=DAILY;COUNT=900'), zone: { ...berlin, fromWall } };
+        const deleted = expand(
+            tuesday.start,
+            berlin.name,
+            `FREQ=DAILY;INTERVAL=2;COUNT=${count + 1}`,
+            Infinity,
+        ).slice(1);
+        const edit = {
+            cut: tuesday.start,
+            from: tuesday,
+            to: hourFrom(tuesday.start + HOUR),
+            userZone: berlin,
+        };
+        const { exceptions } = split(
+            series,
+            edit,
+            deleted.map((original) => ({ original, span: null })),
+        );
+        expect(exceptions.map(({ start }) => start)).toEqual(deleted.map((start) => start + HOUR));
+        return fromWall.mock.calls.length;
+    }
+    for (const count of [30, 300]) expect(clockReadings(count)).toBeLessThanOrEqual(7 * count);
 });

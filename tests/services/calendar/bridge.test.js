@@ -2,6 +2,9 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 
 const KOTLIN =
     'modules/calendar-bridge/android/src/main/java/expo/modules/calendarbridge/CalendarBridgeModule.kt';
@@ -80,4 +83,35 @@ test('the Kotlin reads every field of a query and an operation that the store se
     const sent = [...operation.matchAll(/(\w+)\??: /g)].map(([, name]) => name);
     const fieldsRead = [...read(KOTLIN).matchAll(/\.get\w+\("(\w+)"\)/g)].map(([, name]) => name);
     expect(new Set(fieldsRead)).toEqual(new Set([...sent, 'columns', 'begin', 'end']));
+});
+
+registerDynamicLanguage({ kotlin, swift });
+
+// This finds a missing bracket, and no wrong name or type.
+describe.each([
+    ['kotlin', KOTLIN, 'AndroidBridge'],
+    ['swift', SWIFT, 'IosBridge'],
+])('the bridge in %s', (language, file, declared) => {
+    /** Where the parser could not go on, it makes an ERROR node or supplies a missing one, which has no text. */
+    function faultsIn(source) {
+        const faults = (node) =>
+            node.kind() === 'ERROR' || node.text() === ''
+                ? [`${node.kind()} in line ${node.range().start.line + 1}`]
+                : node.children().flatMap(faults);
+        return faults(parse(language, source).root());
+    }
+
+    test('parses', () => expect(faultsIn(read(file))).toEqual([]));
+
+    test.each([/\}\s*$/, /(?<=Events\(\w+)\)/])('would not parse without %s', (bracket) => {
+        expect(faultsIn(read(file).replace(bracket, ''))).not.toEqual([]);
+    });
+
+    test('has the functions that the store calls', () => {
+        const [, members] = new RegExp(`interface ${declared} .*\\{([^]*?)\\n\\}`).exec(
+            read('src/services/calendar/system/bridge.ts'),
+        );
+        const namesIn = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name);
+        expect(namesIn(read(file), /AsyncFunction\("(\w+)"\)/g)).toEqual(namesIn(members, /^ {4}(\w+)\(/gm));
+    });
 });

@@ -4,6 +4,7 @@ import { createZone } from '@/events/time/zone';
 import { DAY } from '@/Limits';
 import { createSampleStore } from '@/services/calendar/preview/sampleStore';
 import { calendars, HOME, setUp, WORK } from '../../support/phones';
+import storedByFirstRelease from './sampleFormat1.json';
 
 const zone = createZone('Europe/Berlin');
 const dayRange = (date) => ({ start: zone.at(date), end: zone.at(addDays(date, 1)) });
@@ -58,6 +59,37 @@ describe('the sample', () => {
         expect(await titlesOn(monthsLater, TODAY)).toEqual(['Mine']);
         await monthsLater.create({ ...event, title: 'Later' });
         expect(await titlesOn(visit(21), TODAY)).toEqual([...changed, 'Later'].sort());
+    });
+
+    test('opens whole what the first release stored', async () => {
+        const ids = async () => (await eventsOn(visit(), TODAY)).map(({ id }) => id);
+        const fresh = await ids();
+        stored = JSON.stringify(storedByFirstRelease);
+        expect(await ids()).toEqual(fresh.filter((id) => !storedByFirstRelease.replaced.includes(id)));
+
+        const { events } = await visit().listEvents(['home'], {
+            start: zone.at('2028-05-01'),
+            end: zone.at('2028-06-01'),
+        });
+        const own = events
+            .filter(({ id }) => !id.startsWith('sample'))
+            .sort((a, b) => a.startDate.localeCompare(b.startDate));
+        const shared = {
+            location: 'Room 4',
+            notes: 'Bring a towel',
+            alarms: [{ relativeOffsetMinutes: -10 }],
+        };
+        expect(own).toMatchObject([
+            {
+                ...shared,
+                title: 'Swim',
+                startDate: '2028-05-02T16:00:00.000Z',
+                recurrence: { occurrence: 4 },
+            },
+            { ...shared, title: 'Trip', startDate: '2028-05-05', endDate: '2028-05-06' },
+            { ...shared, title: 'Gala', startDate: '2028-05-16T16:00:00.000Z' },
+            { ...shared, title: 'Swim', startDate: '2028-05-23T16:00:00.000Z' },
+        ]);
     });
 
     test("two tabs keep each other's changes", async () => {
@@ -120,6 +152,29 @@ describe('previewCalendar', () => {
         expect(await eventsOn(calendarStore, '2027-05-07')).toEqual([]);
     });
 
+    test("takes a zone, an organiser and guests, and works out the user's part", async () => {
+        const product = { name: 'Product', email: 'product@example.com' };
+        const me = { email: 'design@example.com', reply: 'no', isMe: true };
+        const { calendarStore } = load({
+            calendars,
+            events: [
+                { ...event, timeZone: 'Asia/Tokyo', organizer: product, guests: [me, product] },
+                { ...event, id: 'b', organizer: { email: me.email }, guests: [me] },
+            ],
+        });
+        const [invited, own] = await eventsOn(calendarStore, '2027-05-04');
+        expect(invited).toMatchObject({
+            timeZone: 'Asia/Tokyo',
+            organizer: { ...product, isMe: false },
+            reply: 'no',
+        });
+        expect([own.organizer.isMe, own.reply]).toEqual([true, undefined]);
+        expect(await calendarStore.listGuests(invited)).toEqual([
+            { ...me, name: null },
+            { ...product, reply: 'none', isMe: false },
+        ]);
+    });
+
     test.each([
         [undefined, 'granted'],
         ['denied', 'denied'],
@@ -129,6 +184,7 @@ describe('previewCalendar', () => {
 
     test.each([
         [{ startDate: 'tomorrow' }, 'events.0.startDate'],
+        [{ timeZone: 'Mars/Olympus' }, 'events.0.timeZone'],
         [{ allDay: true }, 'YYYY-MM-DD'],
         [{ recurrence: { frequency: 'hourly' } }, 'events.0.recurrence.frequency'],
     ])('refuses an event with %j', (wrong, message) => {
