@@ -1,5 +1,6 @@
 import { editorLimits } from '@/Limits';
-import { isHtml, readHtml, type Run } from '../notes/html';
+import type { Run } from '@/types/Invitation';
+import { isHtml, readHtml } from '../notes/html';
 import { shortened } from '../words/text';
 
 const LOCKED_PREVIEW_LENGTH = 1000;

@@ -4,7 +4,6 @@ import { useCard } from '@/components/card/cardContext';
 import { directions } from '@/components/card/direction';
 import BodyText from '@/components/ui/BodyText/BodyText';
 import { readWholeNotes } from '@/events/invitation/invitation';
-import { useRegion } from '@/state/region';
 import type { EventRecord } from '@/types/Calendar';
 import type { Notes, Run } from '@/types/Invitation';
 import Chevron from '../Chevron/Chevron';
@@ -24,10 +23,9 @@ const ICON = 'document-text-outline';
 export default memo(function NotesRow({ event, lead, expanded, onToggle }: NotesRowProps) {
     const styles = useStyles();
     const { run } = useCard();
-    const region = useRegion(({ locale }) => locale.region);
     const { passages, cut } = useMemo(
-        () => (expanded ? readWholeNotes(event, region) : lead),
-        [event, region, lead, expanded],
+        () => (expanded ? readWholeNotes(event) : lead),
+        [event, lead, expanded],
     );
     const folds = lead.cut || lead.folded;
     const label = expanded ? 'Show less' : lead.folded ? 'Show the whole invitation' : 'Show more';
