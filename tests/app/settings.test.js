@@ -56,6 +56,12 @@ test('while a card is open the tab bar is out of reach and the status bar is lig
     expect(chrome()).toEqual([true, 'dark-content']);
 });
 
+test('a calendar whose sync is off says so', async () => {
+    await launch({ calendars: [{ ...WORK, syncOff: true }] });
+    await press('Settings');
+    expect(screen.getByRole('switch', { name: /^Work, Local · Sync is off/ })).toBeVisible();
+});
+
 test('a toast goes away by itself, and a second one gets its own time', async () => {
     await launch();
     jest.useFakeTimers();
@@ -66,10 +72,5 @@ test('a toast goes away by itself, and a second one gets its own time', async ()
     expect(screen.getByText('Second')).toBeVisible();
     act(() => jest.advanceTimersByTime(1000));
     expect(screen.queryByText('Second')).toBeNull();
-});
-
-test('a calendar whose sync is off says so', async () => {
-    await launch({ calendars: [{ ...WORK, syncOff: true }] });
-    await press('Settings');
-    expect(screen.getByRole('switch', { name: /^Work, Local · Sync is off/ })).toBeVisible();
+    jest.useRealTimers();
 });

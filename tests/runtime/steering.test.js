@@ -43,7 +43,7 @@ async function openAt(hoursAfterNoon, { events = WEEK, delay = 0 } = {}) {
     jest.setSystemTime(NOON + hoursAfterNoon * HOUR);
     store.setDelay(delay);
     store.setCalendars([CALENDAR]);
-    store.setEntries([]);
+    store.setStoredEvents([]);
     events.forEach((event) => store.putEvent(event));
     setView(OPENING_VIEW);
     showNow({ atOnce: true });
