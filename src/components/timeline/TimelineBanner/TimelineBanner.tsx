@@ -35,7 +35,7 @@ function Banner({ message, children }: BannerProps) {
                 role="status"
                 weight="semibold"
                 tone="sceneText"
-                numberOfLines={3}
+                numberOfLines={4}
                 style={styles.message}
             >
                 {message}
@@ -60,6 +60,7 @@ function LoadingBanner() {
 /** Says why the corridor is empty or incomplete. */
 export default function TimelineBanner() {
     const failure = useAgenda((state) => state.failure);
+    const notice = useAgenda((state) => state.notice);
     const calendars = useAgenda((state) => state.calendars);
     const hiddenIds = usePreferences((state) => state.hiddenCalendarIds);
     const content = useOnScreen((state) => state.content);
@@ -71,7 +72,9 @@ export default function TimelineBanner() {
             </Banner>
         );
     }
-    if (content !== 'empty') return content === 'loading' ? <LoadingBanner /> : null;
+    if (content === 'loading') return <LoadingBanner />;
+    if (notice) return <Banner message={notice} />;
+    if (content !== 'empty') return null;
     const allHidden = calendars.length > 0 && calendars.every(({ id }) => hiddenIds.includes(id));
     return (
         <Banner
