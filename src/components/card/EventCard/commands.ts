@@ -3,7 +3,6 @@ import { calendarStore } from '@/services/calendar/calendarStore';
 import { copyText } from '@/services/clipboard';
 import { openDirections, openInMaps, openLink } from '@/services/otherApps';
 import { eventOf, useBreakOpen } from '@/state/breakOpen';
-import { shieldLastTap } from '@/state/doubleTap';
 import { showFailure, showNotice } from '@/state/notice';
 import type { EventRecord } from '@/types/Calendar';
 
@@ -26,7 +25,6 @@ export function runCommand(command: CardCommand, handlers: EventHandlers): void 
         case 'step':
             return stepTo(command.event);
         case 'pick':
-            shieldLastTap();
             return pickEvent(command.event);
         case 'link':
             return void openLink(command.href).catch(() => showNotice('No app here can open that link'));

@@ -1,25 +1,19 @@
 import type { GivenEvent } from '../memory/storedEvent';
+import { ownMeeting, teamsInvitation, zoomInvitation } from './sampleInvitations';
 
-type Extras = Partial<Pick<GivenEvent, 'location' | 'notes' | 'alarms' | 'url' | 'status'>>;
+type Extras = Partial<Omit<GivenEvent, 'id' | 'calendarId' | 'title' | 'startDate' | 'endDate'>>;
 export type Plan = [start: string, minutes: number, title: string, calendarId: string, extras?: Extras];
 
 const remind = (...minutes: number[]) => minutes.map((before) => ({ relativeOffsetMinutes: -before }));
 
-const review: Extras = {
-    location: 'Studio 2, Harbour Building',
-    notes: 'Walk through the new onboarding screens and agree what ships this month.\n\nJoin: https://meet.example.com/design-review',
-    alarms: remind(10),
-};
+const review: Extras = { ...ownMeeting, location: 'Studio 2, Harbour Building', alarms: remind(10) };
 const workshop: Extras = {
     location: 'The Loft, 4th floor',
     notes: '<p><b>Bring</b> a laptop &amp; one open question.</p><ul><li>Map the journey</li><li>Sketch in pairs</li><li>Vote</li></ul><p><a href="https://docs.example.com/workshop">Reading list</a></p>',
     alarms: remind(30, 5),
 };
-const call: Extras = {
-    url: 'https://meet.example.com/roadmap',
-    notes: 'Or dial +12025550143,,123456#',
-    alarms: remind(5),
-};
+const call: Extras = { ...zoomInvitation, alarms: remind(5) };
+const budget: Extras = { ...teamsInvitation, alarms: remind(15) };
 const at = (location: string, notes?: string, ...minutes: number[]): Extras => ({
     location,
     notes,
@@ -67,7 +61,7 @@ export const dayPlans: Plan[][] = [
         ['11:00', 120, 'Prototype test', 'work', review],
         ['13:15', 60, 'Walk', 'health', at('Harbour loop')],
         ['14:45', 105, 'Gallery', 'home', at('Print Museum', 'The map exhibition is on the top floor.')],
-        ['15:30', 120, 'Budget', 'work', call],
+        ['15:30', 120, 'Budget', 'work', budget],
         ['18:00', 90, 'Tennis', 'health', at('Court 3', undefined, 30)],
         ['20:30', 135, 'Board games', 'home', at('Home', 'Make the dough by six.')],
     ],
