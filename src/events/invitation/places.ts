@@ -12,7 +12,8 @@ import { unwrapped } from './wrappers';
 const SHOWN_PATH_LENGTH = 40;
 const MAX_PLACES = 6;
 
-const wholeWords = (words: string) => `(?:^|[^a-zà-ÿ])(?:${words.replace(/\s+/g, '|')})(?![a-zà-ÿ])`;
+// No digit comes before a word, or "3rd floor" would be a road.
+const wholeWords = (words: string) => `(?:^|[^a-zà-ÿ\\d])(?:${words.replace(/\s+/g, '|')})(?![a-zà-ÿ])`;
 const ROOM = new RegExp(
     `${wholeWords(`[a-z]{0,12}room rm conf floor level building bldg desk booth office [a-z]{0,14}raum zimmer [a-z]{0,8}saal
         etage étage stock og gebäude büro salle bureau bâtiment sala aula piso planta zaal`)}|会議室|会议室|회의실|переговорн|\\(\\d{1,3}\\)(?: \\[.*\\])?$`,

@@ -1,19 +1,15 @@
 import fc from 'fast-check';
 import { Parser } from 'htmlparser2';
 import { LinkifyIt } from 'linkify-it';
-import { meetingOf } from '@/events/invitation/meeting';
-import { readNotes } from '@/events/notes/notes';
 import { cardLimits } from '@/Limits';
+import { invitationOf, linksOf, notesOf, runsOf, textOf } from '../../support/invitations';
 
-const runsOf = (notes) => notes.passages.flatMap(({ runs }) => runs);
-const textOf = (notes) => notes.passages.map(({ runs }) => runs.map(({ text }) => text).join('')).join('\n');
-const shown = (source) => textOf(readNotes(source, true)).replaceAll('\u00a0', ' ');
-const links = (source, expanded = true) =>
-    runsOf(readNotes(source, expanded)).flatMap(({ text, href }) => (href ? [[text, href]] : []));
+const shown = (source) => textOf(notesOf(source, true)).replaceAll('\u00a0', ' ');
+const links = (source, whole = true) => linksOf(notesOf(source, whole));
 
 describe('HTML', () => {
     test('becomes clean lines and keeps its bold', () => {
-        expect(runsOf(readNotes('<b>Soup</b><br>Bread &amp; jam', false))).toEqual([
+        expect(runsOf(notesOf('<b>Soup</b><br>Bread &amp; jam', false))).toEqual([
             { text: 'Soup', bold: true, href: null },
             { text: '\nBread & jam', bold: false, href: null },
         ]);
@@ -48,9 +44,10 @@ describe('HTML', () => {
     });
 
     test('with nothing to read gives no notes', () => {
-        expect(readNotes('<html><body><p>&nbsp;</p></body></html>', false)).toEqual({
+        expect(notesOf('<html><body><p>&nbsp;</p></body></html>', false)).toEqual({
             passages: [],
             cut: false,
+            folded: false,
         });
     });
 });
@@ -59,8 +56,13 @@ test.each([
     'if a<b and c>d then R&D wins',
     'Use the <b> tag, and write &amp; for &',
     'Desk <desk@example.com>\n  indented <3',
-    'Agenda<https://example.com/agenda>',
 ])('plain text stays as typed: %s', (source) => expect(shown(source)).toBe(source));
+
+test('an address in brackets after its label is one link', () => {
+    expect(runsOf(notesOf('Agenda<https://example.com/agenda>', true))).toEqual([
+        { text: 'Agenda', bold: false, href: 'https://example.com/agenda' },
+    ]);
+});
 
 test('the rules that invitations draw are left out', () => {
     expect(shown(`${'_'.repeat(80)}\r\nMeeting\r\n\r\n-::~:~::~:~:~:~:~:~:~:~:~::-\r\nHelp`)).toBe(
@@ -88,7 +90,7 @@ test.each([
 ])('%s holds no link', (source) => expect(links(source)).toEqual([]));
 
 test('each passage is read in its own direction', () => {
-    const { passages } = readNotes('10:30\nשלום עולם\n123\nHello\nمرحبا', false);
+    const { passages } = notesOf('10:30\nשלום עולם\n123\nHello\nمرحبا', false);
     expect(passages.map(({ rightToLeft, runs }) => [rightToLeft, runs[0].text])).toEqual([
         [true, '10:30\nשלום עולם\n123'],
         [false, 'Hello'],
@@ -99,10 +101,10 @@ test('each passage is read in its own direction', () => {
 describe('long notes', () => {
     test('fold at a word, and open whole', () => {
         const source = 'Bring the printed layouts. '.repeat(40).trim();
-        const folded = readNotes(source, false);
+        const folded = notesOf(source, false);
         expect(folded.cut).toBe(true);
         expect(source.slice(0, 200).startsWith(`${textOf(folded)} `)).toBe(true);
-        expect(readNotes(source, true).cut).toBe(false);
+        expect(notesOf(source, true).cut).toBe(false);
         expect(shown(source)).toBe(source);
     });
 
@@ -114,7 +116,7 @@ describe('long notes', () => {
     });
 
     test('are cut past the limit, never inside a character', () => {
-        const notes = readNotes(`a${'😀'.repeat(50_000)}`, true);
+        const notes = notesOf(`a${'😀'.repeat(50_000)}`, true);
         expect(notes.cut).toBe(true);
         expect(textOf(notes)).toBe(`a${'😀'.repeat(cardLimits.notes.expanded.characters / 2 - 1)}`);
     });
@@ -187,8 +189,8 @@ describe('any notes', () => {
         const schemes = new Set();
         fc.assert(
             fc.property(anyNotes, fc.boolean(), (notes, expanded) => {
-                const meeting = meetingOf({ url: null, location: null, notes });
-                for (const { href } of [...runsOf(readNotes(notes, expanded)), meeting ?? {}])
+                const { meeting } = invitationOf({ notes });
+                for (const { href } of [...runsOf(notesOf(notes, expanded)), meeting ?? {}])
                     if (href) schemes.add(href.split(':')[0]);
             }),
             { seed: 4, numRuns: 3000 },
@@ -208,14 +210,13 @@ describe('any notes', () => {
                 (unit, size, expanded) => {
                     const source = unit.padEnd(1).repeat(Math.ceil(size / unit.padEnd(1).length));
                     const budget = cardLimits.notes[expanded ? 'expanded' : 'unfolded'];
+                    const { markup } = cardLimits.notes[expanded ? 'expanded' : 'search'];
                     parsed.mockClear();
                     searched.mockClear();
-                    const notes = readNotes(source, expanded);
+                    const notes = notesOf(source, expanded);
                     const reach = 2 * cardLimits.linkLength;
                     // Escaping a bracket or marking a list item lengthens the text, at most twofold.
-                    expect(handed(parsed)).toBeLessThanOrEqual(
-                        2 * Math.min(source.length, budget.markup + reach),
-                    );
+                    expect(handed(parsed)).toBeLessThanOrEqual(2 * Math.min(source.length, markup + reach));
                     expect(handed(searched)).toBeLessThanOrEqual(
                         Math.min(2 * source.length, budget.characters + reach),
                     );
