@@ -104,7 +104,11 @@ test('acceptance check 10: Power Saver opens by scale and fade, with no particle
     await app.page.getByRole('tab', { name: 'Settings' }).click({ force: true });
     await app.page.getByRole('radio', { name: 'Power Saver' }).click({ force: true });
     await app.page.getByRole('tab', { name: 'Timeline' }).click({ force: true });
-    const atRest = await app.measure(() => settle(app, 300));
+    const atRest = await app.measure(async () => {
+        // Each mode has a context of its own.
+        await expect.poll(() => settle(app, 50).then(app.counts)).toMatchObject({ contexts: 2 });
+        await settle(app, 300);
+    });
 
     const { perFrame } = await app.measure(async () => {
         await tap(app, 'Review');

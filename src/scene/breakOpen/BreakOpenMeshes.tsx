@@ -4,6 +4,7 @@ import { breakOpenForm, MAX_BREAK_OPENS, shellsInFlight } from '@/runtime/breakO
 import { BEATS } from '@/timeline/breakOpen/beats';
 import { DRAW_ORDER } from '../drawing/drawOrder';
 import ShaderMesh from '../drawing/ShaderMesh';
+import { laterWarmUpFrame } from '../drawing/warmUp';
 import { backlightShader } from './backlightShader';
 import { coreShader } from './coreShader';
 import { emberShader } from './emberShader';
@@ -50,7 +51,7 @@ export default function BreakOpenMeshes() {
                         geometry={shapes[name]}
                         order={DRAW_ORDER.breakOpen + order}
                         uniforms={shell}
-                        twin={index > 0}
+                        warmUpFrame={index === 0 ? laterWarmUpFrame(order) : undefined}
                         shownWhen={() => shell.uBeat.value.x >= fromMs && (name !== 'core' || hasCore(shell))}
                     />
                 ),

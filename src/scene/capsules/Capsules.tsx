@@ -61,13 +61,14 @@ export default function Capsules() {
 
     return (
         <>
-            <ShaderMesh
-                shader={poolShader}
-                geometry={pools}
-                order={DRAW_ORDER.pools}
-                uniforms={touchedUniforms}
-                shownWhen={isRich}
-            />
+            {isRich() && (
+                <ShaderMesh
+                    shader={poolShader}
+                    geometry={pools}
+                    order={DRAW_ORDER.pools}
+                    uniforms={touchedUniforms}
+                />
+            )}
             <ShaderMesh
                 shader={capsuleShader}
                 geometry={bodies}

@@ -4,8 +4,8 @@ import { FADE_END } from '@/timeline/camera/view';
 import { FLOOR_HALF_WIDTH, LANE_WIDTH } from '@/timeline/layout/tracks';
 import { DRAW_ORDER } from '../drawing/drawOrder';
 import { joined } from '../drawing/instancing';
-import ModeMeshes from '../drawing/ModeMeshes';
-import type { Shader } from '../drawing/ShaderMesh';
+import ShaderMesh, { type Shader } from '../drawing/ShaderMesh';
+import { isRich } from '../drawing/uniforms';
 import { ARCH } from '../glsl/arch';
 import { float } from '../glsl/float';
 
@@ -26,7 +26,7 @@ const shader: Shader = {
             bool wall = position.z > 0.5;
             vec3 point = wall ? onArch(x, across * 0.55) : vec3(x, 0.0, position.y * 2.0 * (${HALF_WIDTH} + mix(0.06, 0.6, RICH)));
             vec4 clip = uProjection * uView * vec4(point, 1.0);
-            gl_Position = OTHER_MODE ? CULLED : clip;
+            gl_Position = clip;
             vPlace = vec3(x, clip.yw);
             vNeon = mix(vec3(1.0), neon(x), DARK);
             vZ = wall ? 99.0 : point.z;
@@ -69,9 +69,9 @@ const shader: Shader = {
 
 /** The floor with its rails and lanes (z = 0), and in Rich Visuals the glass wall behind it (z = 1). */
 export default function Corridor() {
-    const geometries = useMemo(() => {
-        const floor = () => new PlaneGeometry(1, 1, 120, 1);
-        return { rich: joined(floor(), new PlaneGeometry(1, 1, 12, 10)), plain: floor() };
+    const geometry = useMemo(() => {
+        const floor = new PlaneGeometry(1, 1, 120, 1);
+        return isRich() ? joined(floor, new PlaneGeometry(1, 1, 12, 10)) : floor;
     }, []);
-    return <ModeMeshes shader={shader} geometries={geometries} order={DRAW_ORDER.corridor} />;
+    return <ShaderMesh shader={shader} geometry={geometry} order={DRAW_ORDER.corridor} />;
 }

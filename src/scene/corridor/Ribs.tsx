@@ -7,9 +7,8 @@ import { RULER_Z, type Tick } from '@/timeline/labels/ruler';
 import { FLOOR_HALF_WIDTH } from '@/timeline/layout/tracks';
 import { DRAW_ORDER } from '../drawing/drawOrder';
 import { InstanceTable, joined } from '../drawing/instancing';
-import ModeMeshes from '../drawing/ModeMeshes';
-import type { Shader } from '../drawing/ShaderMesh';
-import { hoursOf } from '../drawing/uniforms';
+import ShaderMesh, { type Shader } from '../drawing/ShaderMesh';
+import { hoursOf, isRich } from '../drawing/uniforms';
 import { ARCH } from '../glsl/arch';
 import { float } from '../glsl/float';
 
@@ -66,7 +65,7 @@ const shader: Shader = {
             seen += direction(cross(mat3(uView) * heading, seen)) * position.y * 2.0 * halfWidth;
             vec4 clip = uProjection * vec4(seen, 1.0);
             bool spared = fine && RICH < 0.5 && abs(position.z - 1.0) < 0.5;
-            gl_Position = OTHER_MODE || kind == 0 || spared || abs(x) > ${float(FADE_END)} ? CULLED : clip;
+            gl_Position = kind == 0 || spared || abs(x) > ${float(FADE_END)} ? CULLED : clip;
             vPlace = vec3(x, clip.yw);
             vCore = vec4(color, 1.0 - 0.45 * DARK);
             vGlow = glow > 0.0 ? mix(vec4(color, 1.0) * 0.24, vec4(tint * 0.7, 0.0), DARK) : vec4(0.0);
@@ -101,15 +100,12 @@ const rowOf = (tick: Tick | null) =>
 /** A hoop for each tick of the ruler, and one for now. */
 export default function Ribs() {
     const table = useMemo(() => new InstanceTable({ aTick: 2 }, MAX_TICKS), []);
-    const geometries = useMemo(
-        () => ({ rich: table.geometryOf(ribShape(40)), plain: table.geometryOf(ribShape(32)) }),
-        [table],
-    );
+    const geometry = useMemo(() => table.geometryOf(ribShape(isRich() ? 40 : 32)), [table]);
     const filledWith = useRef<Tick[]>(null);
     useFrame(() => {
         if (filledWith.current === world.ticks) return;
         filledWith.current = world.ticks;
         table.fill([...world.ticks, null], rowOf);
     });
-    return <ModeMeshes shader={shader} geometries={geometries} order={DRAW_ORDER.ribs} />;
+    return <ShaderMesh shader={shader} geometry={geometry} order={DRAW_ORDER.ribs} />;
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { SphereGeometry } from 'three';
 import { DRAW_ORDER } from '../drawing/drawOrder';
-import ModeMeshes from '../drawing/ModeMeshes';
-import type { Shader } from '../drawing/ShaderMesh';
+import ShaderMesh, { type Shader } from '../drawing/ShaderMesh';
+import { isRich } from '../drawing/uniforms';
 
 // The sky covers every pixel, so its gradient and clouds are worked out at the vertices.
 const shader: Shader = {
@@ -14,7 +14,7 @@ const shader: Shader = {
 
         void main() {
             vec4 clip = uProjection * vec4(mat3(uView) * position * 10.0, 1.0);
-            gl_Position = OTHER_MODE ? CULLED : clip;
+            gl_Position = clip;
             vec2 screen = clamp(clip.xy / max(clip.w, 0.1), -1.5, 1.5);
             vec2 chart = position.xz / max(1.0 - position.y, 0.05);
 
@@ -60,9 +60,9 @@ const shader: Shader = {
 };
 
 export default function Sky() {
-    const geometries = useMemo(
-        () => ({ rich: new SphereGeometry(1, 64, 40), plain: new SphereGeometry(1, 28, 24) }),
+    const geometry = useMemo(
+        () => (isRich() ? new SphereGeometry(1, 64, 40) : new SphereGeometry(1, 28, 24)),
         [],
     );
-    return <ModeMeshes shader={shader} geometries={geometries} order={DRAW_ORDER.sky} />;
+    return <ShaderMesh shader={shader} geometry={geometry} order={DRAW_ORDER.sky} />;
 }

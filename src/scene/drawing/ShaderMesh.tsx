@@ -2,7 +2,7 @@ import { useFrame } from '@react-three/fiber/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { DoubleSide, FrontSide, GLSL3, type BufferGeometry, type IUniform, type Mesh } from 'three';
 import { COMMON } from '../glsl/common';
-import { sceneUniforms } from './uniforms';
+import { isRich, sceneUniforms } from './uniforms';
 
 export interface Shader {
     vertex: string;
@@ -21,28 +21,24 @@ interface ShaderMeshProps {
     uniforms?: Record<string, IUniform>;
     /** Asked on each frame. A hidden mesh costs no draw call. */
     shownWhen?: () => boolean;
-    /** Compiles the shader with RICH off. */
-    plain?: boolean;
-    /** Another mesh has the same shader and geometry, and warms them up. */
-    twin?: boolean;
+    /** The frame, from 0, that draws it even while hidden. Of meshes that share a shader, one is enough. */
+    warmUpFrame?: number;
 }
 
-/** One draw call, placed wholly by its vertex shader. */
+/** One draw call, placed wholly by its vertex shader. It is compiled for the display mode, whose RICH is 1 or 0. */
 export default function ShaderMesh({
     shader,
     geometry,
     order,
     uniforms,
     shownWhen,
-    plain,
-    twin,
+    warmUpFrame,
 }: ShaderMeshProps) {
     const mesh = useRef<Mesh>(null);
-    const drawn = useRef(twin);
     const material = useMemo(
         () => ({
             glslVersion: GLSL3,
-            defines: { RICH: plain ? '0.0' : '1.0' },
+            defines: { RICH: isRich() ? '1.0' : '0.0' },
             vertexShader: `${COMMON}\nin vec3 position;\n${shader.vertex}`,
             fragmentShader: `${COMMON}\nout vec4 pixel;\n${shader.fragment}`,
             uniforms: { ...sceneUniforms, ...uniforms },
@@ -52,14 +48,13 @@ export default function ShaderMesh({
             depthTest: shader.depth !== 'none',
             depthWrite: shader.depth === 'solid',
         }),
-        [shader, uniforms, plain],
+        [shader, uniforms],
     );
 
     useEffect(() => () => geometry.dispose(), [geometry]);
-    useFrame(() => {
-        // The first frame draws everything, so that no shader is linked and no buffer is made on a tap.
-        if (mesh.current && shownWhen) mesh.current.visible = !drawn.current || shownWhen();
-        drawn.current = true;
+    useFrame(({ gl }) => {
+        if (mesh.current && shownWhen)
+            mesh.current.visible = gl.info.render.frame === warmUpFrame || shownWhen();
     });
 
     return (

@@ -16,7 +16,6 @@ uniform vec4 uMood;   // dark, rich, ambient phase, how far the corridor is dimm
 uniform vec4 uClock;  // hours at the centre, units per hour, the x of now, the hour of the day at the centre
 
 #define DARK uMood.x
-#define OTHER_MODE (abs(uMood.y - RICH) > 0.5)
 #define PHASE uMood.z
 #define DIM uMood.w
 #define PI 3.14159265

@@ -8,12 +8,15 @@ export const styles = StyleSheet.create({
         justifyContent: 'center',
         pointerEvents: 'none',
     },
-    failure: {
-        ...StyleSheet.absoluteFill,
-        alignItems: 'center',
+    failure: { position: 'absolute', left: 0, right: 0 },
+    failureContent: {
+        flexGrow: 1,
+        alignSelf: 'center',
         justifyContent: 'center',
-        padding: 2 * sizes.gutter,
-        gap: sizes.gutter,
+        width: '100%',
+        maxWidth: 400,
+        padding: 1.5 * sizes.gutter,
+        gap: 12,
     },
     message: { textAlign: 'center' },
 });
