@@ -13,7 +13,7 @@ export interface Credentials {
 
 // A label follows no other word, so that "Wi-Fi password" is not the meeting's.
 const labelled = (label: string, value: string) =>
-    new RegExp(`(?:^|[\\d,;|(·•.)–] ?| [/-] |the )(?:${label})(?: ?\\([^)]{1,30}\\))? ?${value}`, 'i');
+    new RegExp(`(?:^|[\\d,;|(·•.)#–] ?| [/-] |the )(?:${label})(?: ?\\([^)]{1,30}\\))? ?${value}`, 'i');
 
 const GROUPED_DIGITS = '\\d{2,15}(?:[ -]\\d{1,4}(?!\\d)){0,4}';
 const ID = labelled(ID_LABEL, `(?:[:：#]|is)? ?(?=(?:\\d[ -]?){9})(${GROUPED_DIGITS})`);
@@ -27,8 +27,19 @@ const PHONE_CODE = labelled(PHONE_CODE_LABEL, `[:：] ?(${GROUPED_DIGITS})`);
 const ANY_ID = /^[^:：\d]{2,40}[:：] ?(\d{3}(?: ?\d){6,12}) ?(#?)$/;
 const ANY_PASSCODE = /^[^:：\d]{2,30}[:：] ?([!-.0-~]{4,20})$/;
 
+// Far cheaper than the labels, and few lines pass them.
+const LONG_NUMBER = /\d(?:[ -]?\d){3}/;
+const idIn = (text: string) => (LONG_NUMBER.test(text) ? ID.exec(text)?.[1] : undefined);
+const phoneCodeIn = (text: string) => (LONG_NUMBER.test(text) ? PHONE_CODE.exec(text)?.[1] : undefined);
+
+/** A long number under any label, which may as well be an order's. Only its digits. */
+export function anyIdIn(text: string): string | null {
+    const id = ANY_ID.exec(text)?.[1];
+    return id ? digitsOf(id) : null;
+}
+
 export const holdsCredential = (text: string): boolean =>
-    ID.test(text) || PASSCODE.test(text) || PHONE_CODE.test(text) || ANY_ID.test(text);
+    !!(idIn(text) || phoneCodeIn(text) || passcodeIn(text) || ANY_ID.exec(text)?.[2]);
 
 export const followsId = (text: string, above: string): boolean =>
     ANY_PASSCODE.test(text) && ANY_ID.test(above) && !ID.test(above);
@@ -49,11 +60,11 @@ export function credentialsIn(lines: Line[], linkedId: string | null): Credentia
         // Tables put a value under its label.
         const text = /[:：]$/.test(line) ? `${line} ${texts[index + 1] ?? ''}` : line;
         const [, anyId, closer] = ANY_ID.exec(text) ?? [];
-        const phoneCode = PHONE_CODE.exec(text)?.[1] ?? (closer ? anyId : null);
+        const phoneCode = phoneCodeIn(text) ?? (closer ? anyId : null);
         if (phoneCode) found.phoneCode ??= codeOf(`${phoneCode}#`);
 
-        const isUnknownId = !phoneCode && (linkedId || followsId(texts[index + 1] ?? '', text));
-        const id = ID.exec(text)?.[1] ?? (isUnknownId ? anyId : null);
+        const isUnknownId = anyId && !phoneCode && (linkedId || followsId(texts[index + 1] ?? '', text));
+        const id = idIn(text) ?? (isUnknownId ? anyId : null);
         if (id && !closer && (!linkedId || digitsOf(id) === linkedId)) found.id ??= id;
 
         const named = passcodeIn(text);

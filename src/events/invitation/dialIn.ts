@@ -14,6 +14,15 @@ function numberOn({ words, runs }: Line): Pick<FoundNumber, 'number' | 'code'> |
     return { number: written.number, code: /[,;].*/.exec(writtenLink(linked ?? ''))?.[0] ?? '' };
 }
 
+/** Lines that differ only in their figures and brackets name the same country. */
+function onePerCountry(lines: Line[]): Line[] {
+    const seen = new Set<string>();
+    return lines.filter(({ words }) => {
+        const country = words.replace(/\([^)]{3,}\)|[\d\s+,#*.•-]+/g, '');
+        return !country || (!seen.has(country) && seen.add(country));
+    });
+}
+
 /**
  * The number for a region, or else the first. A listed number takes the code of its neighbours, or the one
  * given. Outside a provider's block only a number with its own code counts: the rest are people's phones.
@@ -27,15 +36,15 @@ export function dialInOf(
     const isCoded = (line: Line) =>
         HAS_CODE.test(line.words) ||
         line.runs.some(({ href }) => href?.startsWith('tel:') && HAS_CODE.test(href));
-    const listed = lines.filter(
-        (line) => (line.isNumber && folded.has(line)) || (line.words.includes('+') && isCoded(line)),
-    );
+    const numbered = lines.filter(({ isNumber, words }) => isNumber || words.includes('+'));
+    const coded = numbered.filter(isCoded);
+    const listed = [...new Set([...coded, ...numbered.filter((line) => folded.has(line))])];
     const callingCode = region && callingCodeOf(region);
     const local = callingCode ? listed.filter(({ words }) => words.includes(callingCode)) : [];
 
     let chosen = null;
     // Several countries share +1 and +44.
-    for (const line of local.slice(0, NUMBERS_CHECKED)) {
+    for (const line of onePerCountry(local).slice(0, NUMBERS_CHECKED)) {
         const found = numberOn(line);
         if (!found) continue;
         const isHome = regionOfNumber(found.number) === region;
@@ -45,7 +54,8 @@ export function dialInOf(
     for (const line of listed.slice(0, NUMBERS_CHECKED)) chosen ??= numberOn(line);
     if (!chosen) return null;
 
-    const coded = chosen.code ? undefined : listed.find(isCoded);
-    const wholeCode = chosen.code || (coded && numberOn(coded)?.code) || code || '';
+    const written = chosen.code || (coded[0] && numberOn(coded[0])?.code) || '';
+    // Booking pages write the id after the number, and leave the passcode out.
+    const wholeCode = code?.startsWith(written) ? code : written;
     return { number: chosen.number, href: telLink(chosen.number, wholeCode) };
 }

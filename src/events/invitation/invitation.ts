@@ -4,7 +4,7 @@ import type { Invitation, Notes } from '@/types/Invitation';
 import { readLines, type Line } from '../notes/lines';
 import { leadOf, wholeOf } from '../notes/notes';
 import { providerLines } from '../notes/providerBlocks';
-import { scanAddresses } from './links';
+import { startOfFirstCall } from './lateCall';
 import { chooseCall, meetingOf } from './meeting';
 import { placesOf } from './places';
 import { callAt } from './services';
@@ -17,19 +17,21 @@ const callsOn = (lines: Line[]) => lines.flatMap(({ calls }) => calls);
 /** Providers add their block at the end, which in very long notes is past what was read. */
 function linesAtLateCall(notes: string): Line[] {
     const text = notes.slice(0, cardLimits.meetingSearchLength);
-    const link = scanAddresses(text, '://', search.links).find(({ href }) => callAt(href));
-    if (!link) return [];
+    const start = startOfFirstCall(text);
+    if (start === null) return [];
     // An address in an attribute needs its tag.
-    const tag = /["']/.test(text[link.start - 1] ?? '') ? text.lastIndexOf('<a ', link.start) : -1;
-    return readLines(notes.slice(tag < 0 ? link.start : tag), search).lines;
+    const tag = /["']/.test(text[start - 1] ?? '') ? text.lastIndexOf('<a', start) : -1;
+    return readLines(notes.slice(tag < 0 ? start : tag), search).lines;
 }
 
 function read(fields: Fields, region: string | null): Invitation {
     const url = fields.url?.trim() ?? '';
     const location = fields.location?.slice(0, cardLimits.linkLength + cardLimits.locationLength) ?? '';
     const locationLines = readLines(location, search).lines;
-    const { lines, finished } = readLines(fields.notes ?? '', search);
-    const late = finished || callsOn(lines).length > 0 ? [] : linesAtLateCall(fields.notes ?? '');
+    const { lines, finished, hasUnreadLinks } = readLines(fields.notes ?? '', search);
+    // Past its share of links, a line is read without them.
+    const isSearched = (finished && !hasUnreadLinks) || callsOn(lines).length > 0;
+    const late = isSearched ? [] : linesAtLateCall(fields.notes ?? '');
 
     const call = chooseCall([callAt(url) ?? [], ...[locationLines, lines, late].map(callsOn)].flat());
     const folded = new Set([...providerLines(lines, call), ...providerLines(late, call)]);

@@ -25,9 +25,6 @@ export function webAddressOf(href: string): WebAddress | null {
     return { host: origin[1].toLowerCase(), path: href.slice(origin[0].length) };
 }
 
-export const isOnDomain = (host: string, domain: string): boolean =>
-    host === domain || host.endsWith(`.${domain}`);
-
 /** The host, then each domain above it. */
 export function domainsOf(host: string): string[] {
     const domains = [];
@@ -101,22 +98,22 @@ function withoutClosingMarks(address: string): string {
 
 /**
  * Addresses with a path, in any scheme, found from their slashes. It is far cheaper than `findLinks`, and
- * serves to recognise a meeting in text of any length. The hrefs have yet to pass `safeLink`.
+ * serves to recognise a meeting. The hrefs have yet to pass `safeLink`.
  */
-export function scanAddresses(text: string, mark: '/' | '://', tries: number): FoundLink[] {
+export function scanAddresses(text: string, tries: number): FoundLink[] {
     const found: FoundLink[] = [];
-    for (let from = 0, at; tries-- > 0 && (at = text.indexOf(mark, from)) >= 0;) {
+    for (let from = 0, at; tries-- > 0 && (at = text.indexOf('/', from)) >= 0;) {
         let start = at;
         while (start > Math.max(from, at - HOST_REACH) && PART_OF_HOST.test(text[start - 1])) start--;
         // A label may touch its address, as in "Join:https://…".
         const colon = text.slice(start, Math.max(start, at - 1)).lastIndexOf(':');
         ADDRESS_START.lastIndex = start += colon + 1;
-        from = at + mark.length;
+        from = at + 1;
         if (!ADDRESS_START.test(text)) continue;
         ADDRESS_REST.lastIndex = 0;
         const [word] = ADDRESS_REST.exec(text.slice(start, start + cardLimits.linkLength + 1))!;
         const address = withoutClosingMarks(word);
-        const hasScheme = mark === '://' || text[at - 1] === ':';
+        const hasScheme = text[at - 1] === ':';
         found.push({ start, end: start + address.length, href: hasScheme ? address : `https://${address}` });
         from = Math.max(from, start + word.length);
     }

@@ -22,9 +22,12 @@ const NUMBER = new RegExp(
     'gi',
 );
 const PAUSES = /\u202c?((?: ?,{2,8} ?[\d*#]{1,32}|[,;][\d*#]{1,32}){1,4})/y;
-// Google wraps the number and the PIN in direction marks. Without a closing #, only even groups are one code.
+// Google wraps the number and the PIN in direction marks. Without a closing #, a short last group is no part of it.
 const WRITTEN_CODE =
-    /[ \u00a0\u202a-\u202c,;(]{0,4}(?:PIN(?:-?code)?|code(?: PIN)?|access code|ext\.?|x)[ \u00a0]?[:：]?[ \u00a0\u202a]{0,2}(\d[\d \u00a0]{0,22}\u202c?#|\d{3,4}(?:[ \u00a0-]\d{3,4}){1,4}(?!\d)|\d{1,15})/iy;
+    /[ \u00a0\u202a-\u202c,;(]{0,4}(?:PIN(?:-?code)?|code(?: PIN)?|access code|ext\.?|x)[ \u00a0]?[:：]?[ \u00a0\u202a]{0,2}(\d[\d \u00a0-]{0,22}\u202c?#|\d{3,4}(?:[ \u00a0-]\d{2,4}){0,3}[ \u00a0-]\d{3,4}(?!\d)|\d{1,15})/iy;
+
+// A capital starts the name of a country, unless it is a German unit of time.
+const COUNTED_WORD = /^ (?:[a-zà-ÿ]|Min|Std|Stunde|Tag|Uhr|Woche)/;
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
@@ -41,7 +44,12 @@ function withoutFollowers(written: string, isBeforeWord: boolean): string | null
     const groups = written.split(/(?=[ \u00a0])/);
     // Where numbers vary in length, "… 901820 10 Minuten" is valid too. Numbers written in pairs are spared.
     const endsInCount = isBeforeWord && /\d{3}[ \u00a0]\d\d?$/.test(written);
-    const readings = [0, 1, 2, 3].map((dropped) => groups.slice(0, groups.length - dropped).join(''));
+    const readings = [0, 1, 2, 3].map((dropped) =>
+        groups
+            .slice(0, groups.length - dropped)
+            .join('')
+            .replace(/\D+$/, ''),
+    );
     if (endsInCount) readings.unshift(readings[1]);
     let possible: string | null = null;
     for (const reading of readings) {
@@ -64,7 +72,7 @@ export function findPhoneNumbers(text: string): FoundNumber[] {
         const [, before, written] = match;
         const start = match.index + before.length;
         from = start + written.length;
-        const isBeforeWord = /^ [a-zà-ÿ]|^ Min/.test(text.slice(from, from + 4));
+        const isBeforeWord = COUNTED_WORD.test(text.slice(from, from + 8));
         const number = written.startsWith('+') ? withoutFollowers(written, isBeforeWord) : written;
         if (!number) continue;
         from = start + number.length;

@@ -30,7 +30,8 @@ const HOUSE_OR_POSTCODE =
     /^\d{1,5}[a-z]? [a-zà-ÿ]{2,} [a-zà-ÿ]|\b\d{5}\b|\b[a-z]{1,2}\d\w? \d[a-z]{2}\b|^-?\d+\.\d{3}/i;
 const isSpot = (part: string) => STREET_OR_VENUE.test(part) || HOUSE_OR_POSTCODE.test(part);
 const isRoom = (part: string) =>
-    ROOM.test(part) && !(/\d/.test(part) && STREET_OR_VENUE.test(part) && !part.includes('('));
+    holdsCredential(part) ||
+    (ROOM.test(part) && !(/\d/.test(part) && STREET_OR_VENUE.test(part) && !part.includes('(')));
 
 // What is left of "Microsoft Teams-Besprechung" or "Tel:" without these says nothing that the card does not.
 const ABOUT_A_CALL = new RegExp(
@@ -38,7 +39,9 @@ const ABOUT_A_CALL = new RegExp(
     'gi',
 );
 const isAboutCall = (text: string) => text.replace(ABOUT_A_CALL, '') === '';
-const LOOSE_ENDS = /^(?:[\s,:/)–-]|(?:or|and) )+|(?:[\s,:/(–-]| (?:or|and))+$/g;
+const LOOSE_ENDS = /^(?:[\s,:/)–]|-(?!\d)|(?:or|and) )+|(?:[\s,:/(–-]| (?:or|and))+$/g;
+// What is left of "Leeds (Tel: 0113…)" once the number is cut out.
+const LABEL_OF_NUMBER = / \(?(?:t[eé]l|telefon|phone|call)\.? ?:? ?;/gi;
 
 function linkPlace(href: string, written: string): Place {
     if (href.startsWith('tel:')) {
@@ -67,26 +70,29 @@ function placesNamed(parts: string[]): Place[] {
 }
 
 function placesInWords(words: string, hasTarget: boolean): Place[] {
-    return words.split(/[;|]| \/ /).flatMap((segment) => {
-        const parts = segment
-            .split(/, |\n| · | [-–] (?=\D)|、/)
-            .map((part) =>
-                part
-                    .replace('()', '')
-                    .replace(LOOSE_ENDS, '')
-                    .replace(/^\((.*)\)$|^\((?=[^)]*$)/, '$1'),
-            )
-            .filter((part) => part && !(hasTarget && (isAboutCall(part) || holdsCredential(part))));
-        if (parts.length === 0) return [];
-        return parts.every(isAboutCall) ? [{ kind: 'room', ...named(parts) }] : placesNamed(parts);
-    });
+    return words
+        .replace(LABEL_OF_NUMBER, ';')
+        .split(/[;|]| \/ /)
+        .flatMap((segment) => {
+            const parts = segment
+                .split(/, |\n| · | [-–] (?=\D)|、/)
+                .map((part) =>
+                    part
+                        .replace('()', '')
+                        .replace(LOOSE_ENDS, '')
+                        .replace(/^\((.*)\)$|^\((?=[^)]*$)/, '$1'),
+                )
+                .filter((part) => part && !(hasTarget && (isAboutCall(part) || holdsCredential(part))));
+            if (parts.length === 0) return [];
+            return parts.every(isAboutCall) ? [{ kind: 'room', ...named(parts) }] : placesNamed(parts);
+        });
 }
 
 /** Calls and app links are found by their slashes. The costly search gets only the text between them. */
 function linksIn(location: string): { words: string; links: (FoundLink & { written: string })[] } {
     const cutOut = (text: string, links: FoundLink[]) =>
         links.reduceRight((rest, { start, end }) => `${rest.slice(0, start)};${rest.slice(end)}`, text);
-    const long = scanAddresses(location, '/', MAX_PLACES * 2).filter(
+    const long = scanAddresses(location, MAX_PLACES * 2).filter(
         ({ start, href }) => location.startsWith(href, start) || callAt(href),
     );
     const rest = shortened(cutOut(location, long), cardLimits.locationLength);

@@ -1,5 +1,5 @@
 import { domainsOf, safeLink, webAddressOf } from './links';
-import { throughWeb, unwrapped } from './wrappers';
+import { isWrapper, throughWeb, unwrapped } from './wrappers';
 
 /** A link that joins a call. */
 export interface Call {
@@ -11,12 +11,17 @@ export interface Call {
     isIndirect: boolean;
 }
 
-/** Name, domains with their subdomains, and a call's path, whose first group is the meeting's id. */
+/**
+ * Name, domains with their subdomains, and a call's path, whose first group is the meeting's id. A domain that
+ * starts with a dot has its calls only on its customers' subdomains.
+ */
 type Service = [name: string, domains: string, path: RegExp];
 
-// For services whose rooms have free names, beside the pages of their own site.
-const NAMED_ROOM =
-    /^\/(?!(?:about|blog|careers|contact|docs|downloads?|faq|features|help|information|legal|login|plans|pricing|privacy|security|settings|sign-?(?:in|up)|static|support|terms|user|[a-z]{2})(?:[/?#.]|$))[\w%\u00c0-\u1fff]/i;
+// Where rooms have free names, these tell the pages of the service's own site from them.
+const OWN_PAGE =
+    /(?:about|blog|careers|contact|docs|downloads?|faq|features|help|information|install|international|legal|login|plans|precall-test|pricing|privacy|products?|security|settings|sign-?(?:in|up)|static|support|terms|user|[a-z]{2}(?:-[a-z]{2})?)(?:[/?#.]|$)|[^?#]*\/(?:static|help|support)\//;
+const freelyNamed = (path: RegExp) => new RegExp(`^/(?!${OWN_PAGE.source})${path.source}`, 'i');
+const NAMED_ROOM = freelyNamed(/[\w%\u00c0-\u1fff]/);
 const NUMBERED_ROOM = /^\/(\d{6,})/;
 
 const SERVICES: Service[] = [
@@ -30,7 +35,11 @@ const SERVICES: Service[] = [
         'teams.microsoft.com teams.microsoft.us teams.microsoftonline.cn teams.cloud.microsoft teams.live.com',
         /^\/(?:(?:_#\/|v2\/\?meetingjoin=true#\/)?l\/meetup-join\/.|meet\/(\d+))/,
     ],
-    ['Google Meet', 'meet.google.com', /^\/(?:([a-z]{3}-[a-z]{4}-[a-z]{3})\b|(?:lookup|stream)\/.)/i],
+    [
+        'Google Meet',
+        'meet.google.com',
+        /^\/(?:(?:_meet\/)?([a-z]{3}-[a-z]{4}-[a-z]{3})\b|(?:lookup|stream)\/.)/i,
+    ],
     [
         'Webex',
         'webex.com webex.com.cn webexgov.us',
@@ -47,7 +56,7 @@ const SERVICES: Service[] = [
     ['Discord', 'discord.com', /^\/(?:events|invite)\/./],
     ['Discord', 'discord.gg', NAMED_ROOM],
     ['Skype', 'join.skype.com', NAMED_ROOM],
-    ['Skype for Business', 'meet.lync.com', /^\/[\w.-]+\/[\w.-]+\/\w/],
+    ['Skype for Business', 'meet.lync.com', freelyNamed(/[\w.-]+\/[\w.-]+\/\w/)],
     ['Amazon Chime', 'chime.aws', /^\/(?:meetings\/)?(\d{10})/],
     ['RingCentral', 'v.ringcentral.com meetings.ringcentral.com', /^\/(?:join|j)\/(\d+)/],
     ['BlueJeans', 'bluejeans.com', NUMBERED_ROOM],
@@ -56,7 +65,7 @@ const SERVICES: Service[] = [
     ['Lifesize', 'call.lifesizecloud.com', NUMBERED_ROOM],
     ['join.me', 'join.me', NAMED_ROOM],
     ['TeamViewer', 'go.teamviewer.com', /^\/(?:v\d+\/)?m\d/],
-    ['Adobe Connect', 'adobeconnect.com', NAMED_ROOM],
+    ['Adobe Connect', '.adobeconnect.com', NAMED_ROOM],
     ['Zoho Meeting', 'meeting.zoho.com meeting.zoho.eu meeting.zoho.in', /^\/(?:meeting\/)?join\?./],
     ['Zoho Meeting', 'meet.zoho.com meet.zoho.eu meet.zoho.in', NAMED_ROOM],
     ['Lark', 'larksuite.com', /^\/j\/(\d+)/],
@@ -73,12 +82,12 @@ const SERVICES: Service[] = [
     ['kMeet', 'kmeet.infomaniak.com', NAMED_ROOM],
     ['Visio', 'visio.numerique.gouv.fr webconf.numerique.gouv.fr', NAMED_ROOM],
     ['DFNconf', 'conf.dfn.de', /^\/webapp\/.*conference[=/]./],
-    ['Daily', 'daily.co', NAMED_ROOM],
+    ['Daily', '.daily.co', NAMED_ROOM],
     ['Gather', 'app.gather.town app.v2.gather.town', /^\/app\/./],
     ['Tuple', 'tuple.app', /^\/c\/./],
     ['Pop', 'pop.com', /^\/j\/./],
     ['Pumble', 'meet.pumble.com', NAMED_ROOM],
-    ['Livestorm', 'app.livestorm.co', /^\/[\w-]+\/[\w-]/],
+    ['Livestorm', 'app.livestorm.co', freelyNamed(/[\w-]+\/[\w-]/)],
     ['Demio', 'event.demio.com', /^\/join\/./],
     ['Riverside', 'riverside.fm riverside.com', /^\/studio\/./],
     ['StreamYard', 'streamyard.com', /^\/(?=[a-z]*\d)[a-z\d]{10}(?:[?#]|$)/],
@@ -100,25 +109,32 @@ const BOOKING_PAGES: Service[] = [
     ['Chorus', 'go.chorus.ai', NUMBERED_ROOM],
 ];
 
-const HELP_HOST = /^(?:help|support|docs|blog|status|community|developers?|learn|explore)\./;
-const OWN_JITSI_HOST = /^jitsi\.[^.]+\.[^.]+(?:\.[a-z]{2})?$/;
+const HELP_HOST = /^(?:help|support|docs|blog|status|community|developers?|learn|explore|dashboard)\./;
+const OWN_JITSI_HOST = /^jitsi\.(?!git(?:hub|lab)\.io$)[^.]+\.[^.]+(?:\.[a-z]{2})?$/;
 
 const BY_DOMAIN = new Map<string, Service[]>();
 for (const service of [...SERVICES, ...BOOKING_PAGES])
     for (const domain of service[1].split(' '))
         BY_DOMAIN.set(domain, [...(BY_DOMAIN.get(domain) ?? []), service]);
 
+function servicesOn(host: string): Service[] {
+    if (HELP_HOST.test(host)) return [];
+    // Anyone can run such a server, so it goes by its host's name.
+    if (OWN_JITSI_HOST.test(host)) return [[host, host, NAMED_ROOM]];
+    const domains = domainsOf(host);
+    if (!host.startsWith('www.')) domains.push(`.${domains[1]}`);
+    return domains.flatMap((domain) => BY_DOMAIN.get(domain) ?? []);
+}
+
+export const mayLeadToCall = (host: string): boolean => isWrapper(host) || servicesOn(host).length > 0;
+
 /** The call that a link joins, through any wrapper or app scheme. */
 export function callAt(link: string): Call | null {
     const target = unwrapped(throughWeb(link));
     const address = webAddressOf(target);
-    if (!address || HELP_HOST.test(address.host)) return null;
-    const { host, path } = address;
-    const services = domainsOf(host).flatMap((domain) => BY_DOMAIN.get(domain) ?? []);
-    // Anyone can run such a server, so it goes by its host's name.
-    if (OWN_JITSI_HOST.test(host)) services.push([host, host, NAMED_ROOM]);
-    for (const service of services) {
-        const room = service[2].exec(path);
+    if (!address) return null;
+    for (const service of servicesOn(address.host)) {
+        const room = service[2].exec(address.path);
         const href = room && safeLink(target);
         if (href)
             return {
@@ -143,6 +159,8 @@ const NOTICES = new RegExp(
         /microsoft\.com\/[\w/-]*microsoft-teams\/(?:download-app|join-a-meeting)/,
         /tel\.meet\/|meet\.google\.com\/tel\/|support\.google\.com\/a\/users\/answer\/9282720/,
         /(?:help|collaborationhelp)\.(?:webex|cisco)\.com\/?$|webex\.com\/(?:msteams|[^?]*(?:globalcallin|tollfree))/,
+        /(?:goto|gotomeeting)\.com\/(?:install|system-check)|chime\.aws\/dialinnumbers/,
+        /(?:jit\.si|8x8\.vc)\/(?:[\w-]+\/)?static\/dialInInfo/,
         /calendly\.com\/(?:cancellations|reschedulings)\//,
         /g\.co\/calendar|mail\.google\.com\/mail\?extsrc=cal/,
         /tripit\.com(?:\/trip\/|\/?$)/,
@@ -153,3 +171,5 @@ const NOTICES = new RegExp(
 );
 
 export const isNotice = (link: string): boolean => NOTICES.test(unwrapped(link));
+
+export const serviceNames = new Set([...SERVICES, ...BOOKING_PAGES].map(([name]) => name));

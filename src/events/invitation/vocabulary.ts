@@ -6,7 +6,7 @@ export const ID_LABEL = anyOf(`
     (?:zoom |teams )?(?:meeting|webinar|besprechungs|konferenz|vergadering|mötes|møde|møte)[ -]?(?:id|number|nummer|kennnummer)
     (?:id|identifiant|n°|numéro|número|numero) (?:de |da |della |di |du )?(?:la )?(?:réunion|reunión|reunião|riunione|webinaire)
     id\\. de reunión|identyfikator spotkania|идентификатор (?:конференции|собрания)
-    ミーティング ?(?:id|番号)|会議 ?id|会议 ?(?:id|号)|會議 ?(?:id|識別碼)|회의 ?id|모임 ?id|id`);
+    ミーティング ?(?:id|番号)|会議 ?id|会议 ?(?:id|号)|腾讯会议|會議 ?(?:id|識別碼)|회의 ?id|모임 ?id|id`);
 
 export const PASSCODE_LABEL = anyOf(`
     (?:zoom |teams |meeting[ -]?|webinar )?(?:pass ?code|password|passwort|kenncode|kennwort)|pwd?
@@ -16,7 +16,7 @@ export const PASSCODE_LABEL = anyOf(`
 
 /** What is typed on the phone, where that differs from the meeting's id. */
 export const PHONE_CODE_LABEL = anyOf(`
-    pin|access code|(?:phone )?conference (?:id|code)|participant code|zugriffscode|telefonkonferenz-id
+    (?:meeting )?pin|access code|(?:phone )?conference (?:id|code)|participant code|zugriffscode|telefonkonferenz-id
     code d.accès|id de (?:la )?conférence(?: téléphonique)?|id\\.? de conferencia(?: telefónica)?`);
 
 export const SERVICE_NAME =
@@ -30,4 +30,18 @@ export const JOINING = new RegExp(
     'i',
 );
 
-export const INVITING = /invit|lädt|convid|nodigt|bjuder|kutsu|zaprasza|приглаша|招待|邀请|邀請|초대/i;
+/** A greeting that a service writes in its host's name. */
+export const INVITING = new RegExp(
+    anyOf(`
+        invit(?:ing|es) you|been invited|lädt Sie|vous invite|(?:está|ti sta) (?:invit|convid)ando|[lt]e invita
+        nodigt u|bjuder in|kutsuu|zaprasza|приглашает|招待して|邀请您|邀請您|초대합니다`),
+    'i',
+);
+
+/** Whole sentences of a service's, which structure cannot tell from a person's. */
+export const STOCK_SENTENCE = new RegExp(
+    anyOf(`
+        join (?:\\w+ ){1,2}from your computer, tablet|dial in (?:on|using) your phone|following link to join
+        this is an? (?:\\w+ ){1,2}web conference|when it.s time, join|点击链接入会`),
+    'i',
+);

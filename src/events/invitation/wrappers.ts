@@ -48,7 +48,7 @@ const WRAPPERS = new Map<string, Unwrap>([
     ['linkprotect.cudasvc.com', inParameter('a')],
     ['secure-web.cisco.com', cisco],
     ['protection.sophos.com', sophos],
-    ['check.trendmicro.com', inParameter('url')],
+    ['trendmicro.com', inParameter('url', '/wis/clicktime/')],
     ['clicktime.symantec.com', inParameter('u')],
     ['fireeye.com', inParameter('u', '/v1/url?')],
     ['protect.checkpoint.com', checkPoint],
@@ -56,9 +56,13 @@ const WRAPPERS = new Map<string, Unwrap>([
 ]);
 const MAX_NESTING = 5;
 
+const wrapperOf = (host: string) => domainsOf(host).find((name) => WRAPPERS.has(name));
+
+export const isWrapper = (host: string): boolean => wrapperOf(host) !== undefined;
+
 function inside(href: string): string | null {
     const address = webAddressOf(href);
-    const domain = address && domainsOf(address.host).find((name) => WRAPPERS.has(name));
+    const domain = address && wrapperOf(address.host);
     if (!domain) return null;
     try {
         const target = WRAPPERS.get(domain)!(address.path);
@@ -77,7 +81,7 @@ export function unwrapped(href: string): string {
 
 const APP_LINKS: [RegExp, string][] = [
     [/^zoom(?:mtg|us):\/\/([\w.-]+)\/join\?(?:action=join&)?confno=(\d+)$/i, 'https://$1/j/$2'],
-    [/^zoom(?:mtg|us):\/\/([\w.-]+)\/join\?(.*?)confno=(\d+)&?/i, 'https://$1/j/$3?$2'],
+    [/^zoom(?:mtg|us):\/\/([\w.-]+)\/join\?(?:action=join&)?(.*?)confno=(\d+)&?/i, 'https://$1/j/$3?$2'],
     [/^msteams:\/\/?(?=l\/|meet\/)/i, 'https://teams.microsoft.com/'],
     [/^(?:msteams|(?:org\.)?jitsi[.-]meet):\/\//i, 'https://'],
     [/^chime:\/\/meeting\?pin=(\d+).*/i, 'https://chime.aws/$1'],

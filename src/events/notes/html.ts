@@ -1,11 +1,12 @@
-import { Parser } from 'htmlparser2';
+import { Parser, type Handler } from 'htmlparser2';
 import type { Run } from '@/types/Invitation';
 import { safeLink } from '../invitation/links';
 import { throughWeb } from '../invitation/wrappers';
+import { withoutEntities } from './entities';
 
 // A lone "<b>" or "a<b and c>d" is somebody's plain text. These are not.
 const MARKUP =
-    /<\/(?:a|b|i|u|p|em|strong|div|span|font|li|ul|ol|td|table|h[1-6]|pre|style|script|body|html)>|<(?:br|hr) ?\/?>|<(?:p|li)>|<(?:html|!doctype)[\s>]|<(?:a|img|p|div|span|br|meta)\s+[a-z-]{1,20}=/iy;
+    /<\/(?:a|b|i|u|p|em|strong|div|span|font|li|ul|ol|td|table|h[1-6]|pre|style|script|body|html)>|<(?:br|hr) ?\/?>|<(?:p|li)>|<(?:html|!doctype|!--\[if)[\s>]|<(?:a|img|p|div|span|br|meta)\s+[a-z-]{1,20}=/iy;
 const HIDDEN = /display: ?none/i;
 const TAGS_TRIED = 500;
 
@@ -17,29 +18,26 @@ export function isHtml(source: string): boolean {
     return false;
 }
 
-const STYLES_DROPPED = 1000;
+const PARTS_DROPPED = 200;
 
-function without(source: string, open: string, close: string, isNeeded?: (part: string) => boolean): string {
+function without(source: string, open: string, close: string): string {
     let kept = '';
     let done = 0;
-    for (let from = 0, count = 0, start; count < STYLES_DROPPED; count++) {
-        if ((start = source.indexOf(open, from)) < 0) break;
+    for (let count = 0, start; count < PARTS_DROPPED && (start = source.indexOf(open, done)) >= 0; count++) {
         const end = source.indexOf(close, start + open.length);
         if (end < 0) break;
-        from = end + close.length;
-        if (isNeeded?.(source.slice(start, from))) continue;
         kept += source.slice(done, start);
-        done = from;
+        done = end + close.length;
     }
     return kept + source.slice(done);
 }
 
-/** Most of a mail program's HTML is styling and pictures, which the parser would walk letter by letter. */
-export function withoutStyles(source: string): string {
-    const bare = without(without(source, '<style', '</style>'), '<STYLE', '</STYLE>');
-    if (!isHtml(bare)) return bare;
-    const hides = (style: string) => style.includes('display') && HIDDEN.test(style);
-    return without(without(without(bare, '<!--', '-->'), ' src="', '"'), ' style="', '"', hides);
+/** Most of a mail program's HTML is styling and pictures, which must not use up what is read of it. */
+export function withoutBulk(source: string): string {
+    if (!source.includes('<')) return source;
+    let bare = source;
+    for (const tag of ['style', 'STYLE', 'script']) bare = without(bare, `<${tag}`, `</${tag}>`);
+    return isHtml(bare) ? without(without(bare, '<!--', '-->'), ' src="', '"') : bare;
 }
 
 // Mail programs write <https://…> and <name@host> beside real tags, and the parser would swallow them.
@@ -50,8 +48,8 @@ const UNSEEN = tags('style script title template svg xml');
 const BOLD = tags('b strong th h1 h2 h3 h4 h5 h6');
 const PARAGRAPHS = tags('p hr blockquote pre h1 h2 h3 h4 h5 h6');
 const BLOCKS = new Set([...PARAGRAPHS, ...tags('html body div section table tr ul ol li dl dt dd')]);
-const CHUNK = 1024;
 const MAX_INDENT = 3;
+const ODD_SPACE = /\s{2,}|[^\S ]/g;
 
 interface Context {
     unseen: boolean;
@@ -62,13 +60,15 @@ interface Context {
     list: { depth: number; next: number | null } | null;
 }
 
+const hides = (style = '') => style.includes('none') && HIDDEN.test(style);
+
 function enter(outer: Context, tag: string, attributes: Record<string, string>): Context {
     const isList = tag === 'ul' || tag === 'ol';
     const first = tag === 'ol' ? Number.parseInt(attributes.start, 10) || 1 : null;
     return {
-        unseen: outer.unseen || UNSEEN.has(tag) || (!!attributes.style && HIDDEN.test(attributes.style)),
+        unseen: outer.unseen || UNSEEN.has(tag) || hides(attributes.style),
         bold: outer.bold || BOLD.has(tag),
-        href: tag === 'a' ? safeLink(throughWeb(attributes.href ?? '')) : outer.href,
+        href: tag === 'a' ? safeLink(throughWeb(withoutEntities(attributes.href ?? ''))) : outer.href,
         keepsLineEnds: tag === 'pre' || (outer.keepsLineEnds && !BLOCKS.has(tag)),
         list: isList ? { depth: (outer.list?.depth ?? -1) + 1, next: first } : outer.list,
     };
@@ -79,42 +79,64 @@ function markerOf({ list }: Context): string {
     return list?.next ? `${indent}${list.next++}.\u00a0` : `${indent}•\u00a0\u00a0`;
 }
 
-/** Turns HTML into runs, and stops reading soon after it has the wanted number of characters. */
-export function readHtml(source: string, wanted: number): { runs: Run[]; finished: boolean } {
-    const runs: Run[] = [];
+/**
+ * Hands each line of HTML to `take`, until that refuses one or the reach is used up. Says whether all of it was
+ * taken.
+ */
+export function readHtml(
+    source: string,
+    reach: { characters: number; tags: number },
+    take: (line: Run[]) => boolean,
+): boolean {
     const contexts: Context[] = [{ unseen: false, bold: false, href: null, keepsLineEnds: true, list: null }];
     const context = () => contexts[contexts.length - 1];
+    let runs: Run[] = [];
     let length = 0;
+    let tagCount = 0;
+    let finished = true;
     // Owed to the next visible text, so that none of them doubles up or trails.
     let lineEnds = 0;
     let space = false;
     let marker = '';
 
+    const stop = () => {
+        finished = false;
+        parser.pause();
+    };
     const append = (text: string, bold: boolean, href: string | null) => {
         const last = runs.at(-1);
         if (last?.bold === bold && last.href === href) last.text += text;
-        else if (text) runs.push({ text, bold, href });
+        else runs.push({ text, bold, href });
         length += text.length;
     };
     const write = (text: string) => {
         const words = text.trim();
         space ||= text !== text.trimStart();
-        if (!words) return;
+        if (!words || !finished) return;
+        if (length && lineEnds) {
+            const isTaken = take(runs) && (lineEnds < 2 || take([]));
+            runs = [];
+            if (!isTaken) return stop();
+        }
         const { bold, href } = context();
-        const gap = length ? '\n'.repeat(Math.min(lineEnds, 2)) || (space ? ' ' : '') : '';
-        const continues = runs.at(-1)?.href === href && runs.at(-1)?.bold === bold && !marker;
-        if (gap || marker) append(gap + marker, continues && bold, continues ? href : null);
-        append(words.replace(/\s+/g, ' '), bold, href);
-        [lineEnds, marker, space] = [0, '', text !== text.trimEnd()];
+        const last = runs.at(-1);
+        const continues = last?.href === href && last.bold === bold && !marker;
+        if (marker || (space && last)) append(marker || ' ', continues && bold, continues ? href : null);
+        const room = reach.characters - length;
+        append(words.slice(0, Math.max(room, 0)).replace(ODD_SPACE, ' '), bold, href);
+        if (words.length > room) stop();
+        lineEnds = 0;
+        marker = '';
+        space = text !== text.trimEnd();
     };
     const passEdge = (tag: string) => {
-        const isParagraph = PARAGRAPHS.has(tag) && !context().list;
-        if (BLOCKS.has(tag)) lineEnds = Math.max(lineEnds, isParagraph ? 2 : 1);
+        if (BLOCKS.has(tag)) lineEnds = Math.max(lineEnds, PARAGRAPHS.has(tag) && !context().list ? 2 : 1);
         space ||= tag === 'td' || tag === 'th';
     };
 
-    const parser = new Parser({
+    const handlers: Partial<Handler> = {
         onopentag(tag, attributes) {
+            if (++tagCount > reach.tags) stop();
             contexts.push(enter(context(), tag, attributes));
             passEdge(tag);
             if (tag === 'br') lineEnds++;
@@ -127,9 +149,10 @@ export function readHtml(source: string, wanted: number): { runs: Run[]; finishe
             if (tag === 'li') marker = '';
             if (contexts.length > 1) contexts.pop();
         },
-        ontext(text) {
+        ontext(escaped) {
             if (context().unseen) return;
-            if (!context().keepsLineEnds) return write(text);
+            const text = withoutEntities(escaped);
+            if (!context().keepsLineEnds || !text.includes('\n')) return write(text);
             text.split('\n').forEach((line, index) => {
                 // The line end that only follows a tag's own is not a second one.
                 const repeatsTag = index === 1 && lineEnds > 0 && /^\r?\n/.test(text);
@@ -137,11 +160,9 @@ export function readHtml(source: string, wanted: number): { runs: Run[]; finishe
                 write(line);
             });
         },
-    });
-
-    const html = source.replace(BRACKETED_ADDRESS, '&lt;');
-    let read = 0;
-    while (read < html.length && length <= wanted) parser.write(html.slice(read, (read += CHUNK)));
-    parser.end();
-    return { runs, finished: read >= html.length };
+    };
+    // Left to find entities itself, the parser walks text and attributes letter by letter instead of skipping them.
+    const parser = new Parser(handlers, { decodeEntities: false });
+    parser.end(source.replace(BRACKETED_ADDRESS, '&lt;'));
+    return (runs.length === 0 || take(runs)) && finished;
 }

@@ -11,7 +11,7 @@ const UNSEEN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 export const withoutUnseen = (text: string): string => text.replace(UNSEEN, '');
 
-const LABEL_READ = 300;
+const NEIGHBOUR_READ = 40;
 const SHOWN_TARGET_LENGTH = 80;
 const OTHER_DOT = /[\u2024\uff0e]|[\u3002\uff61](?=[a-z])|[\u200c\u200d]/g;
 const HOST_LIKE = /[^\s.]\.[a-z\u00c0-\u058f]{2}|:\/\/|\d\.\d+\.\d+\.\d/i;
@@ -19,7 +19,7 @@ const FILE_NAME = /^[^/@]*\.(?:pdf|docx?|xlsx?|pptx?|txt|csv|md|js|png|jpe?g|ics
 const NUMBER_LIKE = /\+?\d(?:[ \u00a0().-]{0,2}\d){6,}/;
 
 const plainAddress = (address: string) =>
-    address.toLowerCase().replace(/^(?:https?:\/\/|mailto:)?(?:www\.)?|(?:[/.,;:!?)\]"'…>])+$/g, '');
+    address.toLowerCase().replace(/^(?:https?:\/\/|mailto:)?(?:www\.)?|[/.,;:!?)\]"'…>]{1,8}$/g, '');
 
 function namesAddress(word: string, target: string): boolean {
     const [claimed, real] = [plainAddress(word), plainAddress(target)];
@@ -41,9 +41,7 @@ function namesNumber(written: string, target: string): boolean {
 
 /** Null if the label does not read as an address or a number. */
 function isHonest(label: string, target: string): boolean | null {
-    const text = withoutUnseen(label.slice(0, LABEL_READ)).replace(OTHER_DOT, (dot) =>
-        dot < '\u2020' ? '' : '.',
-    );
+    const text = withoutUnseen(label).replace(OTHER_DOT, (dot) => (dot < '\u2020' ? '' : '.'));
     const addresses = text
         .split(/[\s(<["']+/)
         .filter((word) => HOST_LIKE.test(word) && !FILE_NAME.test(word) && !/^[\d.]{12}$/.test(word));
@@ -52,9 +50,17 @@ function isHonest(label: string, target: string): boolean | null {
     return number ? namesNumber(number, target) : null;
 }
 
-function checked(label: Run[], href: string): LabelledRun[] {
+/** A link may cover only a part of what reads as an address. */
+function withNeighbours(text: string, before = '', after = ''): string {
+    const start = /[\w.:/@-]*$/.exec(before.slice(-NEIGHBOUR_READ))![0];
+    return start + text + /^[\w.:/@-]*/.exec(after.slice(0, NEIGHBOUR_READ))![0];
+}
+
+function checked(label: Run[], href: string, before?: Run, after?: Run): LabelledRun[] {
     const target = unwrapped(href);
-    const honest = isHonest(label.map(({ text }) => text).join(''), target);
+    const text = label.map((run) => run.text).join('');
+    const honest =
+        isHonest(text, target) ?? isHonest(withNeighbours(text, before?.text, after?.text), target);
     if (honest === null) return label;
     // What opens is what was checked, whatever a wrapper would make of it.
     const opened = safeLink(target) ?? href;
@@ -82,10 +88,14 @@ export function withHonestLabels(runs: Run[]): LabelledRun[] {
         }
         while (runs[end]?.href) end++;
         const label = runs.slice(start, end);
-        const targets = new Set(label.map(({ href }) => href!));
-        const first = runs[start].href!;
+        const href = runs[start].href!;
         result.push(
-            ...checked(targets.size > 1 ? label.map((run) => ({ ...run, href: first })) : label, first),
+            ...checked(
+                label.map((run) => ({ ...run, href })),
+                href,
+                runs[start - 1],
+                runs[end],
+            ),
         );
     }
     return result;

@@ -2,9 +2,9 @@ import { cardLimits } from '@/Limits';
 import type { Run } from '@/types/Invitation';
 import { scanAddresses } from '../invitation/links';
 import { callAt, isNotice, type Call } from '../invitation/services';
-import { isHtml, readHtml, withoutStyles } from './html';
+import { isHtml, readHtml, withoutBulk } from './html';
 import { withoutUnseen } from './labels';
-import { runsOfPlainLine, withoutEntities } from './plainText';
+import { runsOfPlainLine, unescaped } from './plainText';
 
 /** A line of notes, with what every reader of it needs to know. */
 export interface Line {
@@ -23,15 +23,18 @@ export interface Line {
     hasOtherLink: boolean;
 }
 
-export interface Reach {
+interface Reach {
     characters: number;
     lines: number;
+    /** How many lines in a row may hold nothing of a provider's. */
+    quietLines: number;
     markup: number;
+    tags: number;
     links: number;
 }
 
 const WORDS_READ = 240;
-const RULE = /^(?:[-_=~:.*─━—]{10,}|-{3}|-+={3}-+)$/;
+const RULE = /^(?:[-_=~:.*─━—]{10,}|-{3}|={5,}|-+={3}-+)$/;
 const NUMBER_FIRST = /^(?:[•*-] ?)?(?:\([A-Z]{2}\) ?)?(?:\+\d|1[ -]8\d\d[ -]|\(\d{3}\) )[\d ().-]{6}/;
 const NEEDS_CLEANING = /[^!-~ ]| {2}/;
 // An override would show an address backwards.
@@ -42,7 +45,7 @@ export const textOf = (runs: Run[]): string =>
 
 function lineOf(runs: Run[], budget: { links: number }): Line {
     const text = textOf(runs);
-    const written = text.includes('/') ? scanAddresses(text, '/', budget.links) : [];
+    const written = text.includes('/') ? scanAddresses(text, budget.links) : [];
     let words = text;
     for (let index = written.length; index-- > 0;)
         words = words.slice(0, written[index].start) + words.slice(written[index].end);
@@ -70,16 +73,6 @@ function lineOf(runs: Run[], budget: { links: number }): Line {
     return line;
 }
 
-function splitAtLineEnds(runs: Run[]): Run[][] {
-    const lines: Run[][] = [[]];
-    for (const run of runs)
-        run.text.split('\n').forEach((text, index) => {
-            if (index > 0) lines.push([]);
-            if (text) lines[lines.length - 1].push({ ...run, text });
-        });
-    return lines;
-}
-
 /** Ends on a space where there is one, which leaves no half address to be taken for a link. */
 function headOf(text: string, length: number): string {
     if (text.length <= length) return text;
@@ -91,33 +84,40 @@ function headOf(text: string, length: number): string {
 const withoutOverrides = (text: string) =>
     text.includes('\u202e') || text.includes('\u202d') ? text.replace(DIRECTION_OVERRIDE, '') : text;
 
-function readRuns(source: string, reach: Reach): { lines: Run[][]; finished: boolean } {
+/** Hands each line to `take` until it refuses one, and says whether all of the source was taken. */
+function readRuns(source: string, reach: Reach, take: (line: Run[]) => boolean): boolean {
     const stored = headOf(source, cardLimits.meetingSearchLength);
-    const markup = withoutStyles(stored);
+    const markup = withoutBulk(stored);
     const head = headOf(markup, reach.markup);
     if (markup.length < stored.length || isHtml(head)) {
-        const { runs, finished } = readHtml(head, reach.characters + cardLimits.linkLength);
-        return {
-            lines: splitAtLineEnds(runs.map((run) => ({ ...run, text: withoutOverrides(run.text) }))),
-            finished: finished && head.length === markup.length && stored.length === source.length,
-        };
+        const characters = reach.characters + cardLimits.linkLength;
+        const finished = readHtml(head, { characters, tags: reach.tags }, (runs) =>
+            take(runs.map((run) => ({ ...run, text: withoutOverrides(run.text) }))),
+        );
+        return finished && head.length === markup.length && stored.length === source.length;
     }
     const start = stored.trimStart();
     const text = headOf(start, reach.characters);
-    const lineEnd = text.includes('\n') ? '\n' : '\r';
-    const lines = withoutOverrides(withoutEntities(text)).split(lineEnd, reach.lines + 1);
-    return {
-        lines: lines.map((line) => runsOfPlainLine(line.trimEnd())),
-        finished: text.length === start.length && stored.length === source.length,
-    };
+    const lines = withoutOverrides(unescaped(text)).split(text.includes('\n') ? '\n' : '\r', reach.lines + 1);
+    const finished = lines.every((line) => take(runsOfPlainLine(line.trimEnd())));
+    return finished && text.length === start.length && stored.length === source.length;
 }
 
 /** Notes or a location, HTML or plain, as lines. The work is bounded by the reach, whatever is stored. */
-export function readLines(source: string, reach: Reach): { lines: Line[]; finished: boolean } {
-    const { lines, finished } = readRuns(source, reach);
+export function readLines(
+    source: string,
+    reach: Reach,
+): { lines: Line[]; finished: boolean; hasUnreadLinks: boolean } {
+    const lines: Line[] = [];
     const budget = { links: reach.links };
-    return {
-        lines: lines.slice(0, reach.lines).map((runs) => lineOf(runs, budget)),
-        finished: finished && lines.length <= reach.lines,
-    };
+    let quiet = 0;
+    const finished = readRuns(source, reach, (runs) => {
+        if (lines.length >= reach.lines || quiet >= reach.quietLines) return false;
+        const line = lineOf(runs, budget);
+        if (line.calls.length > 0 || line.hasNotice || line.isNumber || line.words.includes(': +')) quiet = 0;
+        else if (!line.isBlank) quiet++;
+        lines.push(line);
+        return true;
+    });
+    return { lines, finished, hasUnreadLinks: budget.links <= 0 };
 }

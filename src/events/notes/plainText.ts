@@ -1,26 +1,11 @@
-import { Parser } from 'htmlparser2';
 import type { Run } from '@/types/Invitation';
 import { safeLink } from '../invitation/links';
 import { throughWeb } from '../invitation/wrappers';
-
-const ENTITY = /&(?:#\d{1,7}|#x[\da-f]{1,6}|[a-z][a-z\d]{1,10});/gi;
-
-function decoded(entity: string): string {
-    let text = '';
-    new Parser({ ontext: (part) => (text += part) }).end(entity);
-    // The parser would also read the "&not" of "&nothing;".
-    return text.length <= 2 ? text : entity;
-}
+import { withoutEntities } from './entities';
 
 /** Some servers escape text that has no tags. A lone "&" shows that this text was not. */
-export function withoutEntities(text: string): string {
-    if (!text.includes('&') || text.includes(' & ') || text.endsWith(' &')) return text;
-    const known = new Map<string, string>();
-    return text.replace(ENTITY, (entity) => {
-        if (!known.has(entity)) known.set(entity, decoded(entity));
-        return known.get(entity)!;
-    });
-}
+export const unescaped = (text: string): string =>
+    text.includes(' & ') || text.endsWith(' &') ? text : withoutEntities(text);
 
 const LABEL_REACH = 60;
 const LABEL = /(?:^|[|:!?•] |[.,] )\s*((?:(?![|:!?•.,] ).)+)$/;

@@ -1,13 +1,13 @@
-import { followsId, holdsCredential } from '../invitation/credentials';
+import { anyIdIn, followsId, holdsCredential } from '../invitation/credentials';
 import { isSameCall, type Call } from '../invitation/services';
-import { INVITING, JOINING, SERVICE_NAME } from '../invitation/vocabulary';
+import { INVITING, JOINING, SERVICE_NAME, STOCK_SENTENCE } from '../invitation/vocabulary';
 import type { Line } from './lines';
 
 /**
- * `link` is a call's or a notice's. `code` is an id, a passcode or an address for room systems, and `number`
- * a phone or IP address, which a person might write too. The rest is `text`.
+ * `link` is a call's or a notice's. `code` is an id, a passcode or an address for room systems. A person might
+ * write the next two as well: `contact` is a phone number after a name, and `number` any other. The rest is `text`.
  */
-type Kind = 'link' | 'code' | 'number' | 'text';
+type Kind = 'link' | 'code' | 'contact' | 'number' | 'text';
 
 interface Entry {
     line: Line;
@@ -27,14 +27,26 @@ const ROOM_SYSTEM =
     /(?:^|[\s:])(?:\d{6,}[\w.]*@[\w.-]+|[\w.-]+@[\w.-]*(?:webex\.com|zoomcrc\.com|\.vc))(?:\s|$)/;
 const IP_ADDRESS = /(?:^|\s)\d{1,3}(?:\.\d{1,3}){3}(?:[\s.]|$)/;
 const DIALLED_CODE = /\+\d[\d ().-]{6,20}(?:,,|.{0,3}PIN)/;
-const LABELLED_NUMBER = /^[^:]{2,30}: ?\+\d[\d ().-]{6,20}$/;
+const LABELLED_NUMBER = /^[^:]{2,40}: ?\+\d[\d ().,+-]{6,}$/;
 const LIST_ITEM = /^(?:\d{1,2}[.)]|[•*-]) /;
 const SENTENCE = /[.!?。！？]$|[,;] /;
 const LABEL_AND_VALUE = /^[^:：]{2,30}[:：] ?\S/;
-// Webex, FaceTime and Calendly frame or sign their text with these.
-const FRAME = /^(?:--+ ?[^-].* ?--+|~?=+ .* =+~?|Powered by Calendly(?:\.com)?|Event Name(?:: .*)?)$/;
+const SECOND_SENTENCE = /[.!] ./;
+// Webex, Chime and FaceTime put a titled rule above their text.
+const FRAME = /^(?:-- .*[.。] ?--|[-=]{8,}[^-=].*[-=]{8}|~=+ .* =+~|-+\( .* \)-+)$/;
+const CALENDLY_TITLE = 'Event Name';
+const CALENDLY_SIGNATURE = /^Powered by Calendly(?:\.com)?$/;
 
+const isMark = ({ kind }: Entry) => kind === 'link' || kind === 'code';
 const wordCount = (words: string) => words.split(' ').length;
+
+const endsInColon = ({ words }: Line) => words.endsWith(':') || words.endsWith('：');
+/** How many words a line has beside its figures and what is in brackets. */
+const remarkIn = (words: string) =>
+    words
+        .replace(/\(.*\)/, '')
+        .split(' ')
+        .filter((word) => /^\D+$/.test(word)).length;
 
 /** Whether the words beside a call's link only say what it is. */
 function onlyLabelsLink({ words, runs }: Line): boolean {
@@ -44,35 +56,32 @@ function onlyLabelsLink({ words, runs }: Line): boolean {
     return wordCount(words) <= 8 && (JOINING.test(words) || SERVICE_NAME.test(words));
 }
 
-function kindOf(line: Line, above: Line | undefined): Kind {
+/** A mail program may have run a person's words and a provider's into one line. */
+const onlyLabelsNotice = ({ words, calls }: Line) =>
+    words.length <= HEADING_LENGTH * (calls.length > 0 ? 1 : 2) && !SECOND_SENTENCE.test(words);
+
+function kindOf(line: Line, above: Line | undefined, call: Call | null): Kind {
     const { words } = line;
-    if (line.hasNotice) return 'link';
+    if (line.hasNotice) return onlyLabelsNotice(line) ? 'link' : 'text';
     if (line.hasOtherLink) return 'text';
     if (line.calls.length > 0) return onlyLabelsLink(line) ? 'link' : 'text';
     if (line.isNumber) return words.includes(',,') || words.includes('PIN') ? 'code' : 'number';
     if (words.length > HEADING_LENGTH * 1.5 || !/[\d:：@]/.test(words)) return 'text';
-    // What remains is a remark, unless it is in brackets.
-    const isBare =
-        wordCount(
-            words
-                .replace(/\(.*\)|\S*\d\S*/g, '')
-                .replace(/ +/g, ' ')
-                .trim(),
-        ) <= 6;
-    if (isBare && (holdsCredential(words) || DIALLED_CODE.test(words) || ROOM_SYSTEM.test(words)))
-        return 'code';
-    if (above && followsId(words, above.words)) return 'code';
-    const isValue = above && /[:：]$/.test(above.words) && holdsCredential(`${above.words} ${words}`);
-    if (isValue) return 'code';
-    return IP_ADDRESS.test(words) || LABELLED_NUMBER.test(words) ? 'number' : 'text';
+    const isCode = holdsCredential(words) || DIALLED_CODE.test(words) || ROOM_SYSTEM.test(words);
+    if (isCode) return remarkIn(words) <= 6 ? 'code' : 'text';
+    if (above && endsInColon(above) && holdsCredential(`${above.words} ${words}`)) return 'code';
+    if (LABELLED_NUMBER.test(words)) return 'contact';
+    const id = anyIdIn(words);
+    if (id) return id === call?.id ? 'code' : 'number';
+    return IP_ADDRESS.test(words) || (above && followsId(words, above.words)) ? 'number' : 'text';
 }
 
-function entriesOf(lines: Line[]): Entry[] {
+function entriesOf(lines: Line[], call: Call | null): Entry[] {
     const entries: Entry[] = [];
     lines.forEach((line, index) => {
         if (line.isBlank || line.isRule) return;
         const next = lines[index + 1];
-        const kind = kindOf(line, entries[entries.length - 1]?.line);
+        const kind = kindOf(line, entries[entries.length - 1]?.line, call);
         entries.push({ line, kind, touchesNext: !!next && !next.isBlank && !next.isRule });
     });
     return entries;
@@ -101,27 +110,55 @@ function fencedLines(lines: Line[]): Line[] {
 
 const isShort = ({ words, hasOtherLink }: Line) =>
     words.length <= HEADING_LENGTH && !hasOtherLink && !LIST_ITEM.test(words);
-const speaksOfJoining = ({ words }: Line) =>
-    JOINING.test(words) && (SERVICE_NAME.test(words) || !SENTENCE.test(words));
+const isOneSentence = ({ words, hasOtherLink }: Line) =>
+    words.length <= HEADING_LENGTH * 1.5 &&
+    !hasOtherLink &&
+    !SECOND_SENTENCE.test(words.replace('conference. ', ''));
+const isStock = (line: Line) => isOneSentence(line) && STOCK_SENTENCE.test(line.words);
+
+/** As the service writes it, so that "both teams" does not name one. */
+const namesService = ({ words }: Line, call: Call | null) =>
+    !!call && words.includes(call.service.replace(/^(?:Microsoft|Google|Amazon) | .*/g, ''));
 
 /** Between two of a provider's lines, a heading needs no known word. */
-const isInnerHeading = ({ line, touchesNext }: Entry) =>
-    (isShort(line) && !SENTENCE.test(line.words) && (touchesNext || /[:：]$/.test(line.words))) ||
-    (!line.hasOtherLink && speaksOfJoining(line));
+function isInnerHeading({ line, touchesNext }: Entry): boolean {
+    if (!isShort(line)) return isStock(line);
+    if (!SENTENCE.test(line.words)) return touchesNext || endsInColon(line) || JOINING.test(line.words);
+    return isStock(line) || (touchesNext && JOINING.test(line.words) && /video|\bsip\b/i.test(line.words));
+}
 
 /** Above a block, a line is the person's unless it shows otherwise. */
-function isOpening({ line, touchesNext }: Entry, below: Entry, isProviders: boolean): boolean {
+function isOpening(
+    { line, touchesNext }: Entry,
+    below: Entry,
+    call: Call | null,
+    isProviders: boolean,
+): boolean {
     const { words } = line;
-    if (FRAME.test(words)) return true;
     if (line.hasOtherLink || LIST_ITEM.test(words)) return false;
-    const namesService = SERVICE_NAME.test(words);
-    if (below.line.hasNotice && touchesNext && (below.line.words ? words.endsWith('?') : namesService))
+    if (
+        below.line.hasNotice &&
+        touchesNext &&
+        (below.line.words ? words.endsWith('?') : SERVICE_NAME.test(words))
+    )
         return true;
-    if (namesService && isProviders && (INVITING.test(words) || JOINING.test(words)))
-        return words.length <= HEADING_LENGTH * 1.5 && !/[.!?] ./.test(words.replace(/conference\. /, ''));
+    const isNamed = namesService(line, call);
+    if (isStock(line) || (isNamed && isOneSentence(line) && INVITING.test(words))) return true;
     if (!isShort(line) || SENTENCE.test(words)) return false;
-    if (JOINING.test(words)) return wordCount(words) <= (isProviders ? 9 : 4);
-    return namesService && isProviders && wordCount(words) <= 4;
+    const leadsOn = touchesNext || endsInColon(line);
+    if (JOINING.test(words))
+        return wordCount(words) <= (isProviders ? 9 : 4) && (isNamed || (leadsOn && below.kind !== 'text'));
+    return isNamed && leadsOn && wordCount(words) <= (isProviders ? 4 : 2);
+}
+
+/** The titled rule that opens a block, if only words about the call come between them. */
+function frameAbove(entries: Entry[], start: number, call: Call | null): number | null {
+    for (let at = start - 1; at >= Math.max(0, start - LINES_ABOVE_LINK); at--) {
+        const { line } = entries[at];
+        if (FRAME.test(line.words)) return at;
+        if (!namesService(line, call) && !JOINING.test(line.words)) break;
+    }
+    return null;
 }
 
 /** Zoom repeats the topic and time between its greeting and its link. */
@@ -133,22 +170,33 @@ function greetingAbove(entries: Entry[], start: number): number {
     return isRepeat && INVITING.test(greeting) && SERVICE_NAME.test(greeting) ? top - 1 : start;
 }
 
-/** Where a block that starts here ends. Numbers at its end count only under a heading about joining. */
-function blockEnd(entries: Entry[], start: number): number {
+/** Where a block that starts here ends. In a frame, whatever lies between a provider's lines is the provider's. */
+function blockEnd(entries: Entry[], start: number, isFramed: boolean): number {
     let end = start + 1;
     for (let at = end, headings = 0, isListed = false; at < entries.length; at++) {
-        const entry = entries[at];
-        if (entry.kind === 'text') {
-            if (FRAME.test(entry.line.words) && at === end) end = at + 1;
-            else if (++headings > MAX_HEADINGS || !isInnerHeading(entry)) break;
-            isListed = JOINING.test(entry.line.words);
+        const { kind, line } = entries[at];
+        const above = entries[at - 1];
+        if (kind === 'text') {
+            if (at === end && CALENDLY_SIGNATURE.test(line.words)) return at + 1;
+            if (++headings > MAX_HEADINGS || !(isFramed || isInnerHeading(entries[at]))) break;
+            isListed = JOINING.test(line.words);
             continue;
         }
-        const continues = at === end && entries[at - 1].touchesNext;
-        if (entry.kind !== 'number' || isListed || continues) end = at + 1;
+        // Numbers at the end count only as a list under a heading about joining, or as the block's next line.
+        const isInList = isListed && (above.touchesNext || above.kind === 'text');
+        const continues = kind === 'number' && at === end && above.touchesNext;
+        if (isMark(entries[at]) || isInList || continues) end = at + 1;
+        if (kind === 'link') isListed = false;
         headings = 0;
     }
     return end;
+}
+
+/** Calendly repeats the title first, on one line or two, and the host's own words may follow it. */
+function calendlyTitle(entries: Entry[]): Line[] {
+    const [first, second] = entries;
+    if (first?.line.words === CALENDLY_TITLE && first.touchesNext) return [first.line, second.line];
+    return first?.line.words.startsWith(`${CALENDLY_TITLE}: `) ? [first.line] : [];
 }
 
 /**
@@ -158,29 +206,31 @@ function blockEnd(entries: Entry[], start: number): number {
 export function providerLines(lines: Line[], call: Call | null): Line[] {
     if (!call && !lines.some(({ hasNotice }) => hasNotice)) return [];
     const fenced = new Set(fencedLines(lines));
-    const entries = entriesOf(lines.filter((line) => !fenced.has(line) || line.isRule));
+    const entries = entriesOf(
+        lines.filter((line) => !fenced.has(line) || line.isRule),
+        call,
+    );
     const folded = [...fenced];
     const isChosen = ({ line }: Entry) => line.calls.some((one) => call && isSameCall(one, call));
 
     for (let at = 0, done = 0; at < entries.length;) {
-        if (entries[at].kind === 'text' || entries[at].kind === 'number') {
+        if (!isMark(entries[at])) {
             at++;
             continue;
         }
-        const end = blockEnd(entries, at);
+        const frame = frameAbove(entries, at, call);
+        const end = blockEnd(entries, at, frame !== null);
         const marks = entries.slice(at, end).filter(({ kind }) => kind !== 'text');
-        const hasNotice = marks.some(({ line }) => line.hasNotice);
+        const hasNotice = marks.some(({ kind, line }) => kind === 'link' && line.hasNotice);
         const isProviders = hasNotice || (marks.length > 1 && marks.some(({ kind }) => kind === 'link'));
         if (isProviders || marks.some(isChosen)) {
-            let start = at;
-            const isKnown = isProviders || entries[at].line.calls.some(({ isIndirect }) => isIndirect);
-            while (start > done && isOpening(entries[start - 1], entries[start], isKnown)) start--;
+            let start = frame ?? at;
+            while (start > done && isOpening(entries[start - 1], entries[start], call, isProviders)) start--;
             start = Math.max(done, greetingAbove(entries, start));
             folded.push(...entries.slice(start, end).map(({ line }) => line));
             done = end;
         }
         at = end;
     }
-    if (folded.length > 0) folded.push(...lines.filter(({ words }) => words.startsWith('Event Name: ')));
-    return folded;
+    return folded.length > 0 ? [...folded, ...calendlyTitle(entries)] : folded;
 }
