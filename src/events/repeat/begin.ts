@@ -2,12 +2,10 @@ import { DAY } from '@/Limits';
 import type { PlainDate, RecurrenceRule } from '@/types/Calendar';
 import { wallOfDate } from '../time/plainDate';
 import { UserError } from '../UserError';
-import { dayOf, daysAhead, MONDAY, ruleTextOf, shiftedRule } from './rule';
+import { dayOf, daysAhead, MONDAY, ruleTextOf, shiftedRule, weekdayOfSpan } from './rule';
 import type { Series } from './series';
 import { daysLater, type Clock, type Span } from './span';
 import { daysUntilWeekday } from './weekdays';
-
-export const weekdayOfDay = (day: number): number => new Date(day * DAY).getUTCDay();
 
 export function refuseEndBeforeStart(endDate: PlainDate | null, firstDay: number): void {
     if (endDate && wallOfDate(endDate) < firstDay * DAY) {
@@ -18,8 +16,7 @@ export function refuseEndBeforeStart(endDate: PlainDate | null, firstDay: number
 /** Both phones would add a start that is on none of the chosen weekdays as an extra occurrence. */
 function aligned(span: Span, { frequency, daysOfWeek }: RecurrenceRule, zone: Clock): Span {
     if (frequency !== 'weekly' || !daysOfWeek?.length) return span;
-    const weekday = weekdayOfDay(dayOf(span, zone));
-    return daysLater(span, daysUntilWeekday(weekday, daysOfWeek), zone);
+    return daysLater(span, daysUntilWeekday(weekdayOfSpan(span, zone), daysOfWeek), zone);
 }
 
 /** The series for a rule that the user chose in their own zone. The event may be kept in another. */

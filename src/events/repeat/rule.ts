@@ -38,9 +38,11 @@ export const dependsOnWeekStart = ({ frequency, interval, daysOfWeek }: Recurren
     frequency === 'weekly' && interval > 1 && (daysOfWeek?.length ?? 0) > 1;
 
 /** A rule's WKST, or undefined where weeks that begin on Monday give the same dates. */
-export function weekStartText(rule: RecurrenceRule): string | undefined {
-    const { daysOfWeek, weekStart = MONDAY } = rule;
-    if (!daysOfWeek || !dependsOnWeekStart(rule)) return undefined;
+export function weekStartText(rule: RecurrenceRule, first: Span, zone: Clock): string | undefined {
+    const { weekStart = MONDAY } = rule;
+    // Other apps start a series on a day that is not among its weekdays, and the weeks count from that one.
+    const daysOfWeek = [...new Set([...(rule.daysOfWeek ?? []), weekdayOfSpan(first, zone)])];
+    if (!dependsOnWeekStart({ ...rule, daysOfWeek })) return undefined;
     const firstFrom = (day: number) => (day + daysUntilWeekday(day, daysOfWeek)) % 7;
     return firstFrom(weekStart) === firstFrom(MONDAY) ? undefined : WEEKDAY_CODES[weekStart];
 }
@@ -51,7 +53,7 @@ export function ruleTextOf(rule: RecurrenceRule, first: Span, zone: Clock): stri
         FREQ: frequency.toUpperCase(),
         INTERVAL: interval > 1 ? String(interval) : undefined,
         BYDAY: frequency === 'weekly' && daysOfWeek?.length ? weekdaysText(daysOfWeek) : undefined,
-        WKST: weekStartText(rule),
+        WKST: weekStartText(rule, first, zone),
         UNTIL: endDate ? untilText(endDate, first.allDay, zone) : undefined,
         COUNT: !endDate && occurrence ? String(occurrence) : undefined,
     });
@@ -115,6 +117,9 @@ export function shiftedRule(rule: RecurrenceRule, days: number): RecurrenceRule 
 /** Days since 1970 on the clock of the zone. */
 export const dayOf = (span: Pick<Span, 'start' | 'allDay'>, zone: Clock): number =>
     Math.floor(clockOf(span, zone).toWall(span.start) / DAY);
+
+export const weekdayOfSpan = (span: Span, zone: Clock): number =>
+    new Date(dayOf(span, zone) * DAY).getUTCDay();
 
 /** How far the user's date is ahead of the date in the series' own zone when the span starts. */
 export const daysAhead = (span: Span, seriesZone: Clock, userZone: Clock): number =>

@@ -1,7 +1,7 @@
 import { DAY } from '@/Limits';
 import type { RecurrenceRule, StoredRepeat } from '@/types/Calendar';
 import { UserError } from '../UserError';
-import { beginSeries, refuseEndBeforeStart, weekdayOfDay } from './begin';
+import { beginSeries, refuseEndBeforeStart } from './begin';
 import {
     dayOf,
     daysAhead,
@@ -9,6 +9,7 @@ import {
     ruleOf,
     shiftedRule,
     untilText,
+    weekdayOfSpan,
     weekdaysText,
     weekStartOf,
     weekStartText,
@@ -60,7 +61,8 @@ function partsAfterMove(series: Series, { cut, userZone }: FollowingEdit, first:
 
     const seen = shiftedRule(rule, daysAhead(old, series.zone, userZone));
     const daysOfWeek =
-        seen.daysOfWeek && weekdaysAfterMove(seen.daysOfWeek, weekdayOfDay(from), weekdayOfDay(to));
+        seen.daysOfWeek &&
+        weekdaysAfterMove(seen.daysOfWeek, weekdayOfSpan(old, userZone), weekdayOfSpan(first, userZone));
     const moved = shiftedRule({ ...seen, daysOfWeek }, -daysAhead(first, series.zone, userZone));
     const weekdays = weekdaysText(moved.daysOfWeek ?? []);
     refuseEndBeforeStart(moved.endDate, newDay);
@@ -68,7 +70,7 @@ function partsAfterMove(series: Series, { cut, userZone }: FollowingEdit, first:
         // An UNTIL is often the very start of the last occurrence, which a later clock time would lose.
         UNTIL: moved.endDate ? untilText(moved.endDate, first.allDay, series.zone) : undefined,
         ...(weekdays !== weekdaysText(rule.daysOfWeek ?? []) && { BYDAY: weekdays }),
-        ...(moved.weekStart !== rule.weekStart && { WKST: weekStartText(moved) }),
+        ...(moved.weekStart !== rule.weekStart && { WKST: weekStartText(moved, first, series.zone) }),
         ...(!sameDay && { BYMONTH: undefined, BYMONTHDAY: undefined }),
     };
 }

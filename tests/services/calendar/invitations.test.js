@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+import { readInvitation } from '@/events/invitation/invitation';
 import { calendars, HOME, remind, rule, setUp, STORES, WORK } from '../../support/phones';
 import { guest, me, plant, plantException, PRODUCT } from '../../support/phones/planted';
 
@@ -42,6 +43,11 @@ describe.each(STORES)('%s', (kind) => {
             undefined,
             [],
         ]);
+    });
+
+    test("a call that is only in the event's link can be joined", async () => {
+        const event = await withEvent(kind, { url: 'https://meet.jit.si/planning' }).on('05-04');
+        expect(readInvitation(event, 'GB').meeting).toMatchObject({ href: 'https://meet.jit.si/planning' });
     });
 
     test("the user's own event with guests has no reply, can be edited, and stays in its calendar", async () => {

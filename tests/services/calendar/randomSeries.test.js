@@ -13,6 +13,8 @@ const RUNS = Number(process.env.RANDOM_WRITE_RUNS ?? 150);
 /** Stale exceptions and EXDATEs lie this far off an occurrence, so a series that is moved comes upon them. */
 const NUDGE = 50 * MINUTE;
 const OWN_ALARM = -7;
+/** After the last occurrence of any series here. */
+const HORIZON = Date.parse('2028-07-01');
 
 const weekdays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1, maxLength: 3 });
 const weeklyText = (days, interval, weekStart) =>
@@ -127,7 +129,7 @@ function followed(other, event, changes, seriesZone, keepsDetached) {
 }
 
 /** The reason that a write must be refused with, and those that it may be. */
-function barsOf({ phone, userZone, series }, before, event, changes, scope) {
+function barsOf({ phone, userZone, series, wasCut }, before, event, changes, scope) {
     if (event.reply) {
         if (changes?.alarms) return { may: phone?.kit && /only your calendar app/ };
         return { must: (changes || scope === 'following') && /Somebody else/ };
@@ -136,11 +138,17 @@ function barsOf({ phone, userZone, series }, before, event, changes, scope) {
     const movedAway = userZone.dateOf(startOf(event)) !== userZone.dateOf(originalOf(event));
     if (movedAway || isStale(event) || (phone?.kit && event.originalStart))
         return { must: /another day|by itself/ };
+    // A cut gives the series before it an end date.
+    const passesEnd =
+        (series.endsByDate || wasCut) &&
+        before
+            .filter(follows(event))
+            .every((other) => isStale(other) || originalOf(other) < startOf(changes ?? event));
     const may = [
         before.some((other) => isStale(other) && originalOf(other) < originalOf(event)) && 'earlier event',
         changes?.startDate && series.pattern.includes('MONTHLY') && 'custom repeat|another date',
         changes && (changes.startDate || changes.recurrence) && phone?.kit && 'keep the weeks',
-        changes?.startDate && series.endsByDate && 'end before',
+        passesEnd && 'end before',
     ].filter(Boolean);
     return { may: may.length > 0 && new RegExp(may.join('|')) };
 }
@@ -158,6 +166,7 @@ async function attempt(world, before, event, changes, scope) {
         expect(refusal).toMatch(must || may || /^$/);
         expect(await world.list()).toEqual(before);
     }
+    world.wasCut ||= !refusal && scope === 'following';
     return !refusal;
 }
 
@@ -218,15 +227,13 @@ async function reshape(world, { pick, by, days, weekStart }, tally) {
     if (!(await attempt(world, before, event, changes, 'following'))) return;
     tally.add(by ? 'day following' : 'rule following');
 
-    const rest = linesOf(await world.list('01-01', '12-31'));
+    const rest = linesOf(await world.list());
     for (const line of linesOf(before.filter((other) => !follows(event)(other)))) {
         expect(rest).toContain(line);
         rest.splice(rest.indexOf(line), 1);
     }
     const dates = rest.map((line) => userZone.dateOf(Date.parse(JSON.parse(line)[0])));
-    expect(announced.next.filter((date) => date < '2027-12-31')).toEqual(dates.slice(0, 4));
-    if (announced.last < '2027-12-31')
-        expect(announced).toMatchObject({ total: dates.length, last: dates.at(-1) });
+    expect(announced).toEqual({ next: dates.slice(0, 4), total: dates.length, last: dates.at(-1) });
 
     const isPlain =
         !repeat.exceptions.length &&
@@ -236,9 +243,7 @@ async function reshape(world, { pick, by, days, weekStart }, tally) {
     let wall = userZone.toWall(startOf(event));
     while (!days.includes(new Date(wall).getUTCDay())) wall += DAY;
     const text = `${weeklyText(days, 2, recurrence.weekStart ?? 1)};COUNT=5`;
-    expect(dates).toEqual(
-        expand(userZone.fromWall(wall), userZone.name, text, world.time('12-31')).map(userZone.dateOf),
-    );
+    expect(dates).toEqual(expand(userZone.fromWall(wall), userZone.name, text, HORIZON).map(userZone.dateOf));
 }
 
 test.each(STORES)(
@@ -252,7 +257,13 @@ test.each(STORES)(
                 fc.array(anyStep, { minLength: 2, maxLength: 7 }),
                 anyReshaping,
                 async (zoneName, series, steps, reshaping) => {
-                    const world = { ...setUp(kind, { zoneName }), series, userZone: zoneNamed(zoneName) };
+                    const { list, ...rest } = setUp(kind, { zoneName });
+                    const world = {
+                        ...rest,
+                        list: () => list('01-01', HORIZON),
+                        series,
+                        userZone: zoneNamed(zoneName),
+                    };
                     const planted = plantSeries(world, series);
                     expect(linesOf(await world.list())).toEqual(linesOf(planted));
                     for (const [index, step] of steps.entries()) await play(world, step, index, tally);

@@ -128,11 +128,25 @@ describe.each(STORES)('%s', (kind) => {
         expect(await starts()).toEqual([...at('08:00', '12-27', '12-28'), ...at('09:00', '12-29', '12-30')]);
     });
 
-    test('a new hour adds no weekday to a series whose start is off its rule', async () => {
+    test.each(['COUNT=3', 'UNTIL=20270514T160000Z'])(
+        'a new hour keeps the days of a series whose start is off its rule, with %s',
+        async (end) => {
+            const world = setUp(kind);
+            plant(world, { rrule: `FREQ=WEEKLY;BYDAY=FR;${end}` });
+            await world.edit('05-04', world.dates('05-04 19:00'), 'following');
+            expect(await world.starts()).toEqual(at('19:00', '05-04', '05-07', '05-14'));
+        },
+    );
+
+    test('and its weeks, when the hour crosses midnight where a fortnightly one is kept', async () => {
         const world = setUp(kind);
-        plant(world, { rrule: 'FREQ=WEEKLY;BYDAY=FR;COUNT=3' });
-        await world.edit('05-04', world.dates('05-04 09:00'), 'following');
-        expect(await world.starts()).toEqual(at('09:00', '05-04', '05-07', '05-14'));
+        const rrule = 'FREQ=WEEKLY;INTERVAL=2;BYDAY=SA;COUNT=3';
+        plant(world, { start: world.time('05-10 08:30'), timeZone: 'America/Los_Angeles', rrule });
+        const write = world.edit('05-10', world.dates('05-10 09:30'), 'following');
+        await (kind === 'iOS' ? expect(write).rejects.toThrow('keep the weeks') : write);
+        expect(await world.starts()).toEqual(
+            at(kind === 'iOS' ? '08:30' : '09:30', '05-10', '05-23', '06-06'),
+        );
     });
 
     test('a series on the last Friday is split and stays on last Fridays', async () => {

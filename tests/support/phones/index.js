@@ -4,6 +4,7 @@ import { libraryOnlyBackend } from '@/services/calendar/android/libraryOnlyBacke
 import { createIosBackend } from '@/services/calendar/ios/iosBackend';
 import { createMemoryStore } from '@/services/calendar/memory/createMemoryStore';
 import { createStore } from '@/services/calendar/store/createStore';
+import { calendars, HOME } from './calendars';
 import { zoneNamed } from './expand';
 import { FakeAndroid } from './FakeAndroid';
 import { FakeIos } from './FakeIos';
@@ -16,12 +17,7 @@ jest.mock('expo-localization', () => ({
     ],
 }));
 
-export const [HOME, WORK, HOLIDAYS] = ['901', '902', '903'];
-export const calendars = [
-    { id: HOME, title: 'Home', color: '#FF5C9A', writable: true, source: 'Phone' },
-    { id: WORK, title: 'Work', color: '#01D2F4', writable: true, source: 'Office' },
-    { id: HOLIDAYS, title: 'Holidays', color: '#FFBE3D', writable: false, source: 'Subscribed' },
-];
+export * from './calendars';
 
 /** Every store that can do every write. A synced Android calendar syncs after each one. */
 export const STORES = ['memory', 'iOS', 'Android, synced', 'Android, never synced'];
@@ -85,7 +81,7 @@ export function setUp(kind, { zoneName = 'Europe/Berlin', given = calendars, wra
         const ids = given.map(({ id }) => id);
         const { events, failedCalendarIds } = await store.listEvents(ids, {
             start: time(from),
-            end: time(to),
+            end: typeof to === 'number' ? to : time(to),
         });
         expect(failedCalendarIds).toEqual([]);
         return events.sort((a, b) =>

@@ -1,6 +1,6 @@
 import { HOUR } from '@/Limits';
+import { HOME } from './calendars';
 import { timeOfStamp } from './expand';
-import { HOME } from '.';
 
 const ME = 'me@example.com';
 const CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];

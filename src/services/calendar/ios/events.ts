@@ -1,6 +1,5 @@
 import { ExpoCalendar, type ExpoCalendarEvent } from 'expo-calendar';
-import { weekdayOfDay } from '@/events/repeat/begin';
-import { dayOf, daysAhead, ruleOf, shiftedRule } from '@/events/repeat/rule';
+import { daysAhead, ruleOf, shiftedRule, weekdayOfSpan } from '@/events/repeat/rule';
 import type { Series } from '@/events/repeat/series';
 import { clockNamed, startDateOf, type Span } from '@/events/repeat/span';
 import type { Zone } from '@/events/time/zone';
@@ -114,7 +113,7 @@ export function occurrenceReader(id: string, described: Description, zone: Zone)
         if (!series || !rule) return recordOf(id, details, span, noRepeat);
         const here = shiftedRule(rule, daysAhead(span, series.zone, zone));
         // Without the bridge, an occurrence on none of its rule's weekdays shows that they count in another zone.
-        const fits = described || (here.daysOfWeek?.includes(weekdayOfDay(dayOf(span, zone))) ?? true);
+        const fits = described || (here.daysOfWeek?.includes(weekdayOfSpan(span, zone)) ?? true);
         return recordOf(id, details, span, {
             recurrence: fits ? here : { ...here, foreign: series.rule },
             recurring: true,

@@ -1,5 +1,12 @@
 import type { Frequency, RecurrenceRule as LibraryRule } from 'expo-calendar';
-import { MONDAY, ruleOf, WEEKDAY_CODES, weekStartOf, weekStartText } from '@/events/repeat/rule';
+import {
+    MONDAY,
+    ruleOf,
+    WEEKDAY_CODES,
+    weekdayOfSpan,
+    weekStartOf,
+    weekStartText,
+} from '@/events/repeat/rule';
 import { partsOf, stampOf, textOf, untilOf } from '@/events/repeat/ruleParts';
 import type { Series } from '@/events/repeat/series';
 import type { Zone } from '@/events/time/zone';
@@ -36,22 +43,23 @@ export function ruleTextOfLibrary(
 const writtenWeekday = (day: number) => ((day + 6) % 7) + 1;
 
 export function libraryRuleOf(series: Series): LibraryRule {
+    const { first, zone } = series;
     const rule = ruleOf(series);
     const { frequency, interval, daysOfWeek, occurrence } = rule;
     // EventKit begins the weeks of any rule that it is given on Monday.
-    if (weekStartText({ ...rule, weekStart: weekStartOf(series.rule) })) refuse(messages.weekStart);
-    const until = untilOf(partsOf(series.rule), series.zone);
+    if (weekStartText({ ...rule, weekStart: weekStartOf(series.rule) }, first, zone))
+        refuse(messages.weekStart);
+    const until = untilOf(partsOf(series.rule), zone);
     return {
         frequency: frequency as Frequency,
         interval,
-        // One weekday is the start's own. Left unsaid, it is right in whatever zone the event is kept.
-        ...(daysOfWeek &&
-            daysOfWeek.length > 1 && {
-                daysOfTheWeek: daysOfWeek.map((day) => ({
-                    dayOfTheWeek: writtenWeekday(day),
-                    weekNumber: 0,
-                })),
-            }),
+        // The start's own weekday, left unsaid, is right in whatever zone the event is kept.
+        ...(daysOfWeek?.some((day) => day !== weekdayOfSpan(first, zone)) && {
+            daysOfTheWeek: daysOfWeek.map((day) => ({
+                dayOfTheWeek: writtenWeekday(day),
+                weekNumber: 0,
+            })),
+        }),
         ...(until !== Infinity && { endDate: new Date(until) }),
         ...(occurrence && { occurrence }),
     };

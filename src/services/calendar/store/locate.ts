@@ -1,5 +1,4 @@
-import { weekdayOfDay } from '@/events/repeat/begin';
-import { dayOf, weekdaysText } from '@/events/repeat/rule';
+import { weekdayOfSpan, weekdaysText } from '@/events/repeat/rule';
 import { spanOf } from '@/events/repeat/span';
 import { originalStartOf } from '@/events/repeat/timingEdit';
 import type { Zone } from '@/events/time/zone';
@@ -21,7 +20,7 @@ function movedWithSeries(event: EventRecord, other: EventRecord, zone: Zone): bo
     const [old, now] = [event.recurrence, other.recurrence];
     if (!old || !now || old.frequency === 'daily' || old.foreign !== undefined) return false;
     if (Math.abs(originalStartOf(other) - originalStartOf(event)) >= SAME_WEEK_REACH) return false;
-    const [from, to] = [event, other].map((record) => weekdayOfDay(dayOf(spanOf(record), zone)));
+    const [from, to] = [event, other].map((record) => weekdayOfSpan(spanOf(record), zone));
     const [oldDays, newDays] = [old.daysOfWeek ?? [from], now.daysOfWeek ?? [to]];
     const allMoved = oldDays.map((day) => (day + to - from + 7) % 7);
     const oneMoved = oldDays.map((day) => (day === from ? to : day));
