@@ -92,6 +92,15 @@ describe('the sample', () => {
         ]);
     });
 
+    test('an entry that cannot be read costs only itself, and a later change erases nothing', async () => {
+        const entries = [{ id: 'odd', span: null }, ...storedByFirstRelease.entries];
+        stored = JSON.stringify({ ...storedByFirstRelease, entries });
+        const store = visit();
+        expect(await titlesOn(store, '2028-05-05')).toContain('Trip');
+        await store.create({ ...(await ownEvent(store)), title: 'Mine' });
+        expect(JSON.parse(stored).entries).toEqual([...entries, expect.anything()]);
+    });
+
     test("two tabs keep each other's changes", async () => {
         const [one, two] = [visit(), visit()];
         const event = await ownEvent(one);
@@ -175,6 +184,17 @@ describe('previewCalendar', () => {
         ]);
     });
 
+    test('leaves out only the event whose date cannot be read, and says so', async () => {
+        const { calendarStore } = load({
+            calendars,
+            events: [event, { ...event, id: 'b', startDate: 'tomorrow' }],
+        });
+        expect(await calendarStore.listEvents([HOME], dayRange('2027-05-04'))).toMatchObject({
+            events: [{ id: 'a' }],
+            notice: '1 unreadable event is left out.',
+        });
+    });
+
     test.each([
         [undefined, 'granted'],
         ['denied', 'denied'],
@@ -183,7 +203,7 @@ describe('previewCalendar', () => {
     });
 
     test.each([
-        [{ startDate: 'tomorrow' }, 'events.0.startDate'],
+        [{ startDate: undefined }, 'events.0.startDate'],
         [{ timeZone: 'Mars/Olympus' }, 'events.0.timeZone'],
         [{ allDay: true }, 'YYYY-MM-DD'],
         [{ recurrence: { frequency: 'hourly' } }, 'events.0.recurrence.frequency'],

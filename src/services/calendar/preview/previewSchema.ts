@@ -68,8 +68,9 @@ const eventSchema = (zone: Zone) =>
             id: v.string(),
             calendarId: v.string(),
             title: optionalText,
-            startDate: date,
-            endDate: date,
+            // As on a phone, an event whose dates cannot be read is left out and reported.
+            startDate: v.string(),
+            endDate: v.string(),
             allDay: v.nullish(v.boolean(), false),
             location: optionalText,
             notes: optionalText,

@@ -26,6 +26,15 @@ const content = {
     span: v.object({ start: v.number(), end: v.number(), allDay: v.boolean() }),
 };
 
+const entrySchema = v.object({
+    ...content,
+    id: v.string(),
+    rule: v.nullable(v.string()),
+    zoneName: v.string(),
+    guests: v.optional(guestsSchema),
+    exceptions: v.record(v.string(), v.nullable(v.object(content))),
+});
+
 const changesSchema = v.pipe(
     v.string(),
     v.parseJson(),
@@ -33,16 +42,7 @@ const changesSchema = v.pipe(
         format: v.literal(FORMAT),
         /** The sample's events that were changed or deleted. */
         replaced: v.array(v.string()),
-        entries: v.array(
-            v.object({
-                ...content,
-                id: v.string(),
-                rule: v.nullable(v.string()),
-                zoneName: v.string(),
-                guests: v.optional(guestsSchema),
-                exceptions: v.record(v.string(), v.nullable(v.object(content))),
-            }),
-        ),
+        entries: v.array(v.unknown()),
     }),
 );
 
@@ -63,6 +63,8 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
     });
     const sample = new Set(store.storedEvents());
     let replaced = new Set<string>();
+    /** Entries that cannot be read are left out, and stay stored. */
+    let unread: unknown[] = [];
     let loaded: string | null = null;
 
     function load() {
@@ -70,7 +72,9 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
         if (text === loaded) return;
         loaded = text;
         const stored = v.safeParse(changesSchema, text);
-        const own: StoredEvent[] = stored.success ? stored.output.entries : [];
+        const entries = stored.success ? stored.output.entries : [];
+        const own = entries.filter((entry): entry is StoredEvent => v.is(entrySchema, entry));
+        unread = entries.filter((entry) => !v.is(entrySchema, entry));
         replaced = new Set(stored.success ? stored.output.replaced : []);
         store.setStoredEvents([...[...sample].filter(({ id }) => !replaced.has(id)), ...own]);
     }
@@ -84,7 +88,7 @@ export function createSampleStore(storage: TextStorage, now: number, zone: Zone)
             ...replaced,
             ...[...sample].filter((stored) => !after.has(stored)).map(({ id }) => id),
         ]);
-        const entries = [...after].filter((stored) => !sample.has(stored));
+        const entries = [...unread, ...[...after].filter((stored) => !sample.has(stored))];
         const text = JSON.stringify({ format: FORMAT, replaced: [...gone], entries });
         try {
             storage.setItem(STORAGE_KEY, text);
