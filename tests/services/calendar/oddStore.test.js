@@ -1,8 +1,10 @@
-import { storeLimits } from '@/Limits';
+import { knownZone } from '@/events/time/zone';
+import { DAY, HOUR, storeLimits } from '@/Limits';
 import { createMemoryStore } from '@/services/calendar/memory/createMemoryStore';
 import { calendars, HOME, setUp, STORES, WORK } from '../../support/phones';
+import { stamp } from '../../support/phones/expand';
 import { device } from '../../support/phones/nativeModules';
-import { plant } from '../../support/phones/planted';
+import { me, plant, PRODUCT } from '../../support/phones/planted';
 
 const { answerMs } = storeLimits;
 
@@ -159,6 +161,22 @@ describe('an event that cannot be read costs only itself, and is reported', () =
     );
 });
 
+test('on iOS, guests that cannot be read cost only the reply', async () => {
+    const world = setUp('iOS');
+    plant(world, { organizer: PRODUCT, guests: [me('no')] });
+    world.phone.fault = (name) => (name === 'getAttendees' ? 'before' : null);
+    expect((await world.list()).map(({ title, reply }) => [title, reply])).toEqual([['Meeting', undefined]]);
+});
+
+test("on Android, long notes that look like the bridge's own punctuation are read whole", async () => {
+    const world = setUp('Android, synced');
+    const notes = [1, 30_000, 2, 9000, 70_000, 3].map((times) => '"],["\\],['.repeat(times));
+    notes.forEach((description, index) => plant(world, { title: `${index}`, columns: { description } }));
+    expect((await world.list()).map((event, index) => event.notes === notes[index])).toEqual(
+        Array(6).fill(true),
+    );
+});
+
 test('in memory, two calendars can hold the same id and start', async () => {
     const { fields, time } = setUp('memory');
     const events = [HOME, WORK].map((calendarId) => ({ ...fields('05-04 10:00'), id: 'same', calendarId }));
@@ -180,14 +198,13 @@ describe('the cost of a fetch', () => {
         return { ...listing, breaks, calls: world.phone.calls };
     }
 
-    function busyPhone(kind, event) {
-        const given = Array.from({ length: 60 }, (_, index) => ({
-            ...calendars[0],
-            id: String(9000 + index),
-        }));
+    const given = Array.from({ length: 60 }, (_, index) => ({ ...calendars[0], id: String(9000 + index) }));
+
+    function busyPhone(kind, event, prepare = () => {}) {
         const world = setUp(kind, { given });
         for (const { id } of [...given, ...given])
             plant(world, { calendarId: id, rrule: 'FREQ=DAILY', ...event });
+        prepare(world.phone);
         return fetchCounting(
             world,
             '06-01',
@@ -199,6 +216,28 @@ describe('the cost of a fetch', () => {
         const { events, calls, breaks } = await busyPhone('Android, synced');
         expect([events.length, calls]).toEqual([3360, Array(5).fill('query')]);
         expect(breaks).toBeGreaterThanOrEqual(33);
+    });
+
+    test('on Android is four more for each further 500 events that do not repeat', async () => {
+        const world = setUp('Android, never synced');
+        for (let count = 0; count < 1001; count++) plant(world);
+        const { events, calls } = await fetchCounting(world, '05-05');
+        expect([new Set(events.map(({ id }) => id)).size, calls.length]).toEqual([1001, 13]);
+    });
+
+    test('on Android, a faulty calendar among 60 costs only itself, and six more rounds of queries', async () => {
+        const { events, calls, failedCalendarIds } = await busyPhone(
+            'Android, synced',
+            {},
+            ({ provider }) => {
+                const query = provider.query.bind(provider);
+                provider.query = (request) => {
+                    if (request.where.includes('9017')) throw new Error('SQLiteException');
+                    return query(request);
+                };
+            },
+        );
+        expect([events.length, failedCalendarIds, calls.length]).toEqual([3360 - 56, ['9017'], 1 + 6 * 6]);
     });
 
     test('on iOS is four reads an occurrence, and one reading of what a series shares', async () => {
@@ -221,4 +260,25 @@ describe('the cost of a fetch', () => {
             notice: '1 repeat is left out: over 2500 events in a few weeks.',
         });
     });
+});
+
+test('on Android, a split reads the clock in proportion to the deleted days, and takes the same calls', async () => {
+    async function costOf(deleted) {
+        const world = setUp('Android, never synced', { zoneName: 'Asia/Tokyo' });
+        const days = Array.from({ length: deleted }, (_, index) => world.time('05-07 18:00') + index * DAY);
+        const columns = { exdate: days.map(stamp).join(',') };
+        plant(world, { rrule: 'FREQ=DAILY', timeZone: 'Asia/Tokyo', columns });
+        const event = await world.on('05-05');
+        const fromWall = jest.spyOn(knownZone('Asia/Tokyo'), 'fromWall');
+        world.phone.calls = [];
+        await world.store.update(event, world.dates('05-05 19:00'), 'following');
+        const cost = { readings: fromWall.mock.calls.length, calls: world.phone.calls };
+        fromWall.mockRestore();
+        expect(world.phone.data.events.at(-1).exdate).toBe(days.map((day) => stamp(day + HOUR)).join(','));
+        return cost;
+    }
+    const [few, many] = [await costOf(30), await costOf(300)];
+    expect(many.calls).toEqual(few.calls);
+    expect(few.readings).toBeGreaterThan(30);
+    expect(many.readings).toBeLessThanOrEqual(10 * few.readings);
 });

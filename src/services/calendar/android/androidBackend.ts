@@ -56,15 +56,17 @@ export function createAndroidBackend(bridge: AndroidBridge): CalendarBackend {
         async list(calendarIds, range, zone) {
             const instances = await readInstances(provider, range, oneOf('calendar_id', calendarIds));
             const byRow = await groupInSlices(instances, ({ event_id }) => String(event_id));
-            const rows = byRow.size > 0 ? await readRows(provider, oneOf('_id', [...byRow.keys()])) : null;
-            const readerOf = (id: string) => {
-                const row = rows?.get(id)?.();
-                if (!row) return null;
-                const { allDay } = row.timing.span;
-                return ({ begin, end }: (typeof instances)[number]) =>
-                    occurrenceOf(row, { start: Number(begin), end: Number(end), allDay }, zone);
+            const readersFor = async (ids: string[]) => {
+                const rows = await readRows(provider, oneOf('_id', ids));
+                return (id: string) => {
+                    const row = rows.get(id)?.();
+                    if (!row) return null;
+                    const { allDay } = row.timing.span;
+                    return ({ begin, end }: (typeof instances)[number]) =>
+                        occurrenceOf(row, { start: Number(begin), end: Number(end), allDay }, zone);
+                };
             };
-            return listedOf(byRow, readerOf, range, zone);
+            return listedOf(byRow, readersFor, range, zone);
         },
         find: (event, zone) => findTarget(provider, event, zone),
         async create({ details, span, series }, zone) {

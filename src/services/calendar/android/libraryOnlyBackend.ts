@@ -35,7 +35,7 @@ function occurrenceOf(event: ExpoCalendarEvent): EventRecord {
 async function list(calendarIds: string[], range: TimeRange, zone: Zone): Promise<Listed> {
     // Not calendar.listEvents, which reports no reminders.
     const events = await listEvents(calendarIds, new Date(range.start - DAY), new Date(range.end + DAY));
-    return listedOf(await groupInSlices(events, ({ id }) => id), () => occurrenceOf, range, zone);
+    return listedOf(await groupInSlices(events, ({ id }) => id), async () => () => occurrenceOf, range, zone);
 }
 
 /** Android in a build without the bridge. The library's updates and deletes can wipe a series, so there are none. */

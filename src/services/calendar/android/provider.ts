@@ -34,11 +34,29 @@ export interface Provider {
     view(rowId: string, occurrence: TimeRange): Promise<void>;
 }
 
+const CHARACTERS_IN_PART = 50_000;
+
+/** Parses a JSON list of rows a part at a time, as the whole of a long one would hold up a frame. */
+function* rowsIn(answer: string): Generator<(string | null)[]> {
+    for (let from = 1, reach = CHARACTERS_IN_PART; from < answer.length;) {
+        const gap = answer.indexOf('],[', from + reach);
+        const to = gap < 0 ? answer.length - 1 : gap + 1;
+        try {
+            yield* JSON.parse(`[${answer.slice(from, to)}]`);
+            [from, reach] = [to + 1, CHARACTERS_IN_PART];
+        } catch (error) {
+            if (gap < 0) throw error;
+            // Those characters were inside a text, which the cut left unclosed.
+            reach = 2 * (to - from);
+        }
+    }
+}
+
 export function providerOver(bridge: AndroidBridge): Provider {
     return {
         async query(path, columns, where, args = []) {
             const answer = await bridge.query(JSON.stringify({ path, columns, where, args }));
-            return mapInSlices(JSON.parse(answer) as (string | null)[][], ROWS_IN_SLICE, (cells) => {
+            return mapInSlices(rowsIn(answer), ROWS_IN_SLICE, (cells) => {
                 const row = {} as Row<(typeof columns)[number]>;
                 columns.forEach((column, index) => (row[column] = cells[index]));
                 return row;

@@ -4,7 +4,7 @@ import type { EventRecord, TimeRange } from '@/types/Calendar';
 import type { Listed } from '../store/CalendarBackend';
 import type { IosBridge } from '../system/bridge';
 import { groupInSlices, listedOf } from '../system/slices';
-import { listLibraryEvents, occurrenceReader } from './events';
+import { listLibraryEvents, occurrenceReader, type Description } from './events';
 import { replyOf } from './guests';
 
 export async function list(
@@ -13,15 +13,14 @@ export async function list(
     range: TimeRange,
     zone: Zone,
 ): Promise<Listed> {
-    const lists: ExpoCalendarEvent[][] = [];
-    for (const calendarId of calendarIds) lists.push(await listLibraryEvents(calendarId, range));
-    const byId = await groupInSlices(lists.flat(), ({ id }) => id);
-    const described = byId.size > 0 ? await bridge?.describe([...byId.keys()]) : undefined;
+    const byId = new Map<string, ExpoCalendarEvent[]>();
+    for (const calendarId of calendarIds)
+        await groupInSlices(await listLibraryEvents(calendarId, range), ({ id }) => id, byId);
 
     // A reply takes a call, so it is asked once for a series and once for each detached occurrence.
     const invitations = new Map<string, { handle: ExpoCalendarEvent; records: EventRecord[] }>();
-    const readerOf = (id: string) => {
-        const read = occurrenceReader(id, described?.[id], zone);
+    const readerOf = (id: string, described: Description) => {
+        const read = occurrenceReader(id, described, zone);
         return (handle: ExpoCalendarEvent) => {
             const record = read(handle);
             if (record.organizer?.isMe !== false) return record;
@@ -31,9 +30,14 @@ export async function list(
             return record;
         };
     };
-    const listed = await listedOf(byId, readerOf, range, zone);
+    const readersFor = async (ids: string[]) => {
+        const described = await bridge?.describe(ids);
+        return (id: string) => readerOf(id, described?.[id]);
+    };
+    const listed = await listedOf(byId, readersFor, range, zone);
     for (const { handle, records } of invitations.values()) {
-        const reply = await replyOf(handle);
+        // Guests that cannot be read cost only the mark of the reply.
+        const reply = await replyOf(handle).catch(() => undefined);
         if (reply) for (const record of records) record.reply = reply;
     }
     return listed;

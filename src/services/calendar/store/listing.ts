@@ -23,27 +23,28 @@ function listingOf(parts: Listed[], failedCalendarIds: string[]): Listing {
     };
 }
 
-/** All calendars are asked for at once. Only if that fails is each asked by itself, so a faulty one costs only itself. */
+/** All calendars are asked for at once. If that fails, each half is, so a faulty one costs only itself and few calls. */
 export async function listEvents(
     backend: CalendarBackend,
     calendarIds: string[],
     range: TimeRange,
     zone: Zone,
 ): Promise<Listing> {
-    const list = (ids: string[]) =>
-        backend.list(ids, range, zone).catch(async (error: unknown) => {
-            if ((await backend.getPermission()) !== 'granted') throw error;
-            return null;
-        });
-    const whole = calendarIds.length > 1 && (await list(calendarIds));
-    if (whole) return listingOf([whole], []);
-
     const parts: Listed[] = [];
     const failedCalendarIds: string[] = [];
-    for (const id of calendarIds) {
-        const part = await list([id]);
-        if (part) parts.push(part);
-        else failedCalendarIds.push(id);
+
+    async function list(ids: string[]): Promise<void> {
+        try {
+            parts.push(await backend.list(ids, range, zone));
+        } catch (error) {
+            if ((await backend.getPermission()) !== 'granted') throw error;
+            if (ids.length === 1) return void failedCalendarIds.push(ids[0]);
+            const middle = Math.ceil(ids.length / 2);
+            await list(ids.slice(0, middle));
+            await list(ids.slice(middle));
+        }
     }
+
+    if (calendarIds.length > 0) await list(calendarIds);
     return listingOf(parts, failedCalendarIds);
 }
