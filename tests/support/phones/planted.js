@@ -7,7 +7,7 @@ const CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const ANDROID_REPLIES = { yes: 1, no: 2, none: 3, maybe: 4 };
 const IOS_REPLIES = { yes: 'accepted', no: 'declined', none: 'pending', maybe: 'tentative' };
 
-export const URL_PROPERTY = 'vnd.android.cursor.item/vnd.ical4android.url';
+const URL_PROPERTY = 'vnd.android.cursor.item/vnd.ical4android.url';
 export const PRODUCT = { name: 'Product', email: 'product@example.com' };
 export const me = (reply) => ({ name: null, email: ME, reply, isMe: true });
 export const guest = (who, reply) => ({ ...who, reply, isMe: false });
