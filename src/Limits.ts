@@ -51,9 +51,16 @@ export const cardLimits = {
     notes: {
         folded: { characters: 150, lines: 3 },
         unfolded: { characters: 260, lines: 6 },
-        expanded: { characters: 20_000, lines: 800, quietLines: 800, markup: 100_000, tags: 5000, links: 0 },
+        expanded: {
+            characters: 20_000,
+            lines: 800,
+            quietLines: 800,
+            markup: 100_000,
+            tags: 10_000,
+            links: 0,
+        },
         /** What a tap reads to find the meeting and what a person wrote. */
-        search: { characters: 12_000, lines: 400, quietLines: 30, markup: 32_000, tags: 400, links: 60 },
+        search: { characters: 12_000, lines: 400, quietLines: 30, markup: 32_000, tags: 600, links: 60 },
     },
     styledRuns: 150,
     meetingSearchLength: 200_000,

@@ -12,6 +12,7 @@ import { callAt } from './services';
 type Fields = Pick<EventRecord, 'url' | 'location' | 'notes'>;
 
 const { search } = cardLimits.notes;
+const BLOCK_LINES = 30;
 const callsOn = (lines: Line[]) => lines.flatMap(({ calls }) => calls);
 
 /** Providers add their block at the end, which in very long notes is past what was read. */
@@ -29,8 +30,9 @@ function read(fields: Fields, region: string | null): Invitation {
     const location = fields.location?.slice(0, cardLimits.linkLength + cardLimits.locationLength) ?? '';
     const locationLines = readLines(location, search).lines;
     const { lines, finished, hasUnreadLinks } = readLines(fields.notes ?? '', search);
-    // Past its share of links, a line is read without them.
-    const isSearched = (finished && !hasUnreadLinks) || callsOn(lines).length > 0;
+    // Past its share of links, a line is read without them, and a call in the last lines may lack its codes.
+    const isSearched =
+        (finished && !hasUnreadLinks) || callsOn(finished ? lines : lines.slice(0, -BLOCK_LINES)).length > 0;
     const late = isSearched ? [] : linesAtLateCall(fields.notes ?? '');
 
     const call = chooseCall([callAt(url) ?? [], ...[locationLines, lines, late].map(callsOn)].flat());

@@ -2,18 +2,20 @@ import { cardLimits } from '@/Limits';
 import { scanAddresses } from './links';
 import { callAt, mayLeadToCall } from './services';
 
-const SLASHES_TRIED = 2000;
+const SLASHES_PASSED = 20_000;
+const HOSTS_TRIED = 1000;
 const SCHEME_AND_HOST = /(?<=((?:[a-z-]{1,16}:\/\/)?)([a-z\d.-]{4,100}))\//iy;
 
 /** Where the first call's link starts, in text too long to read. Only the hosts before its slashes are looked at. */
 export function startOfFirstCall(text: string): number | null {
     const otherHosts = new Set<string>();
-    let slashes = SLASHES_TRIED;
+    let slashes = SLASHES_PASSED;
+    let hosts = HOSTS_TRIED;
     let links: number = cardLimits.notes.search.links;
-    for (let at = -1; slashes > 0 && links > 0 && (at = text.indexOf('/', at + 1)) >= 0;) {
+    for (let at = -1; slashes-- > 0 && hosts > 0 && links > 0 && (at = text.indexOf('/', at + 1)) >= 0;) {
         const before = text[at - 1];
         if (before === '<' || before === ':' || before === '/') continue;
-        slashes--;
+        hosts--;
         SCHEME_AND_HOST.lastIndex = at;
         const found = SCHEME_AND_HOST.exec(text);
         if (!found || otherHosts.has(found[2])) continue;

@@ -42,6 +42,7 @@ export const INVITING = new RegExp(
 export const STOCK_SENTENCE = new RegExp(
     anyOf(`
         join (?:\\w+ ){1,2}from your computer, tablet|dial in (?:on|using) your phone|following link to join
-        this is an? (?:\\w+ ){1,2}web conference|when it.s time, join|点击链接入会`),
+        this is an? (?:\\w+ ){1,2}web conference|when it.s time, join
+        dial a number based on your current location|点击链接入会`),
     'i',
 );

@@ -79,6 +79,13 @@ function markerOf({ list }: Context): string {
     return list?.next ? `${indent}${list.next++}.\u00a0` : `${indent}•\u00a0\u00a0`;
 }
 
+/** The parser's time goes by its brackets, whether they open a tag, close one or do nothing. */
+function firstTags(source: string, count: number): string {
+    let at = source.indexOf('<');
+    for (let seen = 0; seen < count && at >= 0; seen++) at = source.indexOf('<', at + 1);
+    return at < 0 ? source : source.slice(0, at);
+}
+
 /**
  * Hands each line of HTML to `take`, until that refuses one or the reach is used up. Says whether all of it was
  * taken.
@@ -92,7 +99,6 @@ export function readHtml(
     const context = () => contexts[contexts.length - 1];
     let runs: Run[] = [];
     let length = 0;
-    let tagCount = 0;
     let finished = true;
     // Owed to the next visible text, so that none of them doubles up or trails.
     let lineEnds = 0;
@@ -136,7 +142,6 @@ export function readHtml(
 
     const handlers: Partial<Handler> = {
         onopentag(tag, attributes) {
-            if (++tagCount > reach.tags) stop();
             contexts.push(enter(context(), tag, attributes));
             passEdge(tag);
             if (tag === 'br') lineEnds++;
@@ -163,6 +168,7 @@ export function readHtml(
     };
     // Left to find entities itself, the parser walks text and attributes letter by letter instead of skipping them.
     const parser = new Parser(handlers, { decodeEntities: false });
-    parser.end(source.replace(BRACKETED_ADDRESS, '&lt;'));
-    return (runs.length === 0 || take(runs)) && finished;
+    const head = firstTags(source, reach.tags);
+    parser.end(head.replace(BRACKETED_ADDRESS, '&lt;'));
+    return (runs.length === 0 || take(runs)) && finished && head.length === source.length;
 }

@@ -27,7 +27,7 @@ const ROOM_SYSTEM =
     /(?:^|[\s:])(?:\d{6,}[\w.]*@[\w.-]+|[\w.-]+@[\w.-]*(?:webex\.com|zoomcrc\.com|\.vc))(?:\s|$)/;
 const IP_ADDRESS = /(?:^|\s)\d{1,3}(?:\.\d{1,3}){3}(?:[\s.]|$)/;
 const DIALLED_CODE = /\+\d[\d ().-]{6,20}(?:,,|.{0,3}PIN)/;
-const LABELLED_NUMBER = /^[^:]{2,40}: ?\+\d[\d ().,+-]{6,}$/;
+const LABELLED_NUMBER = /^[^:]{2,40}: ?\+\d[\d ().-]{6,20}(?:$|(?:,|[a-z]{1,4}) \+\d)/;
 const LIST_ITEM = /^(?:\d{1,2}[.)]|[•*-]) /;
 const SENTENCE = /[.!?。！？]$|[,;] /;
 const LABEL_AND_VALUE = /^[^:：]{2,30}[:：] ?\S/;

@@ -633,6 +633,146 @@ https://facetime.apple.com/join#v=1&p=AbCdEf&k=GhIjKl
         dialIn: { US: null },
         lead: 'Bring the seating plan.',
     },
+    'Zoom in Spanish': {
+        notes: `Ventas le está invitando a una reunión de Zoom programada.
+
+Tema: Revisión semanal
+Hora: 11 may 2027 11:00 a. m. Madrid
+
+Unirse a la reunión Zoom
+${ZOOM}
+
+ID de reunión: 855 5000 1111
+Código de acceso: 246810
+
+---
+
+Móvil con un toque
++34915550100,,85550001111#,,,,*246810# España
+
+---
+
+Marcar según su ubicación
+• +34 91 555 0100 España
+• +52 55 5555 0100 México
+
+ID de reunión: 855 5000 1111
+Código de acceso: 246810
+
+Encuentre su número local: https://us02web.zoom.us/u/kbExample
+
+Traed las cifras de abril.`,
+        meeting: ['Zoom', ZOOM, '855 5000 1111', '246810'],
+        dialIn: { ES: `tel:+34915550100${ZOOM_CODE}`, MX: `tel:+525555550100${ZOOM_CODE}` },
+        lead: 'Traed las cifras de abril.',
+    },
+    "Zoom from Outlook's add-in": {
+        notes: crlf(`Dry run of the keynote.
+
+Hi there,
+
+Events is inviting you to a scheduled Zoom meeting.
+
+Join Zoom Meeting<${ZOOM}>
+One tap mobile:\tUS: +16465550100,,85550001111#<tel:+16465550100,,85550001111#> or +16695550100,,85550001111#<tel:+16695550100,,85550001111#>
+Meeting URL:\t${ZOOM}
+Meeting ID:\t855 5000 1111
+Passcode:\t246810
+
+Join by Telephone
+For higher quality, dial a number based on your current location.
+Dial:
+US: +1 646 555 0100 or +1 669 555 0100
+United Kingdom: +44 20 7946 0958 or +44 131 496 0000
+Meeting ID:\t855 5000 1111
+International numbers<https://us02web.zoom.us/u/kbExample>`),
+        meeting: ['Zoom', ZOOM, '855 5000 1111', '246810'],
+        dialIn: { US: `tel:+16465550100${ZOOM_CODE}`, GB: `tel:+442079460958${ZOOM_CODE}` },
+        lead: 'Dry run of the keynote.\n\nHi there,',
+    },
+    'a Zoom webinar': {
+        notes: `Questions go in the chat.
+
+Please click the link below to join the webinar:
+https://example.zoom.us/w/95550001111?tk=abc
+Passcode: 135790
+Or One tap mobile :
+    US: +16465550100,,95550001111#,,,,*135790#  or +16695550100,,95550001111#,,,,*135790#
+Or Telephone:
+    Dial(for higher quality, dial a number based on your current location):
+        US: +1 646 555 0100  or +1 669 555 0100
+Webinar ID: 955 5000 1111
+Passcode: 135790
+    International numbers available: https://example.zoom.us/u/kbExample`,
+        meeting: ['Zoom', 'https://example.zoom.us/w/95550001111?tk=abc', '955 5000 1111', '135790'],
+        dialIn: { US: 'tel:+16465550100,,95550001111%23,,,,*135790%23' },
+        lead: 'Questions go in the chat.',
+    },
+    'Teams in French, with each address on a line of its own': {
+        notes: crlf(`Merci de lire le dossier.
+${RULE}
+Réunion Microsoft Teams
+Participez à partir de votre ordinateur ou de l’application mobile
+Cliquez ici pour rejoindre la réunion
+<${TEAMS}>
+ID de la réunion\u00a0: 355 500 011 122
+Code secret\u00a0: zA4bCd
+Ou composer le numéro (audio seulement)
++33 1 99 00 12 34,,555000111#
+<tel:+33199001234,,555000111#>   France, Paris
+ID Conférence Téléphone: 555 000 111#
+${RULE}`),
+        meeting: ['Microsoft Teams', TEAMS, '355 500 011 122', 'zA4bCd'],
+        dialIn: { FR: 'tel:+33199001234,,555000111%23' },
+        lead: 'Merci de lire le dossier.',
+    },
+    'the oldest Teams, whose code is below its number': {
+        notes: crlf(`Handover.
+${RULE}
+Join Microsoft Teams Meeting<${TEAMS}>
++1 202-555-0143   United States, Washington (Toll)
+Conference ID: 555 000 111#
+Local numbers<${TEAMS_NUMBERS}> | Learn more about Teams<${TEAMS_HELP}>
+${RULE}`),
+        meeting: ['Microsoft Teams', TEAMS, null, null],
+        dialIn: { US: 'tel:+12025550143,,555000111%23' },
+        lead: 'Handover.',
+    },
+    'Webex in German': {
+        notes: crlf(`Abnahme der Lieferung.
+
+-- Den nachfolgenden Text weder löschen noch ändern. --
+
+Treten Sie zum gegebenen Zeitpunkt hier Ihrem Webex-Meeting bei.
+
+Meeting-Kennnummer (Zugriffscode): 2555 000 1111
+Meeting Passwort: hT3mPq9x
+
+Meeting beitreten<${WEBEX}>
+
+Über Telefon beitreten
++49-69-90009-000 Germany Toll
+Globale Einwahlnummern<https://example.webex.com/example/globalcallin.php?MTID=m1>
+
+Brauchen Sie Hilfe? Gehen Sie zu https://help.webex.com`),
+        meeting: ['Webex', WEBEX, '2555 000 1111', 'hT3mPq9x'],
+        dialIn: { DE: 'tel:+496990009000,,25550001111%23%23' },
+        lead: 'Abnahme der Lieferung.',
+    },
+    'Skype for Business': {
+        notes: crlf(`Monthly close.
+${'.'.repeat(137)}
+Join Skype Meeting<https://meet.lync.com/example/finance/AB12CD34>
+Trouble Joining? Try Skype Web App<https://meet.lync.com/example/finance/AB12CD34?sl=1>
+Join by phone
++44 20 7946 0958 (London)  English (United Kingdom)
+Find a local number<https://dialin.lync.com/0000>
+Conference ID: 5550001
+${'.'.repeat(137)}`),
+        meeting: ['Skype for Business', 'https://meet.lync.com/example/finance/AB12CD34', null, null],
+        dialIn: { GB: 'tel:+442079460958,,5550001%23' },
+        lead: 'Monthly close.',
+    },
     "a person's own sentence with a link in it": {
         notes: `If the room is taken we use ${ZOOM} instead (passcode 246810).
 Wi-Fi password: guest2027
