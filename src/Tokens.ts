@@ -72,3 +72,6 @@ export const typefaces = {
 } as const;
 
 export const sizes = { topBar: 55, tabBar: 70, roundButton: 40, gutter: 16, maxContentWidth: 520 } as const;
+
+/** Too faint to see. On Android, Gesture Handler looks through a view that has no background. */
+export const TOUCH_STOP_COLOR = '#80808001';

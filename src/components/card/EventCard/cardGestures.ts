@@ -25,7 +25,8 @@ export function cardGestures() {
     // The worklets plugin rewrites a gesture's callbacks to hold copies of outer variables, so state lives in objects.
     const page = { atTop: true };
     const finger = { beganAtTop: false, gripY: NaN, gripX: 0, liftedAt: -Infinity, onTap: () => {} };
-    const scrolling = Gesture.Native();
+    // By default Android ends the scroll, with no fling, as soon as the finger leaves the list.
+    const scrolling = Gesture.Native().shouldCancelWhenOutside(false);
     const stepsOf = (points: number) => -points / STEP_TRAVEL;
 
     // It runs beside the scroll view and is never disabled, because iOS turns a pan on again when the finger lifts.

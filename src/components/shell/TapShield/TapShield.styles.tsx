@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_TARGET } from '@/Limits';
+import { TOUCH_STOP_COLOR } from '@/Tokens';
 
 const REACH = MIN_TOUCH_TARGET;
 
@@ -12,7 +13,6 @@ export const styles = StyleSheet.create({
         height: 2 * REACH,
         marginLeft: -REACH,
         marginTop: -REACH,
-        // On Android, Gesture Handler looks through a view that has no background.
-        backgroundColor: '#80808001',
+        backgroundColor: TOUCH_STOP_COLOR,
     },
 });

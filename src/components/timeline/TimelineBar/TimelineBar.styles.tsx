@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { themed } from '@/state/appearance';
-import { sizes } from '@/Tokens';
+import { sizes, TOUCH_STOP_COLOR } from '@/Tokens';
 
 export const useStyles = themed((palette) =>
     StyleSheet.create({
@@ -12,6 +12,7 @@ export const useStyles = themed((palette) =>
             flexDirection: 'row',
             alignItems: 'center',
             gap: 8,
+            backgroundColor: TOUCH_STOP_COLOR,
         },
         heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
         words: { flexShrink: 1 },
