@@ -4,7 +4,7 @@ const shippedUntransformed = [
     'expo',
     '@expo',
     '@react-navigation',
-    'three',
+    'three/examples',
     'htmlparser2',
     'entities',
     'dom(handler|utils|elementtype|-serializer)',
@@ -12,9 +12,7 @@ const shippedUntransformed = [
     'uc.micro',
 ];
 
-module.exports = {
-    preset: 'jest-expo',
-    roots: ['<rootDir>/tests'],
+const shared = {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
         '<rootDir>/tests/support/withoutMissingBuiltins.js',
@@ -23,7 +21,31 @@ module.exports = {
     ],
     moduleNameMapper: {
         '^@/(.*)$': '<rootDir>/src/$1',
-        '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+        // The build that needs no transform, which each project would otherwise repeat.
+        '^three$': '<rootDir>/node_modules/three/build/three.cjs',
     },
     transformIgnorePatterns: [`/node_modules/(?!(${shippedUntransformed.join('|')}))`],
+};
+
+/** The whole app runs once as each phone builds it. */
+const onPhone = (platform) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests/phone'],
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+});
+
+module.exports = {
+    projects: [
+        {
+            ...shared,
+            displayName: 'parts',
+            preset: 'jest-expo',
+            roots: ['<rootDir>/tests'],
+            testPathIgnorePatterns: ['<rootDir>/tests/phone/'],
+        },
+        onPhone('android'),
+        onPhone('ios'),
+    ],
 };
