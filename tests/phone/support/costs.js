@@ -51,7 +51,7 @@ export function pressesLostToScene(views) {
     const stopsTouch = (view) =>
         view.props.testID === 'event-card' ||
         view.props.nativeBackgroundAndroid ||
-        styleOf(view).backgroundColor;
+        (styleOf(view).backgroundColor && styleOf(view).pointerEvents !== 'box-none');
     const isSeenThrough = (view) =>
         !!view && (aroundScene.has(view) || (!stopsTouch(view) && isSeenThrough(parentOf(view))));
     return views

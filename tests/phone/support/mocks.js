@@ -1,5 +1,5 @@
-/** What the app has sent to the UI thread. A test empties both as it reads them. */
-export const uiThread = { writes: [], worklets: [] };
+/** What the app has sent to the UI thread. The two lists are emptied as they are read. */
+export const uiThread = { writes: [], worklets: [], workletOfStyle: new WeakMap() };
 const mockUiThread = uiThread;
 
 jest.mock('react-native-reanimated', () => {
@@ -15,7 +15,9 @@ jest.mock('react-native-reanimated', () => {
         },
         useAnimatedStyle(worklet) {
             mockUiThread.worklets.push(worklet);
-            return reanimated.useAnimatedStyle(worklet);
+            const style = reanimated.useAnimatedStyle(worklet);
+            mockUiThread.workletOfStyle.set(style, worklet);
+            return style;
         },
     };
 });

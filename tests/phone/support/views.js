@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { uiThread } from './mocks';
 
 const isNative = ({ type }) => typeof type === 'string';
 
@@ -16,8 +17,12 @@ export const childrenOf = ({ children }) =>
         typeof child === 'string' ? [] : isNative(child) ? child : childrenOf(child),
     );
 
-/** With what Reanimated has set since the last render. */
-export const styleOf = ({ props }) => ({
-    ...StyleSheet.flatten(props.style),
-    ...props.jestAnimatedStyle?.value,
-});
+/** The components between a view and its native parent. */
+const wrappersOf = ({ parent }) => (!parent || isNative(parent) ? [] : [parent, ...wrappersOf(parent)]);
+
+/** With its animated styles as they are now. In Jest, Reanimated updates only the last view that shares one. */
+export function styleOf(view) {
+    const animated = view.props.jestAnimatedStyle ? wrappersOf(view).flatMap(({ props }) => props.style) : [];
+    const current = animated.map((style) => uiThread.workletOfStyle.get(style)?.());
+    return Object.assign({}, StyleSheet.flatten(view.props.style), ...current);
+}
