@@ -20,12 +20,17 @@ export const coreShader: Shader = {
         out vec2 vAt;
         out vec3 vPart; // which, its strength, a mote's reply
 
-        // Evenly spaced, and dealt out so that like replies stand together.
+        // Like replies stand together. A crowd flies smaller and at many heights, or it would be a string of beads.
         vec3 mote(float index) {
             float chance = fract(index * 0.618034 + 0.2);
-            float bearing = 2.0 * PI * (index + 0.35 * chance) / max(uMotes.w, 1.0) + PHASE * 10.0 + PI * AWAY;
-            float orbit = mix(0.5, 1.08 + 0.035 * sin(PHASE * 47.0 + 40.0 * chance), dial() * uTemper.w);
-            return besideCore(vec3(vec2(sin(bearing), cos(bearing)) * orbit + vAt * 0.075, 1.3));
+            float crowd = unit(uMotes.w / ${float(MAX_MOTES)});
+            float bearing = 2.0 * PI * (index + 0.6 * fract(index * 0.414214)) / max(uMotes.w, 1.0) + PHASE * 10.0 + PI * AWAY;
+            float height = 1.09 + (0.1 + 0.17 * crowd) * (chance - 0.5) + 0.03 * sin(PHASE * 47.0 + 40.0 * chance);
+            float size = 0.074 - 0.02 * crowd;
+            vec2 outward = vec2(sin(bearing), cos(bearing));
+            vec2 onward = vec2(outward.y, -outward.x);
+            float lift = mix(0.5, height, dial() * uTemper.w) + size * vAt.y;
+            return besideCore(vec3(outward * lift + onward * size * vAt.x, 1.3));
         }
 
         void main() {
@@ -51,7 +56,7 @@ export const coreShader: Shader = {
                 seen = besideCore(vec3(vAt * 0.88, 1.8));
                 strength = eased(AT_FLASH) * exp(-max(MS - AT_FLASH.y, 0.0) / 34.0) * (1.0 - SCATTER) * FIERCE;
             } else {
-                vAt = position.xy * 3.0;
+                vAt = position.xy * vec2(4.5, 3.0) - vec2(1.5, 0.0);
                 seen = mote(index);
                 strength = step(index + 0.5, min(uMotes.w, ${float(MAX_MOTES)})) * dial() * uTemper.w * (1.0 - 0.55 * uCore.w);
             }
@@ -142,16 +147,19 @@ export const coreShader: Shader = {
             return vec4(heat(0.85) * bell(length(vAt) * 1.05) * 0.9 + heat(0.6) * streak, 0.0);
         }
 
-        // Lit for yes, half lit for maybe, hollow for no answer, dark for no.
+        // A spark with a tail for yes, half of one for maybe, a bubble for no answer and a cinder for no.
         vec4 mote(float away) {
-            float disc = fall(0.75, 1.05, away);
-            float rim = bell((away - 0.82) * 4.5);
-            float lit = vPart.z < 0.5 ? 1.0 : vPart.z < 1.5 ? fall(-0.15, 0.15, vAt.x) : 0.0;
+            float lit = vPart.z < 0.5 ? 1.0 : vPart.z < 1.5 ? 0.7 * rise(-0.3, 0.3, vAt.x) : 0.0;
             float dark = step(2.5, vPart.z);
-            vec3 light = vec3(1.0, 0.97, 0.9);
-            vec4 color = vec4(0.03, 0.02, 0.1, 1.0) * disc * mix(0.5, 1.0, dark);
-            color.rgb += mix(light * 0.95, vec3(0.5, 0.2, 0.32), dark) * rim + light * lit * disc;
-            color.rgb += mix(aura(), light, 0.5) * lit * 0.5 * exp(-away * 0.9) * fall(1.5, 3.0, away);
+            float hollow = step(0.5, vPart.z) * (1.0 - dark);
+            float behind = max(-vAt.x, 0.0);
+            float tail = bell((vAt.y + 0.03 * behind * behind) * (1.7 + 0.35 * behind)) * fall(0.0, 6.0, behind) * step(vAt.x, 0.0);
+            vec3 light = vec3(1.0, 0.97, 0.88);
+            vec3 gold = vec3(1.0, 0.72, 0.3);
+            vec4 color = vec4(0.04, 0.02, 0.12, 1.0) * fall(0.6, 1.0, away) * (0.85 * dark + 0.25 * hollow);
+            color.rgb += (vec3(0.7, 0.85, 1.0) * hollow + vec3(0.55, 0.14, 0.16) * dark) * bell((away - 0.8) * 4.6);
+            color.rgb += vec3(0.3, 0.5, 1.0) * hollow * 0.25 * bell((away - 0.9) * 1.4);
+            color.rgb += lit * (light * 1.25 * bell(away * 1.25) + gold * 0.75 * max(exp(-away * 0.8) * fall(1.2, 3.0, away), 0.8 * tail));
             return color;
         }
 

@@ -84,7 +84,6 @@ export const shellShader: Shader = {
             vec3 color = vec3(0.0);
             if (vPiece.x < 0.5) {
                 float cracked = unit(vEdge.y * 1.5) * eased(AT_IMPACT);
-                
                 vec3 body = mix(uPaint.rgb, uPaint.rgb * uPaint.rgb * (0.95 - 0.3 * pale * (1.0 - burst)), eased(AT_CHAR) * mix(0.55, 0.3 * vPiece.z, burst));
                 color = lacquer(body, normal, toEye, direction(uPose[0].xyz));
                 float glint = unit(dot(normal, direction(toEye + vec3(-0.7, 0.4, 0.5))));
@@ -110,7 +109,7 @@ export const shellShader: Shader = {
             color = mix(color, (color + dot(color, vec3(0.09))) * (0.42 + 0.2 * color) * vec3(1.0, 0.97, 1.1), cold() * burst);
 
             // Pieces behind the core sink into the dark, which gives the halo its depth.
-            float behind = rise(0.0, 1.0, -dot(fromCore, toEye)) * unit(1.0 - hot);
+            float behind = rise(0.0, 1.0, -dot(fromCore, toEye)) * unit(1.0 - hot) * (1.0 - whole);
             color = mix(color, color * vec3(0.5, 0.45, 0.72) + vec3(0.03, 0.02, 0.12), behind * (vPiece.x > 0.5 ? 0.2 : 0.45));
 
             float inLane = 1.0 - rise(0.0, 0.5, LIFT);

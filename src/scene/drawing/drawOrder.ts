@@ -5,6 +5,6 @@ export const DRAW_ORDER = {
     pools: 2,
     ribs: 3,
     capsules: 4,
-    titleMarks: 5,
     breakOpen: 10,
+    titleMarks: 100,
 };
