@@ -77,7 +77,7 @@ export function factsOf(
     const invitation = readInvitation(event, region);
     const live = liveStatus(event, viewpoint);
     const { first, last } = daysOf(rangeOf(event, viewpoint.zone), viewpoint.zone);
-    const address = invitation.places.find((place) => place.kind === 'address')?.address;
+    const address = invitation.places.flatMap((place) => (place.kind === 'address' ? place.address : []))[0];
     const canReply = !!event.reply && !colleague && !!live && live.stage !== 'over';
     return {
         ...invitation,

@@ -20,9 +20,9 @@ interface Named {
     detail: string;
 }
 
-/** Only an address goes to the map, and a room goes nowhere. */
+/** An address has directions. A bare name can only be looked up on the map, and a room goes nowhere. */
 export type Place =
-    | (Named & { kind: 'address'; address: string })
+    | (Named & { kind: 'address' | 'name'; address: string })
     | (Named & { kind: 'room' })
     | (Named & { kind: 'link' | 'phone'; href: string });
 

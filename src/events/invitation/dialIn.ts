@@ -1,7 +1,14 @@
 import type { DialIn } from '@/types/Invitation';
 import type { Line } from '../notes/lines';
 import { writtenLink } from './links';
-import { callingCodeOf, findPhoneNumbers, regionOfNumber, telLink, type FoundNumber } from './phoneNumbers';
+import {
+    callingCodeOf,
+    findPhoneNumbers,
+    regionOfNumber,
+    spacedNumber,
+    telLink,
+    type FoundNumber,
+} from './phoneNumbers';
 
 // Checking a number is the costly step, and a provider may list a hundred.
 const NUMBERS_CHECKED = 16;
@@ -57,5 +64,5 @@ export function dialInOf(
     const written = chosen.code || (coded[0] && numberOn(coded[0])?.code) || '';
     // Booking pages write the id after the number, and leave the passcode out.
     const wholeCode = code?.startsWith(written) ? code : written;
-    return { number: chosen.number, href: telLink(chosen.number, wholeCode) };
+    return { number: spacedNumber(chosen.number), href: telLink(chosen.number, wholeCode) };
 }

@@ -91,3 +91,7 @@ export const callingCodeOf = (region: string): string | null =>
 
 export const regionOfNumber = (number: string): string | undefined =>
     parsePhoneNumberFromString(dialled(number), { extract: false })?.country;
+
+/** A number made for one-tap dialling has no spaces, and is hard to read or key in. */
+export const spacedNumber = (number: string): string =>
+    (/^\+\d+$/.test(number) && parsePhoneNumberFromString(number)?.formatInternational()) || number;

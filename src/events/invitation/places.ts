@@ -28,6 +28,8 @@ const STREET_OR_VENUE = new RegExp(
 );
 const HOUSE_OR_POSTCODE =
     /^\d{1,5}[a-z]? [a-zà-ÿ]{2,} [a-zà-ÿ]|\b\d{5}\b|\b[a-z]{1,2}\d\w? \d[a-z]{2}\b|^-?\d+\.\d{3}/i;
+const NOWHERE =
+    /^(?:tb[acd]|n\/a|none|home|wfh|here|kitchen|lobby|reception|canteen|see .*|[^a-zà-\uffff]*)$/i;
 const isSpot = (part: string) => STREET_OR_VENUE.test(part) || HOUSE_OR_POSTCODE.test(part);
 const isRoom = (part: string) =>
     holdsCredential(part) ||
@@ -57,23 +59,29 @@ function linkPlace(href: string, written: string): Place {
 
 const named = ([name, ...rest]: string[]) => ({ name, detail: rest.join(', ') });
 
-/** Rooms before or after an address are no part of it. A bare name may be either, and is kept off the map. */
-function placesNamed(parts: string[]): Place[] {
+/** Rooms before or after an address are no part of it. A bare name beside a room or a call is taken for a room. */
+function placesNamed(parts: string[], standsAlone: boolean): Place[] {
     const first = parts.findIndex((part) => !isRoom(part));
     const last = parts.findLastIndex((part) => !isRoom(part));
     const spot = first < 0 ? [] : parts.slice(first, last + 1);
-    if (spot.filter((part) => !isRoom(part)).length < 2 && !spot.some(isSpot))
-        return [{ kind: 'room', ...named(parts) }];
+    if (spot.filter((part) => !isRoom(part)).length < 2 && !spot.some(isSpot)) {
+        const isName = standsAlone && spot.length === parts.length && !NOWHERE.test(parts[0]);
+        return [
+            isName ? { kind: 'name', ...named(parts), address: parts[0] } : { kind: 'room', ...named(parts) },
+        ];
+    }
     const rooms = [...parts.slice(0, first), ...parts.slice(last + 1)];
     const address: Place = { kind: 'address', ...named(spot), address: spot.join(', ') };
     return rooms.length ? [{ kind: 'room', ...named(rooms) }, address] : [address];
 }
 
-function placesInWords(words: string, hasTarget: boolean): Place[] {
+function placesInWords(words: string, hasCall: boolean, hasLink: boolean): Place[] {
+    const hasTarget = hasCall || hasLink;
     return words
         .replace(LABEL_OF_NUMBER, ';')
         .split(/[;|]| \/ /)
-        .flatMap((segment) => {
+        .filter((segment) => segment.trim())
+        .flatMap((segment, _, { length }) => {
             const parts = segment
                 .split(/, |\n| · | [-–] (?=\D)|、/)
                 .map((part) =>
@@ -84,7 +92,9 @@ function placesInWords(words: string, hasTarget: boolean): Place[] {
                 )
                 .filter((part) => part && !(hasTarget && (isAboutCall(part) || holdsCredential(part))));
             if (parts.length === 0) return [];
-            return parts.every(isAboutCall) ? [{ kind: 'room', ...named(parts) }] : placesNamed(parts);
+            return parts.every(isAboutCall)
+                ? [{ kind: 'room', ...named(parts) }]
+                : placesNamed(parts, length === 1 && !hasCall);
         });
 }
 
@@ -119,6 +129,6 @@ export function placesOf(location: string, url: string, call: Call | null): Plac
         else if (link !== url)
             refused.push({ kind: 'room', name: shortened(written, SHOWN_PATH_LENGTH * 2), detail: '' });
     }
-    const places = placesInWords(words, call !== null || targets.size > 0);
+    const places = placesInWords(words, call !== null, targets.size > 0);
     return [...places.slice(0, MAX_PLACES), ...[...targets.values(), ...refused].slice(0, MAX_PLACES)];
 }

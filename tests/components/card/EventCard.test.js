@@ -139,6 +139,7 @@ describe('the main button', () => {
         ['a cancelled call', '11:00', { location: ZOOM, status: 'cancelled' }, 'Edit'],
         ['an address to come', '11:00', { location: ADDRESS }, 'Directions'],
         ['an address once it has started', '10:00', { location: ADDRESS }, 'Edit'],
+        ['a bare name', '11:00', { location: 'Jupiter' }, 'Edit'],
         ['a room', '11:00', { location: 'Room 4' }, 'Edit'],
     ])('for %s', async (_, start, fields, main) => {
         await open(eventFrom(`2027-05-11T${start}`, `2027-05-11T${start.replace(':00', ':50')}`, fields));
@@ -177,7 +178,7 @@ describe('the meeting row', () => {
         expect(screen.queryByText('Copied')).toBeNull();
         await press('Copy Passcode 482913');
         expect(setStringAsync.mock.calls).toEqual([['5550001111'], ['482913']]);
-        await press(/^Zoom, dial in on .* 5550001111# \*482913#$/);
+        await press('Zoom, dial in on +1 202 555 0143 · 5550001111# *482913#');
         expect(decodeURIComponent(Linking.openURL.mock.calls[0][0])).toBe(
             'tel:+12025550143,,5550001111#,,,,*482913#',
         );

@@ -9,12 +9,14 @@ interface PlaceRowsProps {
 
 const ICONS = {
     address: 'location-outline',
+    name: 'location-outline',
     room: 'business-outline',
     link: 'link-outline',
     phone: 'call-outline',
 } as const;
 const ACTIONS = {
     address: { icon: 'map-outline', words: 'open in maps' },
+    name: { icon: 'map-outline', words: 'look up in maps' },
     link: { icon: 'open-outline', words: 'open link' },
     phone: { icon: 'call', words: 'call' },
 } as const;
@@ -30,7 +32,7 @@ export default memo(function PlaceRows({ places }: PlaceRowsProps) {
             label: [place.name, place.detail, words].filter(Boolean).join(', '),
             onPress: () =>
                 run(
-                    place.kind === 'address'
+                    'address' in place
                         ? { kind: 'maps', address: place.address }
                         : { kind: 'link', href: place.href },
                 ),
