@@ -8,17 +8,19 @@ import { entryFor, useNeighbours } from '@/state/neighbours';
 import type { Direction } from '@/timeline/breakOpen/steps';
 import { NO_STEP_WORDS, stepWords } from '@/timeline/breakOpen/stepWords';
 import { useCard } from '../../cardContext';
+import { useTextScale } from '../../textScale';
 import { useViewpoint } from '../../useViewpoint';
 import { useStyles } from './StepRow.styles';
 
 /** The row keeps its height, so its text follows the phone's size only this far. */
-const ONE_LINE = { size: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.4 } as const;
+const ONE_LINE = { size: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.25 } as const;
 
 /** Says where the event stands in its day and what comes next, and steps to either side. */
 export default memo(function StepRow() {
     const styles = useStyles();
     const palette = usePalette();
     const { step } = useCard();
+    const { large } = useTextScale();
     const event = useBreakOpen(({ subject }) => eventOf(subject));
     const neighbours = useNeighbours();
     const viewpoint = useViewpoint(event !== null);
@@ -41,7 +43,7 @@ export default memo(function StepRow() {
     );
 
     return (
-        <View style={styles.row}>
+        <View testID="step-row" style={styles.row}>
             <Pressable {...button(-1)} aria-label={`Previous event, ${previous.spoken}`}>
                 {chevron('chevron-back', previous.exists)}
                 <BodyText {...ONE_LINE} tone="mutedText" style={styles.shrinks}>
@@ -52,12 +54,16 @@ export default memo(function StepRow() {
                 {...button(1)}
                 aria-label={`Next event, ${next.spoken}${place && `. This is ${place}`}`}
             >
-                <BodyText {...ONE_LINE} weight="semibold" style={styles.shrinks}>
-                    {next.title}
-                </BodyText>
-                <BodyText {...ONE_LINE} tone="mutedText" style={styles.when}>
-                    {next.when}
-                </BodyText>
+                <View style={large ? styles.stacked : styles.inLine}>
+                    {!!next.title && (
+                        <BodyText {...ONE_LINE} weight="semibold" style={styles.shrinks}>
+                            {next.title}
+                        </BodyText>
+                    )}
+                    <BodyText {...ONE_LINE} tone="mutedText" style={styles.when}>
+                        {next.when}
+                    </BodyText>
+                </View>
                 {chevron('chevron-forward', next.exists)}
             </Pressable>
         </View>
