@@ -294,6 +294,8 @@ test('200 opens and closes leave GL objects, views and memory flat', async ({ op
     const session = await app.page.context().newCDPSession(app.page);
     async function usageAfter(cycles) {
         for (let cycle = 0; cycle < cycles; cycle++) {
+            // The card's day strip has other labels at other times.
+            await app.page.clock.setSystemTime('2027-06-09T08:00:00Z');
             await capsulesOf(app.page, cycle % 2 ? 'Review' : 'Dinner').dispatchEvent('click');
             await leap(app, 400);
             await close(app);

@@ -119,13 +119,16 @@ test('the page follows a finger there and back, and a flick steps with one hapti
 
 for (const settings of [{ displayMode: 'powerSaver' }, { reduceMotion: true }]) {
     test(`with ${JSON.stringify(settings)} a step only cross-fades, and draws no core`, async ({ open }) => {
-        const app = await opened(open, 'Review', { settings });
+        const app = await ready(await open({ calendar, settings }));
+        const closed = await app.page.evaluate(() => probe.frames.at(-1).drawCalls);
+        await app.touch.tap(capsulesOf(app.page, 'Review'));
+        await settle(app);
         const { x } = await title(app).boundingBox();
         await app.page.keyboard.press('ArrowRight');
         const { perFrame } = await app.measure(() => settle(app, 160));
         expect((await title(app).boundingBox()).x).toBe(x);
         await expect(title(app)).toHaveText('Vendor call');
-        expect(most(perFrame, 'drawCalls')).toBeLessThanOrEqual(5);
+        expect(most(perFrame, 'drawCalls')).toBe(closed);
     });
 }
 
@@ -231,6 +234,8 @@ test('500 steps leave GL objects, views and memory flat', async ({ open }) => {
     const session = await app.page.context().newCDPSession(app.page);
     async function usageAfter(steps) {
         for (let step = 0; step < steps; step++) {
+            // The card's day strip has other labels at other times.
+            await app.page.clock.setSystemTime('2027-06-09T08:00:00Z');
             await app.page.keyboard.press(step % 4 < 2 ? 'ArrowRight' : 'ArrowLeft');
             for (const ms of [100, 100]) await app.page.clock.fastForward(ms);
         }

@@ -20,7 +20,7 @@ export async function settle({ page, clock }: Pick<App, 'page' | 'clock'>, ms = 
 
 /**
  * A browser has no setting for text size, so this plays the phone's: the app is told the scale, and the card's
- * text is enlarged by it. Icons and the small ruler, which sizes its own labels, are left as a phone leaves them.
+ * text is enlarged by it. Icons, the day strip and the stepping row follow it only as far as on a phone.
  */
 export async function enlargeText(page: Page, scale: number): Promise<void> {
     await page.route('**/*.js', async (route) => {
@@ -31,6 +31,7 @@ export async function enlargeText(page: Page, scale: number): Promise<void> {
     await page.reload();
     const unscaled = '[role=img] *, [aria-hidden=true], [aria-hidden=true] *';
     await page.addStyleTag({
-        content: `[data-testid=event-card] div[dir]:not(${unscaled}) { zoom: ${scale} }`,
+        content: `[data-testid=event-card] div[dir]:not(${unscaled}) { zoom: ${scale} }
+            [data-testid=event-card] [data-testid=step-row] div[dir]:not(${unscaled}) { zoom: ${Math.min(scale, 1.25)} }`,
     });
 }

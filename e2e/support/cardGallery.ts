@@ -268,7 +268,7 @@ export function openingOf(name: GalleryName) {
     const [{ title, startDate }] = EVENTS[name];
     return {
         calendar: calendarOf(EVENTS[name], CALENDARS),
-        now: name === 'nextYear' ? startDate : GALLERY_NOW,
-        capsule: name === 'crowd' ? /more events/ : (title?.slice(0, 20) ?? '(No title)'),
+        now: name === 'nextYear' || name === 'ended' ? startDate : GALLERY_NOW,
+        capsule: name === 'crowd' ? '+4 more events' : (title?.slice(0, 20) ?? '(No title)'),
     };
 }

@@ -2,6 +2,8 @@ import { cardOf, settle } from './card';
 import { expect } from './fixtures';
 import { capsulesOf } from './timeline';
 
+const LINE_HEIGHT = 48;
+
 /** Taps every capsule on screen, and every line of each "+N". Returns the title of each card that opened. */
 export async function openEverything(app) {
     const { page, touch } = app;
@@ -11,16 +13,19 @@ export async function openEverything(app) {
     const titles = [];
 
     async function openEachLine() {
-        const lines = button(/, (All day|.*\d\d:\d\d)/);
-        const more = button(/^\d+ more$/);
+        const content = card.getByTestId('event-card-content');
         const count = Number.parseInt(await title.textContent());
         for (let line = 0; line < count; line++) {
-            await expect(lines.first()).toBeVisible();
-            while ((await lines.count()) <= line) await more.press('Enter');
-            await lines.nth(line).press('Enter');
+            await content.evaluate((element, top) => (element.scrollTop = top), line * LINE_HEIGHT);
+            await settle(app, 112);
+            const scrolled = await content.evaluate(({ scrollTop }) => scrollTop);
+            const { x, y } = await content.boundingBox();
+            await touch.tap({ x: x + 100, y: y + (line + 0.5) * LINE_HEIGHT - scrolled });
+            await settle(app, 420);
             await expect(button('Back to the list')).toBeVisible();
             titles.push(await title.textContent());
             await button('Back to the list').press('Enter');
+            await settle(app, 420);
         }
     }
 

@@ -11,7 +11,7 @@ async function cardPicture(launch: Launch, name: GalleryName, options: AppOption
     const app = await launch({ deviceScaleFactor: 1.5, ...opening, ...options });
     if (textScale > 1) await enlargeText(app.page, textScale);
     await openCard(app, capsule);
-    // A far event is opened on its own day, and then read from the gallery's.
+    // An event out of sight is opened at its own start, and then read from the gallery's time.
     await app.page.clock.setSystemTime(GALLERY_NOW);
     await app.setActive(false);
     await app.setActive(true);
