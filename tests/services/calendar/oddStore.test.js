@@ -59,6 +59,21 @@ describe('a call that does not answer', () => {
             expect(await world.starts()).toEqual(['05-04 10:00']);
         });
 
+        test('the retry of a save that timed out does not move the series a second time', async () => {
+            const world = setUp(kind);
+            plant(world, { rrule: 'FREQ=DAILY;COUNT=3' });
+            const event = await world.on('05-04');
+            const save = () => world.store.update(event, world.dates('05-03 18:00'), 'following');
+            const release = hang(world, /update|apply/);
+            const first = watch(save());
+            await pass(answerMs);
+            await release();
+            // In memory the call is held before it is sent, so only the retry does the work.
+            await (world.phone ? expect(save()).rejects.toThrow('was moved') : save());
+            expect(first.message).toContain('not answering');
+            expect(await world.starts()).toEqual(['05-03 18:00', '05-04 18:00', '05-05 18:00']);
+        });
+
         test('a read says so after 10 s, and later reads go past it', async () => {
             const world = setUp(kind);
             await world.create('05-04 10:00');

@@ -104,6 +104,8 @@ function expectOutcome({ step, event, changes, scope }, before, after, saved) {
     const edited = lineOf({ ...event, ...changes });
 
     if (step.kind === 'delete') expect(rest).toEqual([]);
+    // An occurrence may have these reminders by itself. Nothing is changed then, so nothing spreads.
+    else if (step.kind === 'remind' && edited === lineOf(event)) expect(rest).toEqual(linesOf(inScope));
     else if (step.kind === 'repeat' && step.recurrence) {
         expect(rest.some((line) => line.startsWith(`["${saved.startDate}"`))).toBe(true);
     } else if (scope === 'this' || step.kind === 'repeat') {

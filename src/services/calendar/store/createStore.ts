@@ -79,6 +79,15 @@ export function createStore(backend: CalendarBackend, userZone = deviceZone): Ca
         return { target: { ...found, refusals }, calendars };
     }
 
+    const seriesStarts = new WeakMap<EventRecord, number>();
+
+    /** A save that seemed to fail may have moved the series, so that its retry finds the next occurrence in its place. */
+    function refuseIfShifted(event: EventRecord, { repeat }: Refusals) {
+        if (!repeat) return;
+        if ((seriesStarts.get(event) ?? repeat.first.start) !== repeat.first.start) refuse(messages.gone);
+        seriesStarts.set(event, repeat.first.start);
+    }
+
     const storable = <Fields extends Partial<EventFields>>(fields: Fields): Fields =>
         fields.recurrence && !backend.keepsWeekStart
             ? { ...fields, recurrence: { ...fields.recurrence, weekStart: undefined } }
@@ -126,6 +135,7 @@ export function createStore(backend: CalendarBackend, userZone = deviceZone): Ca
             write(messages.notSaved, async (zone, deadline) => {
                 const { target, calendars } = await targetOf(event, zone);
                 refuse(target.refusals.edit[scope]);
+                refuseIfShifted(event, target.refusals);
                 const edit = editOf(target.record, event, storable(changes), scope);
                 if (edit.details.calendarId) {
                     refuse(target.refusals.move);
