@@ -47,7 +47,9 @@ async function openAt(hoursAfterNoon, { events = WEEK, delay = 0 } = {}) {
     events.forEach((event) => store.putEvent(event));
     setView(OPENING_VIEW);
     showNow({ atOnce: true });
-    const rendering = useOnScreen.subscribe(({ faces }) => queueMicrotask(() => noteRendered(faces)));
+    const rendering = useOnScreen.subscribe(({ faces }) =>
+        queueMicrotask(() => faces.forEach((face, slot) => noteRendered(slot, face))),
+    );
     stops = [rendering, followCalendar(), runTimeline()];
     await pass(1000);
 }

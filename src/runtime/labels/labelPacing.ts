@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
 import { useBreakOpen } from '@/state/breakOpen';
-import type { OnScreen } from '@/state/onScreen';
 import { useRegion } from '@/state/region';
 import { unitsPerMs } from '@/timeline/camera/view';
+import type { LabelFace } from '@/timeline/labels/label';
 import { requestFrame } from '../loop/frameLoop';
 import { world } from '../view/world';
 import { describeScene, type LabelRoom } from './describeScene';
@@ -41,8 +41,8 @@ export function setTouching(gesture: string, down: boolean): void {
 export const forgetTouches = (): void => touching.clear();
 
 /** New text is on screen, so it can be put in its place. */
-export function noteRendered(faces: OnScreen['faces']): void {
-    setRendered(faces);
+export function noteRendered(slot: number, face: LabelFace | null): void {
+    setRendered(slot, face);
     newlyRendered = true;
     requestFrame();
 }
@@ -58,7 +58,8 @@ export function refreshLabels(elapsedMs: number): { busy: boolean; redraw: boole
     const changed = !shallow(inputs, last.inputs);
     const moved = view !== last.view;
     stillFor = moved ? 0 : stillFor + elapsedMs;
-    sinceDescribed += elapsedMs;
+    // The labels that a finger finds in place serve for the start of its gesture.
+    sinceDescribed = described === 'still' && touching.size > 0 ? 0 : sinceDescribed + elapsedMs;
     if (changed) described = null;
 
     const still = stillFor >= STILL_MS && touching.size === 0;

@@ -1,14 +1,14 @@
 import { makeMutable } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 import { TYPICAL_SHARE } from '@/events/words/textWidth';
-import { useOnScreen, type OnScreen } from '@/state/onScreen';
+import { useOnScreen } from '@/state/onScreen';
 import type { Point } from '@/timeline/camera/camera';
-import { boxesMeet } from '@/timeline/labels/label';
+import { boxesMeet, type LabelFace } from '@/timeline/labels/label';
 import { leaderOf, placeLabels, type PlacedLabel, type Plan } from '@/timeline/labels/planLabels';
 import type { Capsule } from '@/timeline/layout/capsule';
 import { world } from '../view/world';
 
-type Faces = OnScreen['faces'];
+type Faces = (LabelFace | null)[];
 
 export const HIDDEN = -1000;
 const NO_LEADER = [0, 0, 0, 0];
@@ -21,23 +21,15 @@ export const titleMarks = { rows: [] as number[][] };
 
 let plan: Plan = { labels: [], column: [], top: 0 };
 let placed: PlacedLabel[] = [];
-/** The view in which React has put each label's text. Until it has, the label stays hidden. */
-let slots = new Map<string, number>();
-let rendered: Faces = [];
+/** Each label's view in the pool. */
+const slots = new Map<string, number>();
+/** What React has put in each view. Until that is its own text, a label stays hidden. */
+const rendered: Faces = [];
 /** As last sent. Reading a shared value back would wait for the UI thread. */
 let sent: number[] = [];
 
-function findSlots(faces: Faces) {
-    slots = new Map();
-    faces.forEach((face, slot) => {
-        const shown = rendered[slot];
-        if (face && shown?.id === face.id && shown.align === face.align) slots.set(face.id, slot);
-    });
-}
-
-export function setRendered(faces: Faces): void {
-    rendered = faces;
-    findSlots(useOnScreen.getState().faces);
+export function setRendered(slot: number, face: LabelFace | null): void {
+    rendered[slot] = face;
 }
 
 /**
@@ -60,7 +52,8 @@ export function adopt(next: Plan, moving: boolean): Faces {
         const free = faces.indexOf(null);
         faces[free < 0 ? faces.length : free] = face;
     }
-    findSlots(faces);
+    slots.clear();
+    faces.forEach((face, slot) => face && slots.set(face.id, slot));
     return shallow(faces, before) ? before : faces;
 }
 
@@ -81,8 +74,8 @@ export function moveLabels(): boolean {
                 [x + (width - hazy) * face.align, y, hazy, height].concat(led ? leaderOf(each) : NO_LEADER),
             );
         }
-        const slot = slots.get(face.id);
-        if (slot === undefined) continue;
+        const slot = slots.get(face.id)!;
+        if (rendered[slot]?.id !== face.id || rendered[slot].align !== face.align) continue;
         places[2 * slot] = x + face.align * width;
         places[2 * slot + 1] = y;
     }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import type { LabelFace } from '@/timeline/labels/label';
 import type { useStyles } from './SceneLabels.styles';
@@ -61,7 +62,7 @@ function Title({ face, styles }: LabelTextProps) {
 }
 
 /** Its place is the point along its top that `align` names, so a new width needs no new place. */
-export default function LabelText({ face, styles }: LabelTextProps) {
+export default memo(function LabelText({ face, styles }: LabelTextProps) {
     const { kind, text, width, height, align } = face;
     const frame = { width, height, left: -align * width, justifyContent: JUSTIFIED[align] };
     if (kind === 'title') {
@@ -79,4 +80,4 @@ export default function LabelText({ face, styles }: LabelTextProps) {
             </Text>
         </View>
     );
-}
+});

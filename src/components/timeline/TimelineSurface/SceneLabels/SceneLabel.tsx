@@ -1,20 +1,27 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useLayoutEffect } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { noteRendered } from '@/runtime/labels/labelPacing';
 import { HIDDEN, labelPlaces } from '@/runtime/labels/labelPool';
-import type { LabelFace } from '@/timeline/labels/label';
+import { useOnScreen } from '@/state/onScreen';
 import LabelText from './LabelText';
 import type { useStyles } from './SceneLabels.styles';
 
 interface SceneLabelProps {
     slot: number;
-    face: LabelFace | null;
     styles: ReturnType<typeof useStyles>;
 }
 
 /** Hiding by position leaves one property to animate. As one object, it costs nothing while it stays hidden. */
 const OFF_SCREEN = [{ translateX: HIDDEN }, { translateY: HIDDEN }];
 
-function SceneLabel({ slot, face, styles }: SceneLabelProps) {
+/** New words are rendered between frames, and without the view that moves them. */
+function SlotText({ slot, styles }: SceneLabelProps) {
+    const face = useDeferredValue(useOnScreen(({ faces }) => faces[slot] ?? null));
+    useLayoutEffect(() => noteRendered(slot, face), [slot, face]);
+    return face && <LabelText face={face} styles={styles} />;
+}
+
+function SceneLabel({ slot, styles }: SceneLabelProps) {
     const placed = useAnimatedStyle(() => {
         const places = labelPlaces.get();
         const x = places[2 * slot] ?? HIDDEN;
@@ -24,7 +31,7 @@ function SceneLabel({ slot, face, styles }: SceneLabelProps) {
     });
     return (
         <Animated.View style={[styles.pooled, placed]}>
-            {face && <LabelText face={face} styles={styles} />}
+            <SlotText slot={slot} styles={styles} />
         </Animated.View>
     );
 }
