@@ -10,6 +10,12 @@ export type Subject =
 export const eventOf = (subject: Subject | null): EventRecord | null =>
     subject?.kind === 'event' ? subject.event : (subject?.picked ?? null);
 
+/** Changes when the card turns to another event or to a list, but not when the event is only updated. */
+export function pageOf(subject: Subject | null): string {
+    const event = eventOf(subject);
+    return event ? keyOf(event) : (subject?.kind ?? '');
+}
+
 export function shows(subject: Subject, event: EventRecord): boolean {
     const shown = eventOf(subject);
     return shown !== null && keyOf(shown) === keyOf(event);

@@ -10,7 +10,7 @@ import { eventOf, useBreakOpen } from './breakOpen';
 import { usePreferences } from './preferences';
 import { useRegion } from './region';
 
-interface Neighbours extends Stretch {
+export interface Neighbours extends Stretch {
     /** Those of `entries`. */
     events: EventRecord[];
     failed: boolean;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { DAY, HOUR } from '@/Limits';
+import { cardFrame, reportCardPage } from '@/runtime/breakOpen/cardPlace';
 import { breakOpens, goalOf, homeOf, shellsInFlight } from '@/runtime/breakOpen/inFlight';
 import * as owner from '@/runtime/breakOpen/openEvent';
 import { tapBesideCard, tapCapsule } from '@/runtime/breakOpen/tap';
@@ -9,7 +10,7 @@ import { world } from '@/runtime/view/world';
 import { calendarStore as store } from '@/services/calendar/calendarStore';
 import { lightHaptic } from '@/services/haptics';
 import { followCalendar, useAgenda } from '@/state/agenda';
-import { eventOf, useBreakOpen } from '@/state/breakOpen';
+import { eventOf, pageOf, useBreakOpen } from '@/state/breakOpen';
 import { useNeighbours } from '@/state/neighbours';
 import { useNotice } from '@/state/notice';
 import { usePreferences } from '@/state/preferences';
@@ -68,6 +69,15 @@ async function walk(direction, count) {
 
 const meetings = Array.from({ length: 13 }, (_, index) => eventAt(`m${index}`, index / 2 - 3, 0.5));
 const crowd = [...'abcdef'].map((id) => eventAt(id, 1, 1));
+
+test('a page that React is slow to render stays hidden, so the event before is never shown in its place', async () => {
+    const render = () => reportCardPage(pageOf(useBreakOpen.getState().subject));
+    const shownAfter = (action) => (action(), pass(400).then(() => cardFrame.get().pageShown));
+    await start(meetings, 'm0');
+    expect(await shownAfter(render)).toBe(1);
+    expect(await shownAfter(() => owner.step(1))).toBe(0);
+    expect(await shownAfter(render)).toBe(1);
+});
 
 test('13 meetings take 14 touches, a light haptic each and under 5 s of animation', async () => {
     await start(meetings);

@@ -1,7 +1,7 @@
 import { keyOf } from '@/events/time/occurrence';
 import { DAY, HOUR } from '@/Limits';
-import { breakOpens } from '@/runtime/breakOpen/inFlight';
-import { eventSaved, closeBreakOpen, openEvent } from '@/runtime/breakOpen/openEvent';
+import { breakOpens, homeOf } from '@/runtime/breakOpen/inFlight';
+import { eventSaved, closeBreakOpen, openCapsule } from '@/runtime/breakOpen/openEvent';
 import { runTimeline } from '@/runtime/loop/frame';
 import { panBy, setView } from '@/runtime/view/steering';
 import { world } from '@/runtime/view/world';
@@ -110,7 +110,7 @@ describe('the open event', () => {
     async function openReview() {
         await pass(500);
         const event = useAgenda.getState().events.find(({ id }) => id === 'review');
-        openEvent(event);
+        openCapsule(homeOf(event));
         await pass(1000);
         return event;
     }

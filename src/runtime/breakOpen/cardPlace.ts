@@ -1,5 +1,6 @@
 import { makeMutable } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
+import { pageOf } from '@/state/breakOpen';
 import { CARD_ENTRY, poseAt, type CardGeometry, type CardPose } from '@/timeline/breakOpen/cardPose';
 import { presenceOf } from '@/timeline/breakOpen/course';
 import { stageFor } from '@/timeline/breakOpen/stage';
@@ -14,6 +15,8 @@ export interface CardFrameState extends CardPose {
     /** How far the page has gone towards another event, from -0.5 to 0.5, and whether it slides or only fades. */
     step: number;
     slides: boolean;
+    /** It is 0 until React has rendered the page, so that a slow phone never shows the event before. */
+    pageShown: number;
     /** The card's height while it catches up with a new page. */
     heldHeight: number | null;
 }
@@ -27,6 +30,7 @@ const laidOut = { bottom: 0, height: 0 };
 /** A card that was dragged slides with the finger until it is back, or gone. */
 let dragged = false;
 let catchingUp = false;
+let renderedPage = '';
 
 export function cardGeometry(): CardGeometry {
     const { width, height, safeTop } = world.viewport;
@@ -38,7 +42,13 @@ export function cardGeometry(): CardGeometry {
     };
 }
 
-let sent: CardFrameState = { ...poseAt(0, 'fade', cardGeometry()), step: 0, slides: false, heldHeight: null };
+let sent: CardFrameState = {
+    ...poseAt(0, 'fade', cardGeometry()),
+    step: 0,
+    slides: false,
+    pageShown: 0,
+    heldHeight: null,
+};
 
 /** One value, so that a frame costs one job on the UI thread. */
 export const cardFrame = makeMutable(sent);
@@ -48,16 +58,24 @@ export function reportCardLayout(change: Partial<typeof laidOut>): void {
     wake();
 }
 
-/** Returns whether its height is still catching up. */
+export function reportCardPage(page: string): void {
+    renderedPage = page;
+    wake();
+}
+
+/** Returns whether its height or its page is still catching up. */
 export function advanceCardPlace(elapsedMs: number): boolean {
     const holder = onCard();
     const form = breakOpenForm();
     const progress = holder ? presenceOf(holder) : 0;
+    const rendered = holder !== undefined && pageOf(holder.subject) === renderedPage;
+    const pageShown = rendered ? Math.min(1, sent.pageShown + elapsedMs / EASE_MS) : 0;
     const top = laidOut.bottom - laidOut.height;
     const left = (cardPlace.top - top) * Math.exp(-elapsedMs / EASE_MS);
     const easing = holder !== undefined && Math.abs(left) > 0.2;
     cardPlace.top = top + (easing ? left : 0);
-    catchingUp = form !== 'fade' && (!!holder?.walk || (catchingUp && easing));
+    catchingUp =
+        form !== 'fade' && (!!holder?.walk || (catchingUp && (easing || (!!holder && pageShown < 1))));
     // Every motion has the same pose at both ends, so only there can one take over from another.
     dragged = progress < 1 && progress > CARD_ENTRY && (dragged || holder?.course === 'held');
 
@@ -67,8 +85,9 @@ export function advanceCardPlace(elapsedMs: number): boolean {
         ...pose,
         step: offsetOf(holder?.walk ?? null),
         slides: form === 'shatter',
+        pageShown,
         heldHeight: catchingUp ? laidOut.bottom - cardPlace.top : null,
     };
     if (!shallow(state, sent)) cardFrame.set((sent = state));
-    return easing;
+    return easing || (rendered && pageShown < 1);
 }

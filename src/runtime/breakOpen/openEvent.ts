@@ -37,7 +37,6 @@ import {
     breakOpenForm,
     breakOpens,
     goalOf,
-    homeOf,
     isStill,
     MAX_BREAK_OPENS,
     newBreakOpen,
@@ -96,11 +95,6 @@ export function openCapsule(capsule: Capsule, touch?: Touch): void {
         (own) => Object.assign(own, { course: 'opening', edited: undefined, hasBurst, subject }),
         breakOpen,
     );
-}
-
-export function openEvent(event: EventRecord): void {
-    openCapsule(homeOf(event));
-    pickEvent(event);
 }
 
 function leave(breakOpen: LiveBreakOpen, course: LiveBreakOpen['course']) {

@@ -4,7 +4,8 @@ import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native'
 import EventCard from '@/components/card/EventCard/EventCard';
 import { UserError } from '@/events/UserError';
 import { MINUTE } from '@/Limits';
-import { advanceBreakOpens, closeBreakOpen, openEvent, stepTo } from '@/runtime/breakOpen/openEvent';
+import { homeOf } from '@/runtime/breakOpen/inFlight';
+import { advanceBreakOpens, closeBreakOpen, openCapsule, stepTo } from '@/runtime/breakOpen/openEvent';
 import { calendarStore } from '@/services/calendar/calendarStore';
 import { openLink } from '@/services/otherApps';
 import { useAgenda } from '@/state/agenda';
@@ -56,7 +57,7 @@ async function open(event, { others = [], calendar = STUDIO } = {}) {
     calendarStore.listEvents.mockResolvedValue({ events: [event, ...others], failedCalendarIds: [] });
     useAgenda.setState({ calendars: [calendar], events: [event] });
     render(<EventCard {...handlers} />);
-    await act(async () => openEvent(event));
+    await act(async () => openCapsule(homeOf(event)));
     finishMotion();
 }
 
@@ -76,7 +77,7 @@ beforeEach(() => {
 
 afterEach(async () => {
     await pass(0);
-    act(() => closeBreakOpen());
+    await act(async () => closeBreakOpen());
     finishMotion();
     jest.useRealTimers();
 });

@@ -5,21 +5,20 @@ import { eased } from '@/timeline/breakOpen/beats';
 import { STEP_TRAVEL } from '@/timeline/breakOpen/cardPose';
 import Arrival from '../Arrival/Arrival';
 import { styles } from './CardSheet.styles';
-import StepRow from './StepRow/StepRow';
 
 interface CardSheetProps {
-    /** An event's buttons. A list has none, and does not step. */
+    /** An event's stepping row and buttons. A list has none. */
     footer?: ReactNode;
     children: ReactNode;
 }
 
-/** A page, which slides and fades in a step, above the stepping row and the footer, which stay. */
+/** A page, which slides and fades in a step, above a footer that stays. */
 export default function CardSheet({ footer, children }: CardSheetProps) {
     // It is out of sight half way, where it takes the next event.
     const stepping = useAnimatedStyle(() => {
-        const { step, slides } = cardFrame.get();
+        const { step, slides, pageShown } = cardFrame.get();
         return {
-            opacity: 1 - eased(Math.abs(step), [slides ? 0.22 : 0, 0.5]),
+            opacity: pageShown * (1 - eased(Math.abs(step), [slides ? 0.22 : 0, 0.5])),
             transform: [{ translateX: slides ? -step * STEP_TRAVEL : 0 }],
         };
     });
@@ -28,7 +27,6 @@ export default function CardSheet({ footer, children }: CardSheetProps) {
             <Animated.View style={[styles.page, stepping]}>{children}</Animated.View>
             {footer && (
                 <Arrival block="actions" style={styles.footer}>
-                    <StepRow />
                     {footer}
                 </Arrival>
             )}

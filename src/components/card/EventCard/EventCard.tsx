@@ -8,7 +8,7 @@ import { closeBreakOpen, step } from '@/runtime/breakOpen/openEvent';
 import { announce, moveFocusTo } from '@/services/accessibility';
 import { onArrowKey } from '@/services/arrowKeys';
 import { onBackPress } from '@/services/backPress';
-import { eventOf, useBreakOpen } from '@/state/breakOpen';
+import { eventOf, pageOf, useBreakOpen } from '@/state/breakOpen';
 import { shieldLastTap } from '@/state/doubleTap';
 import { useEditorPresence } from '@/state/editorPresence';
 import { useQuestion } from '@/state/question';
@@ -20,7 +20,7 @@ import CardFrame from './CardFrame/CardFrame';
 import { cardGestures } from './cardGestures';
 import { runCommand, type CardCommand } from './commands';
 import { styles } from './EventCard.styles';
-import { pageOf, useLingering } from './subject';
+import { useCardContent } from './useCardContent';
 
 interface EventCardProps {
     onEdit: (event: EventRecord) => void;
@@ -35,8 +35,8 @@ const REPLACES_CONTROLS: CardCommand['kind'][] = ['close', 'pick', 'step'];
 
 /** Mounted once over the scene. It shows the open event, and moves with the break-open. */
 export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) {
-    const { subject, phase } = useBreakOpen();
-    const shown = useLingering(subject);
+    const phase = useBreakOpen((state) => state.phase);
+    const content = useCardContent();
     const editorOpen = useEditorPresence(({ open }) => open);
     const asking = useQuestion(({ question }) => question !== null);
     const active = phase === 'opening' || phase === 'open';
@@ -77,7 +77,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
         [gestures, width, onEdit, onCopy, onDelete],
     );
 
-    const page = pageOf(subject);
+    const page = pageOf(content.subject);
     useEffect(rehearseWording, []);
     useEffect(() => reportCardLayout({ bottom }), [bottom]);
     useEffect(() => (active && !editorOpen ? onBackPress(closeBreakOpen) : undefined), [active, editorOpen]);
@@ -111,7 +111,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
                 <View collapsable={false} style={StyleSheet.absoluteFill} />
             </GestureDetector>
             <CardContext value={services}>
-                <CardFrame subject={shown} gesture={gestures.onCard} maxHeight={maxHeight} />
+                <CardFrame content={content} gesture={gestures.onCard} maxHeight={maxHeight} />
             </CardContext>
         </View>
     );

@@ -6,7 +6,7 @@ import { inListOrder } from '@/events/words/guestWords';
 import { isRightToLeft } from '@/events/words/text';
 import { useAgenda } from '@/state/agenda';
 import { useGuests } from '@/state/guests';
-import { useNeighbours } from '@/state/neighbours';
+import type { Neighbours } from '@/state/neighbours';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import type { EventRecord } from '@/types/Calendar';
@@ -30,17 +30,19 @@ import MeetingRow from './MeetingRow/MeetingRow';
 import NotesRow from './NotesRow/NotesRow';
 import PlaceRows from './PlaceRows/PlaceRows';
 import ClashRows, { foldedClashes } from './TimePanel/ClashRows/ClashRows';
+import StepRow from './StepRow/StepRow';
 import TimePanel from './TimePanel/TimePanel';
 import { useFolds } from './useFolds';
 
 interface EventDetailsProps {
     /** Null while the card is closed. */
     event: EventRecord | null;
+    neighbours: Neighbours;
     fromList: boolean;
 }
 
 /** The page of one event. Its rows stand in the order in which a hurried reader needs them. */
-export default function EventDetails({ event: open, fromList }: EventDetailsProps) {
+export default function EventDetails({ event: open, neighbours, fromList }: EventDetailsProps) {
     const event = open ?? blankEvent;
     const page = keyOf(event);
     const { run } = useCard();
@@ -58,10 +60,9 @@ export default function EventDetails({ event: open, fromList }: EventDetailsProp
     const fit = useTitleFit(title, fromList ? 2 : 1);
     const folds = useFolds(page);
 
-    const neighbours = useNeighbours(({ events }) => events);
     const clashes = useMemo(
-        () => overlapsOf(event, neighbours, viewpoint.zone),
-        [event, neighbours, viewpoint.zone],
+        () => overlapsOf(event, neighbours.events, viewpoint.zone),
+        [event, neighbours.events, viewpoint.zone],
     );
     const moreClashes = folds.list === 'clashes' ? foldedClashes(clashes) : [];
     const unfoldedGuests = useGuests(({ key, guests }) =>
@@ -121,7 +122,13 @@ export default function EventDetails({ event: open, fromList }: EventDetailsProp
     const before = (
         <>
             {large && <Arrival block="time">{byline}</Arrival>}
-            <TimePanel event={event} facts={facts} viewpoint={viewpoint} continued={clashLines !== null}>
+            <TimePanel
+                event={event}
+                neighbours={neighbours.events}
+                facts={facts}
+                viewpoint={viewpoint}
+                continued={clashLines !== null}
+            >
                 <ClashRows
                     clashes={clashes}
                     day={day}
@@ -164,7 +171,14 @@ export default function EventDetails({ event: open, fromList }: EventDetailsProp
     return (
         <CardSheet
             footer={
-                <CardActions joinLink={facts.joinLink} destination={facts.destination} readOnly={readOnly} />
+                <>
+                    <StepRow event={open} neighbours={neighbours} viewpoint={viewpoint} />
+                    <CardActions
+                        joinLink={facts.joinLink}
+                        destination={facts.destination}
+                        readOnly={readOnly}
+                    />
+                </>
             }
         >
             <CardHeading title={title} fit={fit} struck={facts.off}>

@@ -7,20 +7,25 @@ import OverflowList from '@/components/card/OverflowList/OverflowList';
 import { colorOf } from '@/events/eventFacts';
 import { cardFrame, reportCardLayout } from '@/runtime/breakOpen/cardPlace';
 import { useAgenda } from '@/state/agenda';
-import { eventOf, type Subject } from '@/state/breakOpen';
+import { eventOf } from '@/state/breakOpen';
 import { OVERFLOW_COLOR } from '@/Tokens';
 import CardCorner from '../CardCorner/CardCorner';
 import CardSurface from '../CardSurface/CardSurface';
+import type { CardContent } from '../useCardContent';
 import { styles } from './CardFrame.styles';
 
 interface CardFrameProps {
-    subject: Subject | null;
+    content: CardContent;
     gesture: ComposedGesture;
     maxHeight: number;
 }
 
 /** The moving card. Its text is laid out once at full size, and only uncovered and transformed after that. */
-export default memo(function CardFrame({ subject, gesture, maxHeight }: CardFrameProps) {
+export default memo(function CardFrame({
+    content: { subject, neighbours },
+    gesture,
+    maxHeight,
+}: CardFrameProps) {
     const { width } = useCard();
     const event = eventOf(subject);
     const color = useAgenda(({ calendars }) => (event ? colorOf(event, calendars) : OVERFLOW_COLOR));
@@ -57,7 +62,7 @@ export default memo(function CardFrame({ subject, gesture, maxHeight }: CardFram
                         {subject?.kind === 'overflow' && !event ? (
                             <OverflowList events={subject.events} />
                         ) : (
-                            <EventDetails event={event} fromList={fromList} />
+                            <EventDetails event={event} neighbours={neighbours} fromList={fromList} />
                         )}
                     </Animated.View>
                 </Animated.View>

@@ -16,6 +16,7 @@ import { PANEL_PADDING, useStyles } from './TimePanel.styles';
 
 interface TimePanelProps {
     event: EventRecord;
+    neighbours: EventRecord[];
     facts: EventFacts;
     viewpoint: Viewpoint;
     /** Whether a list goes on under it, on the same ground. */
@@ -25,7 +26,14 @@ interface TimePanelProps {
 
 const LIVE_TONES = { ahead: 'text', running: 'accentText', over: 'mutedText' } as const;
 
-export default function TimePanel({ event, facts, viewpoint, continued, children }: TimePanelProps) {
+export default function TimePanel({
+    event,
+    neighbours,
+    facts,
+    viewpoint,
+    continued,
+    children,
+}: TimePanelProps) {
     const styles = useStyles();
     const { when, live, ownZone } = facts;
     const { scale } = useTextScale();
@@ -57,7 +65,7 @@ export default function TimePanel({ event, facts, viewpoint, continued, children
                     </BodyText>
                 )}
             </View>
-            <DayStrip event={event} width={width} viewpoint={viewpoint} />
+            <DayStrip event={event} neighbours={neighbours} width={width} viewpoint={viewpoint} />
             {children}
         </Arrival>
     );

@@ -9,7 +9,6 @@ import { isOff } from '@/events/time/occurrence';
 import type { Viewpoint } from '@/events/words/phrases';
 import { useAgenda } from '@/state/agenda';
 import { usePalette } from '@/state/appearance';
-import { useNeighbours } from '@/state/neighbours';
 import { typeSizes } from '@/Tokens';
 import type { EventRecord } from '@/types/Calendar';
 import { LABEL_BOX, styles } from './DayStrip.styles';
@@ -18,6 +17,7 @@ import { ROWS } from './stripPaths';
 
 interface DayStripProps {
     event: EventRecord;
+    neighbours: EventRecord[];
     width: number;
     viewpoint: Viewpoint;
 }
@@ -25,13 +25,12 @@ interface DayStripProps {
 /** The drawing cannot grow, so its labels follow the phone's text size only this far. */
 const MAX_TEXT_SCALE = 1.35;
 
-export default memo(function DayStrip({ event, width, viewpoint }: DayStripProps) {
+export default memo(function DayStrip({ event, neighbours, width, viewpoint }: DayStripProps) {
     const palette = usePalette();
     const fontSize = typeSizes.fine * Math.min(useTextScale().scale, MAX_TEXT_SCALE);
     const lineHeight = Math.round(fontSize * 1.3);
-    const events = useNeighbours((neighbours) => neighbours.events);
     const calendars = useAgenda((agenda) => agenda.calendars);
-    const strip = layOutDayStrip(event, events, { width, fontSize }, viewpoint);
+    const strip = layOutDayStrip(event, neighbours, { width, fontSize }, viewpoint);
     const { duration, gaps } = strip;
     const color = colorOf(event, calendars);
     const hollow = isOff(event);

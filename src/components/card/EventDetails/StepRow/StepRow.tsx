@@ -2,28 +2,31 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import BodyText from '@/components/ui/BodyText/BodyText';
+import type { Viewpoint } from '@/events/words/phrases';
 import { usePalette } from '@/state/appearance';
-import { eventOf, useBreakOpen } from '@/state/breakOpen';
-import { entryFor, useNeighbours } from '@/state/neighbours';
+import { entryFor, type Neighbours } from '@/state/neighbours';
 import type { Direction } from '@/timeline/breakOpen/steps';
 import { NO_STEP_WORDS, stepWords } from '@/timeline/breakOpen/stepWords';
+import type { EventRecord } from '@/types/Calendar';
 import { useCard } from '../../cardContext';
 import { useTextScale } from '../../textScale';
-import { useViewpoint } from '../../useViewpoint';
 import { useStyles } from './StepRow.styles';
+
+interface StepRowProps {
+    event: EventRecord | null;
+    neighbours: Neighbours;
+    viewpoint: Viewpoint;
+}
 
 /** The row keeps its height, so its text follows the phone's size only this far. */
 const ONE_LINE = { size: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.25 } as const;
 
 /** Says where the event stands in its day and what comes next, and steps to either side. */
-export default memo(function StepRow() {
+export default memo(function StepRow({ event, neighbours, viewpoint }: StepRowProps) {
     const styles = useStyles();
     const palette = usePalette();
     const { step } = useCard();
     const { large } = useTextScale();
-    const event = useBreakOpen(({ subject }) => eventOf(subject));
-    const neighbours = useNeighbours();
-    const viewpoint = useViewpoint(event !== null);
     const { place, previous, next } = event
         ? stepWords(neighbours, entryFor(event), neighbours.failed, viewpoint)
         : NO_STEP_WORDS;

@@ -1,0 +1,35 @@
+import { useDeferredValue, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { reportCardPage } from '@/runtime/breakOpen/cardPlace';
+import { pageOf, useBreakOpen, type Subject } from '@/state/breakOpen';
+import { useNeighbours, type Neighbours } from '@/state/neighbours';
+
+export interface CardContent {
+    subject: Subject | null;
+    neighbours: Neighbours;
+}
+
+const LINGER_MS = 400;
+
+/** The closed card is emptied only after a pause, as the next tap may make that needless. */
+function useLingering(subject: Subject | null): Subject | null {
+    const [last, setLast] = useState(subject);
+    if (subject && subject !== last) setLast(subject);
+    useEffect(() => {
+        if (subject) return;
+        const timer = setTimeout(() => setLast(null), LINGER_MS);
+        return () => clearTimeout(timer);
+    }, [subject]);
+    return subject ?? last;
+}
+
+/**
+ * What the card shows. A page takes longer than a frame to render, so React does it in slices between frames.
+ * The parts of a page must get these as props: one that read the stores would be rendered at once.
+ */
+export function useCardContent(): CardContent {
+    const subject = useLingering(useBreakOpen((state) => state.subject));
+    const neighbours = useNeighbours();
+    const content = useDeferredValue(useMemo(() => ({ subject, neighbours }), [subject, neighbours]));
+    useLayoutEffect(() => reportCardPage(pageOf(content.subject)), [content]);
+    return content;
+}
