@@ -27,7 +27,7 @@ function between(start: string, end: string) {
 }
 const before = (...minutes: number[]) => minutes.map((lead) => ({ relativeOffsetMinutes: -lead }));
 
-const TEAMS_NOTES = `<html><head><style>p { margin: 0 }</style></head><body>
+export const TEAMS_NOTES = `<html><head><style>p { margin: 0 }</style></head><body>
 <p>Hi all, here is the <a href="https://example.com/plan">plan for the quarter</a>.</p>
 <p><b>Agenda</b></p><ol><li>Numbers so far</li><li>Hiring<ul><li>Design</li><li>Support</li></ul></li></ol>
 <div>${'_'.repeat(80)}</div><div><b>Microsoft Teams meeting</b></div>
