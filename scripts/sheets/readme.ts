@@ -1,18 +1,26 @@
 import sharp from 'sharp';
 import type { App, AppOptions } from '../../e2e/support/app';
+import { denseWeek } from '../../e2e/support/calendars';
 import { photograph } from '../../e2e/support/photograph';
-import { capsulesOf, ready, steer } from '../../e2e/support/timeline';
+import { capsulesOf, ready } from '../../e2e/support/timeline';
+import { zoomInvitation } from '../../src/services/calendar/preview/sampleInvitations';
 import { outputPath, writeSheet, type Jobs, type Launch } from '../lib/sheets';
+import { DENSE_DAY } from './day';
 
 const STEP_MS = 32;
 const HALO_STEP_MS = 96;
 const LOOP_WIDTH = 390;
 
-/** The preview's own sample, on a Wednesday morning. */
-const sample = async (launch: Launch, options: AppOptions) =>
-    ready(await launch({ now: '2027-06-09T09:35:00Z', ...options }));
+const NEXT = 'Budget check';
 
-const tapNextEvent = (app: App) => app.touch.tap(capsulesOf(app.page, /, 11:00$/).first());
+/** The dense day, where the next event is an invitation to a call. */
+function sample(launch: Launch, options: AppOptions) {
+    const { events, ...rest } = denseWeek();
+    const invited = events.map((event) => (event.title === NEXT ? { ...event, ...zoomInvitation } : event));
+    return launch({ ...DENSE_DAY, calendar: { ...rest, events: invited }, ...options }).then(ready);
+}
+
+const tapNextEvent = (app: App) => app.touch.tap(capsulesOf(app.page, NEXT));
 
 async function loop(launch: Launch) {
     const app = await sample(launch, { colorScheme: 'dark', deviceScaleFactor: 2 });
@@ -30,10 +38,14 @@ async function loop(launch: Launch) {
     await film(1, STEP_MS, 900);
     await tapNextEvent(app);
     await film(28, STEP_MS);
-    await film(14, HALO_STEP_MS);
-    await app.page.keyboard.press('Escape');
+    await film(10, HALO_STEP_MS);
     await app.page.addStyleTag({ content: ':focus-visible { outline: none }' });
+    await app.page.keyboard.press('ArrowRight');
+    await film(12, STEP_MS);
+    await film(8, HALO_STEP_MS);
+    await app.page.keyboard.press('Escape');
     await film(19, STEP_MS);
+    await film(9, 2 * STEP_MS);
     await app.close();
 
     await sharp(
@@ -48,7 +60,6 @@ async function stills(launch: Launch) {
     const pictures = [];
     for (const colorScheme of ['dark', 'light'] as const) {
         const app = await sample(launch, { colorScheme, deviceScaleFactor: 1.5 });
-        if (colorScheme === 'dark') await steer(app, { spanDays: 2 });
         pictures.push(await photograph(app, 600));
         if (colorScheme === 'light') {
             await tapNextEvent(app);
