@@ -36,7 +36,7 @@ const ZOOM = 'https://zoom.us/j/123';
 const handlers = { onEdit: jest.fn(), onCopy: jest.fn(), onDelete: jest.fn() };
 let backListeners;
 
-const finishMotion = () => act(() => void advanceBreakOpens(Infinity, { silent: true }));
+const finishMotion = () => act(async () => void advanceBreakOpens(Infinity, { silent: true }));
 const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const buttonNames = () =>
@@ -49,7 +49,7 @@ const scroller = () => screen.getByTestId('event-card-content');
 
 async function goTo(event) {
     await act(async () => stepTo(event));
-    finishMotion();
+    await finishMotion();
 }
 
 /** The agenda holds the event alone, as at the closest zoom. The others are in the store. */
@@ -58,7 +58,7 @@ async function open(event, { others = [], calendar = STUDIO } = {}) {
     useAgenda.setState({ calendars: [calendar], events: [event] });
     render(<EventCard {...handlers} />);
     await act(async () => openCapsule(homeOf(event)));
-    finishMotion();
+    await finishMotion();
 }
 
 beforeEach(() => {
@@ -78,7 +78,7 @@ beforeEach(() => {
 afterEach(async () => {
     await pass(0);
     await act(async () => closeBreakOpen());
-    finishMotion();
+    await finishMotion();
     jest.useRealTimers();
 });
 
@@ -179,10 +179,16 @@ describe('the meeting row', () => {
         expect(screen.queryByText('Copied')).toBeNull();
         await press('Copy Passcode 482913');
         expect(setStringAsync.mock.calls).toEqual([['5550001111'], ['482913']]);
+        expect(screen.getByText('Dial in on +1 202 555 0143')).toBeTruthy();
         await press('Zoom, dial in on +1 202 555 0143 · 5550001111# *482913#');
         expect(decodeURIComponent(Linking.openURL.mock.calls[0][0])).toBe(
             'tel:+12025550143,,5550001111#,,,,*482913#',
         );
+    });
+
+    test('shows a phone code that is neither the id nor the passcode', async () => {
+        await open(eventWith({ notes: notes.replace('*482913#', '*135790#') }));
+        expect(screen.getByText('+1 202 555 0143 · 5550001111# *135790#')).toBeTruthy();
     });
 
     test('never says that it copied when it did not', async () => {
@@ -350,7 +356,7 @@ describe('clashes', () => {
         const saturday = eventFrom('2027-05-15T09:00', '2027-05-15T10:00', { id: 'swim', title: 'Swim' });
         await open(eventFrom('2027-05-12T09:00', '2027-05-16T17:00'), { others: [saturday] });
         await press(/^Clashes with Swim, Sat,? 15 May at 09:00$/);
-        finishMotion();
+        await finishMotion();
         expect(screen.getByRole('heading', { name: 'Swim' })).toBeTruthy();
     });
 
@@ -386,7 +392,7 @@ test('a screen reader is sent to the title, and finds nothing once the card has 
     const [[target, kind]] = AccessibilityInfo.sendAccessibilityEvent.mock.calls;
     expect([target.props.role, kind]).toEqual(['heading', 'focus']);
     act(() => closeBreakOpen());
-    finishMotion();
+    await finishMotion();
     expect(screen.queryByTestId('event-card')).toBeNull();
     act(() => jest.advanceTimersByTime(500));
     expect(screen.getByTestId('event-card', { includeHiddenElements: true })).not.toHaveTextContent(/Design/);

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useCard } from '@/components/card/cardContext';
 import { useTextScale } from '@/components/card/textScale';
+import { digitsOf } from '@/events/invitation/phoneNumbers';
 import type { DialIn, Meeting } from '@/types/Invitation';
 import DetailRow from '../DetailRow/DetailRow';
 import CopyTile from './CopyTile/CopyTile';
@@ -13,10 +14,16 @@ interface MeetingRowProps {
     joinsBelow: boolean;
 }
 
+const codesOf = ({ href }: DialIn) => href.replaceAll('%23', '#').split(/[,;]+/).slice(1);
+
 /** The number, and all that is keyed in after it. */
-function dialWords({ number, href }: DialIn): string {
-    const [, ...codes] = href.replaceAll('%23', '#').split(/[,;]+/);
-    return codes.length > 0 ? `${number} · ${codes.join(' ')}` : number;
+const dialWords = (dialIn: DialIn) => [dialIn.number, codesOf(dialIn).join(' ')].filter(Boolean).join(' · ');
+
+/** Codes that stand on the tiles below need not take a second line. */
+function briefDialWords(dialIn: DialIn, { id, passcode }: Meeting): string {
+    const onTiles = [id?.replaceAll(' ', ''), passcode];
+    const saysMore = codesOf(dialIn).some((code) => !onTiles.includes(digitsOf(code)));
+    return saysMore ? dialWords(dialIn) : `Dial in on ${dialIn.number}`;
 }
 
 const hostOf = (href: string) => href.split(/[/?#]/)[2];
@@ -44,7 +51,7 @@ export default memo(function MeetingRow({ meeting, joinsBelow }: MeetingRowProps
             <DetailRow
                 icon="videocam-outline"
                 main={service}
-                detail={dialsFirst ? dialWords(dialIn) : hostOf(href)}
+                detail={dialsFirst ? briefDialWords(dialIn, meeting) : hostOf(href)}
                 action={dialsFirst ? dial : open}
             />
             {!!(id || passcode) && (
