@@ -155,10 +155,7 @@ async function expectSafeUnderFailure(world, write, start, { calls, before, afte
                     .filter((name) => name === 'update');
                 if (secondStep.length && calls.lastIndexOf('update') > calls.indexOf('update')) {
                     // iOS needs two updates for a few edits. Stopped between them, nothing else may have changed.
-                    without(
-                        await now(),
-                        before.filter((line) => after.includes(line) && world.outOfScope.includes(line)),
-                    );
+                    without(await now(), world.outOfScope);
                     continue;
                 }
                 expect([before, after]).toContainEqual(await now());
