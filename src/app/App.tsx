@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from '@/components/shell/AppFrame/AppFrame';
 import FailureBoundary from '@/components/shell/FailureBoundary/FailureBoundary';
 import { closeBreakOpen, settleBreakOpens } from '@/runtime/breakOpen/openEvent';
-import { useBreakOpen } from '@/state/breakOpen';
+import { useBehindCard } from '@/state/breakOpen';
 import { useEditorPresence } from '@/state/editorPresence';
 import { dismissQuestion } from '@/state/question';
 import AppStack from './AppStack';
@@ -19,7 +19,7 @@ LogBox.ignoreLogs([
 
 /** The sky behind an open card is dark in both themes. */
 function SkyAwareStatusBar() {
-    const cardOpen = useBreakOpen(({ phase }) => phase === 'opening' || phase === 'open');
+    const cardOpen = useBehindCard();
     const editing = useEditorPresence(({ open }) => open);
     return <StatusBar style={cardOpen && !editing ? 'light' : 'auto'} />;
 }

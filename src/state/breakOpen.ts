@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { keyOf } from '@/events/time/occurrence';
 import type { EventRecord } from '@/types/Calendar';
+import { useBetweenFrames } from './betweenFrames';
 
 export type Subject =
     | { kind: 'event'; event: EventRecord }
@@ -29,6 +30,11 @@ export interface ShownBreakOpen {
 
 /** Only runtime/breakOpen/openEvent.ts writes it. */
 export const useBreakOpen = create<ShownBreakOpen>(() => ({ subject: null, phase: 'closed' }));
+
+export const isCardUp = ({ phase }: ShownBreakOpen): boolean => phase === 'opening' || phase === 'open';
+
+/** For what lies behind the card. It can give way a moment after the tap, which then has less to do. */
+export const useBehindCard = (): boolean => useBetweenFrames(useBreakOpen, isCardUp);
 
 export const useOwnWrites = create(() => ({ pending: 0 }));
 

@@ -47,9 +47,7 @@ async function openAt(hoursAfterNoon, { events = WEEK, delay = 0 } = {}) {
     events.forEach((event) => store.putEvent(event));
     setView(OPENING_VIEW);
     showNow({ atOnce: true });
-    const rendering = useOnScreen.subscribe(({ faces }) =>
-        queueMicrotask(() => faces.forEach((face, slot) => noteRendered(slot, face))),
-    );
+    const rendering = useOnScreen.subscribe(({ faces }) => queueMicrotask(() => noteRendered(faces)));
     stops = [rendering, followCalendar(), runTimeline()];
     await pass(1000);
 }

@@ -4,13 +4,13 @@ import { useOnScreen, type OnScreen } from '@/state/onScreen';
 import { useRegion } from '@/state/region';
 import { showsOneDay } from '@/timeline/camera/framing';
 import { rangeInSight } from '@/timeline/camera/motion';
-import { middleOf, silhouettesOf, type Silhouette } from '@/timeline/camera/silhouettes';
+import { middleOf, type Silhouette } from '@/timeline/camera/silhouettes';
 import { covers } from '@/timeline/camera/view';
 import { capsuleName, rangeHeading } from '@/timeline/labels/labelWords';
 import { planLabels } from '@/timeline/labels/planLabels';
 import { nextStartIn } from '@/timeline/layout/schedule';
 import { bearing } from '../view/steering';
-import { world } from '../view/world';
+import { silhouettesInSight, world } from '../view/world';
 import { adopt } from './labelPool';
 
 export interface LabelRoom {
@@ -35,7 +35,7 @@ export function describeScene(moving: boolean, { textScale, bannerBottom }: Labe
     const { view, camera, layout, ticks, now } = world;
     const { zone, formats } = useRegion.getState();
     const { range } = useAgenda.getState();
-    const silhouettes = silhouettesOf(layout, view, camera);
+    const silhouettes = silhouettesInSight();
     const inSight = rangeInSight(view, camera);
     const { date, view: resting } = bearing();
     const day = showsOneDay(resting) ? date : null;

@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
-import { useBreakOpen } from '@/state/breakOpen';
+import { isCardUp, useBreakOpen } from '@/state/breakOpen';
+import type { OnScreen } from '@/state/onScreen';
 import { useRegion } from '@/state/region';
 import { unitsPerMs } from '@/timeline/camera/view';
-import type { LabelFace } from '@/timeline/labels/label';
 import { requestFrame } from '../loop/frameLoop';
 import { world } from '../view/world';
 import { describeScene, type LabelRoom } from './describeScene';
@@ -41,8 +41,8 @@ export function setTouching(gesture: string, down: boolean): void {
 export const forgetTouches = (): void => touching.clear();
 
 /** New text is on screen, so it can be put in its place. */
-export function noteRendered(slot: number, face: LabelFace | null): void {
-    setRendered(slot, face);
+export function noteRendered(faces: OnScreen['faces']): void {
+    setRendered(faces);
     newlyRendered = true;
     requestFrame();
 }
@@ -50,8 +50,7 @@ export function noteRendered(slot: number, face: LabelFace | null): void {
 /** Keeps all that lies over the scene in step with it. Says whether it needs more frames, and this one drawn. */
 export function refreshLabels(elapsedMs: number): { busy: boolean; redraw: boolean } {
     // Labels are hidden behind a card, and catch up as it closes.
-    const { phase } = useBreakOpen.getState();
-    if (phase === 'opening' || phase === 'open') return { busy: false, redraw: false };
+    if (isCardUp(useBreakOpen.getState())) return { busy: false, redraw: false };
 
     const { view, layout, camera, ticks, now, framing } = world;
     const inputs = [view, layout, camera, ticks, now, framing, labelRoom, useRegion.getState().formats];

@@ -24,12 +24,12 @@ let placed: PlacedLabel[] = [];
 /** Each label's view in the pool. */
 const slots = new Map<string, number>();
 /** What React has put in each view. Until that is its own text, a label stays hidden. */
-const rendered: Faces = [];
+let rendered: Faces = [];
 /** As last sent. Reading a shared value back would wait for the UI thread. */
 let sent: number[] = [];
 
-export function setRendered(slot: number, face: LabelFace | null): void {
-    rendered[slot] = face;
+export function setRendered(faces: Faces): void {
+    rendered = faces;
 }
 
 /**
@@ -75,7 +75,8 @@ export function moveLabels(): boolean {
             );
         }
         const slot = slots.get(face.id)!;
-        if (rendered[slot]?.id !== face.id || rendered[slot].align !== face.align) continue;
+        const shown = rendered[slot];
+        if (shown?.id !== face.id || shown.align !== face.align) continue;
         places[2 * slot] = x + face.align * width;
         places[2 * slot + 1] = y;
     }

@@ -2,7 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { MathUtils } from 'three';
 import { floorAt, type Point } from '@/timeline/camera/camera';
 import { isFlick, timeDragged } from '@/timeline/camera/motion';
-import { pick, silhouettesOf, type Touch } from '@/timeline/camera/silhouettes';
+import { pick, type Touch } from '@/timeline/camera/silhouettes';
 import { timeAt } from '@/timeline/camera/view';
 import type { Capsule } from '@/timeline/layout/capsule';
 import type { EventRecord } from '@/types/Calendar';
@@ -12,7 +12,7 @@ import { setTouching } from '../labels/labelPacing';
 import { tapCapsule } from '../breakOpen/tap';
 import { capsuleTitledAt } from '../labels/labelPool';
 import { bearing, coast, panBy, stepDays, stopGlide, turnBy, zoomBy } from './steering';
-import { world } from './world';
+import { silhouettesInSight, world } from './world';
 
 export interface PressHandlers {
     onHoldTime: (time: number) => void;
@@ -34,7 +34,7 @@ const newTouch = (at: Point) => ({
 
 /** A title opens its capsule, unless it lies over another and the finger is right on that. */
 export function capsuleAt(point: Point): { capsule: Capsule; touch?: Touch } | null {
-    const hit = pick(silhouettesOf(world.layout, world.view, world.camera), point);
+    const hit = pick(silhouettesInSight(), point);
     const capsule = hit?.direct ? undefined : capsuleTitledAt(point);
     return capsule ? { capsule } : hit;
 }

@@ -4,6 +4,7 @@ import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
 import { cameraFor, type Camera, type Viewport } from '@/timeline/camera/camera';
 import type { Framing } from '@/timeline/camera/framing';
+import { silhouettesOf, type Silhouette } from '@/timeline/camera/silhouettes';
 import { OPENING_YAW, type ViewState } from '@/timeline/camera/view';
 import { rulerStep, ticksIn, type Tick } from '@/timeline/labels/ruler';
 import { layOut, stillServes, type Layout } from '@/timeline/layout/layout';
@@ -34,6 +35,7 @@ export function latest<Inputs extends unknown[], Result>(compute: (...inputs: In
 
 const currentCamera = latest(cameraFor);
 const currentSchedule = latest(buildSchedule);
+const currentSilhouettes = latest(silhouettesOf);
 const currentTicks = latest(ticksIn);
 
 export function loadedSchedule(): Schedule {
@@ -69,3 +71,7 @@ export const world: World = {
 export function refreshWorld(): void {
     Object.assign(world, derive(world.view, world.viewport, world.layout));
 }
+
+/** The capsules on screen. The labels have mostly worked them out before a finger asks. */
+export const silhouettesInSight = (): Silhouette[] =>
+    currentSilhouettes(world.layout, world.view, world.camera);

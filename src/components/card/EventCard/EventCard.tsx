@@ -8,7 +8,7 @@ import { closeBreakOpen, step } from '@/runtime/breakOpen/openEvent';
 import { announce, moveFocusTo } from '@/services/accessibility';
 import { onArrowKey } from '@/services/arrowKeys';
 import { onBackPress } from '@/services/backPress';
-import { eventOf, pageOf, useBreakOpen } from '@/state/breakOpen';
+import { eventOf, isCardUp, pageOf, useBreakOpen } from '@/state/breakOpen';
 import { shieldLastTap } from '@/state/doubleTap';
 import { useEditorPresence } from '@/state/editorPresence';
 import { useQuestion } from '@/state/question';
@@ -39,7 +39,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
     const content = useCardContent();
     const editorOpen = useEditorPresence(({ open }) => open);
     const asking = useQuestion(({ question }) => question !== null);
-    const active = phase === 'opening' || phase === 'open';
+    const active = useBreakOpen(isCardUp);
 
     const insets = useSafeAreaInsets();
     const screen = useSafeAreaFrame();

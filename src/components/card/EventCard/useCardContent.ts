@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { reportCardPage } from '@/runtime/breakOpen/cardPlace';
-import { pageOf, useBreakOpen, type Subject } from '@/state/breakOpen';
+import { useBetweenFrames } from '@/state/betweenFrames';
+import { pageOf, useBreakOpen, type ShownBreakOpen, type Subject } from '@/state/breakOpen';
 import { useNeighbours, type Neighbours } from '@/state/neighbours';
 
 export interface CardContent {
@@ -10,13 +11,16 @@ export interface CardContent {
 
 const LINGER_MS = 400;
 
+const subjectIn = ({ subject }: ShownBreakOpen) => subject;
+const whole = (neighbours: Neighbours) => neighbours;
+
 /** The closed card is emptied only after a pause, as the next tap may make that needless. */
 function useLingering(subject: Subject | null): Subject | null {
     const [last, setLast] = useState(subject);
     if (subject && subject !== last) setLast(subject);
     useEffect(() => {
         if (subject) return;
-        const timer = setTimeout(() => setLast(null), LINGER_MS);
+        const timer = setTimeout(() => startTransition(() => setLast(null)), LINGER_MS);
         return () => clearTimeout(timer);
     }, [subject]);
     return subject ?? last;
@@ -27,9 +31,8 @@ function useLingering(subject: Subject | null): Subject | null {
  * The parts of a page must get these as props: one that read the stores would be rendered at once.
  */
 export function useCardContent(): CardContent {
-    const subject = useLingering(useBreakOpen((state) => state.subject));
-    const neighbours = useNeighbours();
-    const content = useDeferredValue(useMemo(() => ({ subject, neighbours }), [subject, neighbours]));
-    useLayoutEffect(() => reportCardPage(pageOf(content.subject)), [content]);
-    return content;
+    const subject = useLingering(useBetweenFrames(useBreakOpen, subjectIn));
+    const neighbours = useBetweenFrames(useNeighbours, whole);
+    useLayoutEffect(() => reportCardPage(pageOf(subject)), [subject]);
+    return useMemo(() => ({ subject, neighbours }), [subject, neighbours]);
 }

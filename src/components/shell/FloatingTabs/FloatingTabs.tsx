@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chromeOpacity } from '@/runtime/breakOpen/backdrop';
 import { usePalette } from '@/state/appearance';
-import { useBreakOpen } from '@/state/breakOpen';
+import { useBehindCard } from '@/state/breakOpen';
 import { useStyles } from './FloatingTabs.styles';
 import { useTabBarHeight } from './useTabBarHeight';
 
@@ -18,7 +18,7 @@ export default function FloatingTabs({ state, descriptors, navigation }: Floatin
     const styles = useStyles();
     const palette = usePalette();
     const size = { height: useTabBarHeight(), paddingBottom: useSafeAreaInsets().bottom };
-    const away = useBreakOpen(({ phase }) => phase === 'opening' || phase === 'open');
+    const away = useBehindCard();
     const fade = useAnimatedStyle(() => ({ opacity: chromeOpacity.value }));
 
     return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Coverable from '@/components/ui/Coverable/Coverable';
-import { useBreakOpen } from '@/state/breakOpen';
+import { useBehindCard } from '@/state/breakOpen';
 
 interface BehindCardProps {
     children: ReactNode;
@@ -8,6 +8,6 @@ interface BehindCardProps {
 
 /** By itself, so that opening a card renders nothing inside it again. */
 export default function BehindCard({ children }: BehindCardProps) {
-    const covered = useBreakOpen(({ phase }) => phase === 'opening' || phase === 'open');
+    const covered = useBehindCard();
     return <Coverable covered={covered}>{children}</Coverable>;
 }

@@ -6,7 +6,8 @@ import { textWidth, TYPICAL_SHARE } from '@/events/words/textWidth';
 import { showDay } from '@/runtime/view/steering';
 import { isSampleCalendar } from '@/services/calendar/calendarStore';
 import { usePalette } from '@/state/appearance';
-import { useOnScreen } from '@/state/onScreen';
+import { useBetweenFrames } from '@/state/betweenFrames';
+import { useOnScreen, type OnScreen } from '@/state/onScreen';
 import { typeSizes } from '@/Tokens';
 import DayPicker from './DayPicker/DayPicker';
 import { useStyles } from './TimelineBar.styles';
@@ -14,11 +15,14 @@ import { useStyles } from './TimelineBar.styles';
 /** The top bar's margins and buttons, and the chevron. */
 const TAKEN_WIDTH = 184;
 
+const headingIn = ({ heading }: OnScreen) => heading;
+const dateIn = ({ date }: OnScreen) => date;
+
 /** By itself, as it changes during a pan and the rest of the bar does not. */
 export default function RangeHeading() {
     const styles = useStyles();
-    const heading = useOnScreen((state) => state.heading);
-    const date = useOnScreen((state) => state.date);
+    const heading = useBetweenFrames(useOnScreen, headingIn);
+    const date = useBetweenFrames(useOnScreen, dateIn);
     const fits =
         textWidth(heading, typeSizes.heading) * TYPICAL_SHARE <= useSafeAreaFrame().width - TAKEN_WIDTH;
     return (

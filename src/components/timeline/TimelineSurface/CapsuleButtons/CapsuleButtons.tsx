@@ -1,15 +1,17 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { useOnScreen } from '@/state/onScreen';
+import { useBetweenFrames } from '@/state/betweenFrames';
+import { useOnScreen, type OnScreen } from '@/state/onScreen';
 import CapsuleButton from './CapsuleButton';
 import { styles } from './CapsuleButtons.styles';
 import { useFocusReturn } from './useFocusReturn';
+
+const spotsIn = ({ spots }: OnScreen) => spots;
 
 /** An unseen button on each capsule, for screen readers and keyboards. Fingers go through the gestures. */
 export default function CapsuleButtons() {
     useFocusReturn();
     // A dense fortnight has a few hundred, and rendering them must not hold up a frame.
-    const spots = useDeferredValue(useOnScreen((state) => state.spots));
+    const spots = useBetweenFrames(useOnScreen, spotsIn);
     return (
         <View style={styles.layer}>
             {spots.map(({ key, name, x, y }) => (

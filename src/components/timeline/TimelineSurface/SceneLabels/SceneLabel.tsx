@@ -1,8 +1,7 @@
-import { memo, useDeferredValue, useLayoutEffect } from 'react';
+import { createContext, memo, use } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { noteRendered } from '@/runtime/labels/labelPacing';
 import { HIDDEN, labelPlaces } from '@/runtime/labels/labelPool';
-import { useOnScreen } from '@/state/onScreen';
+import type { OnScreen } from '@/state/onScreen';
 import LabelText from './LabelText';
 import type { useStyles } from './SceneLabels.styles';
 
@@ -14,10 +13,11 @@ interface SceneLabelProps {
 /** Hiding by position leaves one property to animate. As one object, it costs nothing while it stays hidden. */
 const OFF_SCREEN = [{ translateX: HIDDEN }, { translateY: HIDDEN }];
 
-/** New words are rendered between frames, and without the view that moves them. */
+/** Not a prop, so that new words do not render the view that moves them. */
+export const FacesContext = createContext<OnScreen['faces']>([]);
+
 function SlotText({ slot, styles }: SceneLabelProps) {
-    const face = useDeferredValue(useOnScreen(({ faces }) => faces[slot] ?? null));
-    useLayoutEffect(() => noteRendered(slot, face), [slot, face]);
+    const face = use(FacesContext)[slot];
     return face && <LabelText face={face} styles={styles} />;
 }
 
