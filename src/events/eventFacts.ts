@@ -41,7 +41,7 @@ export interface EventFacts extends Invitation {
     handOff: string;
 }
 
-interface Reader {
+interface UserContext {
     calendars: CalendarRef[];
     weekStart: number;
     /** The phone's country, which chooses the dial-in. */
@@ -69,7 +69,7 @@ function marksOf({ status, reply }: EventRecord, colleague: boolean): Mark[] {
 
 export function factsOf(
     event: EventRecord,
-    { calendars, weekStart, region }: Reader,
+    { calendars, weekStart, region }: UserContext,
     viewpoint: Viewpoint,
 ): EventFacts {
     const calendar = calendarOf(event, calendars);

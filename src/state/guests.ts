@@ -30,7 +30,7 @@ export async function loadGuests(event: EventRecord): Promise<void> {
     else if (useGuests.getState().key !== key) useGuests.setState({ key, guests: [], failed: true });
 }
 
-function followOpenEvent() {
+function loadOnceSettled() {
     clearTimeout(timer);
     newest = undefined;
     const event = eventOf(useBreakOpen.getState().subject);
@@ -39,7 +39,7 @@ function followOpenEvent() {
 }
 
 useBreakOpen.subscribe(
-    (now, before) => eventOf(now.subject) !== eventOf(before.subject) && followOpenEvent(),
+    (now, before) => eventOf(now.subject) !== eventOf(before.subject) && loadOnceSettled(),
 );
 // A guest's reply changes nothing in the event itself.
-useAgenda.subscribe((now, before) => now.events !== before.events && followOpenEvent());
+useAgenda.subscribe((now, before) => now.events !== before.events && loadOnceSettled());

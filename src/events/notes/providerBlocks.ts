@@ -9,7 +9,7 @@ import type { Line } from './lines';
  */
 type Kind = 'link' | 'code' | 'contact' | 'number' | 'text';
 
-interface Entry {
+interface Row {
     line: Line;
     kind: Kind;
     /** No blank line or rule parts it from the next. */
@@ -37,7 +37,7 @@ const FRAME = /^(?:-- .*[.。] ?--|[-=]{8,}[^-=].*[-=]{8}|~=+ .* =+~|-+\( .* \)-
 const CALENDLY_TITLE = 'Event Name';
 const CALENDLY_SIGNATURE = /^Powered by Calendly(?:\.com)?$/;
 
-const isMark = ({ kind }: Entry) => kind === 'link' || kind === 'code';
+const isMark = ({ kind }: Row) => kind === 'link' || kind === 'code';
 const wordCount = (words: string) => words.split(' ').length;
 
 const endsInColon = ({ words }: Line) => words.endsWith(':') || words.endsWith('：');
@@ -76,15 +76,15 @@ function kindOf(line: Line, above: Line | undefined, call: Call | null): Kind {
     return IP_ADDRESS.test(words) || (above && followsId(words, above.words)) ? 'number' : 'text';
 }
 
-function entriesOf(lines: Line[], call: Call | null): Entry[] {
-    const entries: Entry[] = [];
+function rowsOf(lines: Line[], call: Call | null): Row[] {
+    const rows: Row[] = [];
     lines.forEach((line, index) => {
         if (line.isBlank || line.isRule) return;
         const next = lines[index + 1];
-        const kind = kindOf(line, entries[entries.length - 1]?.line, call);
-        entries.push({ line, kind, touchesNext: !!next && !next.isBlank && !next.isRule });
+        const kind = kindOf(line, rows[rows.length - 1]?.line, call);
+        rows.push({ line, kind, touchesNext: !!next && !next.isBlank && !next.isRule });
     });
-    return entries;
+    return rows;
 }
 
 /** Google and Microsoft put their block between two equal rules, and all that is there is theirs. */
@@ -121,19 +121,14 @@ const namesService = ({ words }: Line, call: Call | null) =>
     !!call && words.includes(call.service.replace(/^(?:Microsoft|Google|Amazon) | .*/g, ''));
 
 /** Between two of a provider's lines, a heading needs no known word. */
-function isInnerHeading({ line, touchesNext }: Entry): boolean {
+function isInnerHeading({ line, touchesNext }: Row): boolean {
     if (!isShort(line)) return isStock(line);
     if (!SENTENCE.test(line.words)) return touchesNext || endsInColon(line) || JOINING.test(line.words);
     return isStock(line) || (touchesNext && JOINING.test(line.words) && /video|\bsip\b/i.test(line.words));
 }
 
 /** Above a block, a line is the person's unless it shows otherwise. */
-function isOpening(
-    { line, touchesNext }: Entry,
-    below: Entry,
-    call: Call | null,
-    isProviders: boolean,
-): boolean {
+function isOpening({ line, touchesNext }: Row, below: Row, call: Call | null, isProviders: boolean): boolean {
     const { words } = line;
     if (line.hasOtherLink || LIST_ITEM.test(words)) return false;
     if (
@@ -152,9 +147,9 @@ function isOpening(
 }
 
 /** The titled rule that opens a block, if only words about the call come between them. */
-function frameAbove(entries: Entry[], start: number, call: Call | null): number | null {
+function frameAbove(rows: Row[], start: number, call: Call | null): number | null {
     for (let at = start - 1; at >= Math.max(0, start - LINES_ABOVE_LINK); at--) {
-        const { line } = entries[at];
+        const { line } = rows[at];
         if (FRAME.test(line.words)) return at;
         if (!namesService(line, call) && !JOINING.test(line.words)) break;
     }
@@ -162,30 +157,30 @@ function frameAbove(entries: Entry[], start: number, call: Call | null): number 
 }
 
 /** Zoom repeats the topic and time between its greeting and its link. */
-function greetingAbove(entries: Entry[], start: number): number {
+function greetingAbove(rows: Row[], start: number): number {
     let top = start - 1;
-    while (top > 0 && entries[top - 1].touchesNext && !INVITING.test(entries[top - 1].line.words)) top--;
-    const [greeting, topic, time] = [top - 1, top, top + 1].map((at) => entries[at]?.line.words ?? '');
+    while (top > 0 && rows[top - 1].touchesNext && !INVITING.test(rows[top - 1].line.words)) top--;
+    const [greeting, topic, time] = [top - 1, top, top + 1].map((at) => rows[at]?.line.words ?? '');
     const isRepeat = top + 1 < start && LABEL_AND_VALUE.test(topic) && LABEL_AND_VALUE.test(time);
     return isRepeat && INVITING.test(greeting) && SERVICE_NAME.test(greeting) ? top - 1 : start;
 }
 
 /** Where a block that starts here ends. In a frame, whatever lies between a provider's lines is the provider's. */
-function blockEnd(entries: Entry[], start: number, isFramed: boolean): number {
+function blockEnd(rows: Row[], start: number, isFramed: boolean): number {
     let end = start + 1;
-    for (let at = end, headings = 0, isListed = false; at < entries.length; at++) {
-        const { kind, line } = entries[at];
-        const above = entries[at - 1];
+    for (let at = end, headings = 0, isListed = false; at < rows.length; at++) {
+        const { kind, line } = rows[at];
+        const above = rows[at - 1];
         if (kind === 'text') {
             if (at === end && CALENDLY_SIGNATURE.test(line.words)) return at + 1;
-            if (++headings > MAX_HEADINGS || !(isFramed || isInnerHeading(entries[at]))) break;
+            if (++headings > MAX_HEADINGS || !(isFramed || isInnerHeading(rows[at]))) break;
             isListed = JOINING.test(line.words);
             continue;
         }
         // Numbers at the end count only as a list under a heading about joining, or as the block's next line.
         const isInList = isListed && (above.touchesNext || above.kind === 'text');
         const continues = kind === 'number' && at === end && above.touchesNext;
-        if (isMark(entries[at]) || isInList || continues) end = at + 1;
+        if (isMark(rows[at]) || isInList || continues) end = at + 1;
         if (kind === 'link') isListed = false;
         headings = 0;
     }
@@ -193,8 +188,8 @@ function blockEnd(entries: Entry[], start: number, isFramed: boolean): number {
 }
 
 /** Calendly repeats the title first, on one line or two, and the host's own words may follow it. */
-function calendlyTitle(entries: Entry[]): Line[] {
-    const [first, second] = entries;
+function calendlyTitle(rows: Row[]): Line[] {
+    const [first, second] = rows;
     if (first?.line.words === CALENDLY_TITLE && first.touchesNext) return [first.line, second.line];
     return first?.line.words.startsWith(`${CALENDLY_TITLE}: `) ? [first.line] : [];
 }
@@ -206,31 +201,31 @@ function calendlyTitle(entries: Entry[]): Line[] {
 export function providerLines(lines: Line[], call: Call | null): Line[] {
     if (!call && !lines.some(({ hasNotice }) => hasNotice)) return [];
     const fenced = new Set(fencedLines(lines));
-    const entries = entriesOf(
+    const rows = rowsOf(
         lines.filter((line) => !fenced.has(line) || line.isRule),
         call,
     );
     const folded = [...fenced];
-    const isChosen = ({ line }: Entry) => line.calls.some((one) => call && isSameCall(one, call));
+    const isChosen = ({ line }: Row) => line.calls.some((one) => call && isSameCall(one, call));
 
-    for (let at = 0, done = 0; at < entries.length;) {
-        if (!isMark(entries[at])) {
+    for (let at = 0, done = 0; at < rows.length;) {
+        if (!isMark(rows[at])) {
             at++;
             continue;
         }
-        const frame = frameAbove(entries, at, call);
-        const end = blockEnd(entries, at, frame !== null);
-        const marks = entries.slice(at, end).filter(({ kind }) => kind !== 'text');
+        const frame = frameAbove(rows, at, call);
+        const end = blockEnd(rows, at, frame !== null);
+        const marks = rows.slice(at, end).filter(({ kind }) => kind !== 'text');
         const hasNotice = marks.some(({ kind, line }) => kind === 'link' && line.hasNotice);
         const isProviders = hasNotice || (marks.length > 1 && marks.some(({ kind }) => kind === 'link'));
         if (isProviders || marks.some(isChosen)) {
             let start = frame ?? at;
-            while (start > done && isOpening(entries[start - 1], entries[start], call, isProviders)) start--;
-            start = Math.max(done, greetingAbove(entries, start));
-            folded.push(...entries.slice(start, end).map(({ line }) => line));
+            while (start > done && isOpening(rows[start - 1], rows[start], call, isProviders)) start--;
+            start = Math.max(done, greetingAbove(rows, start));
+            folded.push(...rows.slice(start, end).map(({ line }) => line));
             done = end;
         }
         at = end;
     }
-    return folded.length > 0 ? [...folded, ...calendlyTitle(entries)] : folded;
+    return folded.length > 0 ? [...folded, ...calendlyTitle(rows)] : folded;
 }

@@ -8,12 +8,12 @@ import { takesTime } from './overlaps';
 import { addDays, daysBetween } from './plainDate';
 
 /** In points from the strip's left edge, and never far outside it. */
-export interface Stretch {
+export interface Extent {
     from: number;
     to: number;
 }
 
-export interface StripMark extends Stretch {
+export interface StripMark extends Extent {
     event: EventRecord;
     /** Lane 0 is the open event's own. */
     lane: number;
@@ -27,7 +27,7 @@ export interface StripLabel {
 }
 
 export interface DayStrip {
-    own: Stretch;
+    own: Extent;
     /** Inside the open event's capsule if there is room, and otherwise on the axis. */
     duration: StripLabel & { half: number; inside: boolean };
     marks: StripMark[];
@@ -74,7 +74,7 @@ function hoursWindow({ start, end }: TimeRange, now: number, share: number): Tim
     return { start: Math.round(from), end: Math.round(from + span) };
 }
 
-function stretchOf({ start, end }: TimeRange, { xOf, width }: Scale): Stretch {
+function extentOf({ start, end }: TimeRange, { xOf, width }: Scale): Extent {
     const [from, to] = [xOf(start), xOf(end)];
     const lack = Math.max(0, MIN_MARK_WIDTH - (to - from)) / 2;
     return { from: Math.max(from - lack, -BLEED), to: Math.min(to + lack, width + BLEED) };
@@ -122,19 +122,19 @@ function dayAxis({ window, xOf, width, fontSize }: Scale, { zone, formats }: Vie
     return { ticks, labels };
 }
 
-interface Neighbour extends TimeRange {
+interface TimedEvent extends TimeRange {
     event: EventRecord;
 }
 
 /** What takes time gets the first lanes. What finds no lane is left out: the clashes are named in words too. */
-function marksOf(event: EventRecord, own: TimeRange, neighbours: Neighbour[], scale: Scale): StripMark[] {
-    const ownStretch = stretchOf(own, scale);
-    const lanes: Stretch[][] = Array.from({ length: LANES }, (_, lane) => (lane === 0 ? [ownStretch] : []));
+function marksOf(event: EventRecord, own: TimeRange, neighbours: TimedEvent[], scale: Scale): StripMark[] {
+    const ownExtent = extentOf(own, scale);
+    const lanes: Extent[][] = Array.from({ length: LANES }, (_, lane) => (lane === 0 ? [ownExtent] : []));
     const marks: StripMark[] = [];
     for (const off of [false, true])
         for (const neighbour of neighbours) {
             if (isOff(neighbour.event) !== off) continue;
-            const { from, to } = stretchOf(neighbour, scale);
+            const { from, to } = extentOf(neighbour, scale);
             const lane = lanes.findIndex((taken) =>
                 taken.every((other) => from >= other.to - 0.5 || to <= other.from + 0.5),
             );
@@ -151,7 +151,12 @@ function marksOf(event: EventRecord, own: TimeRange, neighbours: Neighbour[], sc
 }
 
 /** Only between two events in view, and only where nothing else is drawn. */
-function gapsOf(own: TimeRange, neighbours: Neighbour[], marks: StripMark[], scale: Scale): DayStrip['gaps'] {
+function gapsOf(
+    own: TimeRange,
+    neighbours: TimedEvent[],
+    marks: StripMark[],
+    scale: Scale,
+): DayStrip['gaps'] {
     let [before, after] = [-Infinity, Infinity];
     for (const { event, start, end } of neighbours) {
         if (!takesTime(event)) continue;
@@ -194,7 +199,7 @@ export function layOutDayStrip(
     const scale = { ...room, window, xOf };
 
     const key = keyOf(event);
-    const neighbours: Neighbour[] = [];
+    const neighbours: TimedEvent[] = [];
     for (const other of events) {
         if (other.allDay && !inDays) continue;
         const { start, end } = rangeOf(other, zone);
@@ -202,7 +207,7 @@ export function layOutDayStrip(
             neighbours.push({ start, end, event: other });
     }
 
-    const own = stretchOf(range, scale);
+    const own = extentOf(range, scale);
     const duration = {
         x: (own.from + own.to) / 2,
         text,

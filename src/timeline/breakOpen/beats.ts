@@ -56,7 +56,6 @@ export const BEATS = {
     corner: fromBurst(120, 200),
     time: fromBurst(120, 230),
     places: fromBurst(130, 250),
-    schedule: fromBurst(140, 270),
     notes: fromBurst(150, 290),
     actions: fromBurst(160, 230),
 } as const satisfies Record<string, Beat>;

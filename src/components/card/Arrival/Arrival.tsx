@@ -4,7 +4,7 @@ import { cardFrame } from '@/runtime/breakOpen/cardPlace';
 import { BEATS, braked } from '@/timeline/breakOpen/beats';
 
 interface ArrivalProps extends ViewProps {
-    block: 'corner' | 'time' | 'places' | 'schedule' | 'notes' | 'actions';
+    block: 'corner' | 'time' | 'places' | 'notes' | 'actions';
 }
 
 /** Fades a block in as the card unrolls. It stays in its place, so that it can be tapped as soon as it is seen. */
