@@ -130,6 +130,14 @@ test('long content scrolls, and drags the card only from its top', async ({ open
     await expect(card).toBeHidden();
 });
 
+test('a card that is scrolled can still be dragged by its heading', async ({ open }) => {
+    const app = await show(open, 'endless', { viewport: SMALL });
+    await scrollTo(app, 150);
+    await app.touch.drag(app.title, { y: 400 });
+    await settle(app);
+    await expect(app.card).toBeHidden();
+});
+
 test('an invitation has Join, clean notes and working links, and loads nothing', async ({ open }) => {
     const app = await show(open, 'invitation');
     await app.button('Join').click();

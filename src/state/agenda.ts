@@ -14,7 +14,7 @@ export interface Agenda {
     calendarsKnown: boolean;
     /** The loaded events of the visible calendars. */
     events: EventRecord[];
-    /** What `events` covers. Null until the first answer. */
+    /** What `events` covers. Null until the visible calendars have answered. */
     range: TimeRange | null;
     /** Says what could not be loaded the last time. */
     failure: string | null;
@@ -41,27 +41,35 @@ let asked: TimeRange | null = null;
 let fetching = false;
 let outdated = false;
 
-async function eventsIn(range: TimeRange, calendars: CalendarRef[]): Promise<Partial<Agenda>> {
+/** The events of the visible calendars. One that cannot be read keeps those that it has in `lastKnown`. */
+export async function listVisible(range: TimeRange, calendars: CalendarRef[], lastKnown: EventRecord[]) {
     const { hiddenCalendarIds } = usePreferences.getState();
     const visibleIds = calendars.map(({ id }) => id).filter((id) => !hiddenCalendarIds.includes(id));
-    const { events, failedCalendarIds, ...listing } = await calendarStore.listEvents(visibleIds, range);
-    const notice = calendars.length === 0 ? sharingAdvice() : listing.notice;
-    if (failedCalendarIds.length === 0) return { events, range, notice, failure: null };
+    const { events, failedCalendarIds, notice } = await calendarStore.listEvents(visibleIds, range);
+    const failed = calendars.filter(({ id }) => failedCalendarIds.includes(id));
+    const kept = failed.flatMap(({ id }) => lastKnown.filter(({ calendarId }) => calendarId === id));
+    return { events: events.concat(kept), failed, notice };
+}
 
-    const lastKnown = useAgenda
-        .getState()
-        .events.filter(({ calendarId }) => failedCalendarIds.includes(calendarId));
-    const titles = calendars.filter(({ id }) => failedCalendarIds.includes(id)).map(({ title }) => title);
-    return { events: events.concat(lastKnown), range, notice, failure: `Couldn't load ${titles.join(', ')}` };
+async function eventsIn(range: TimeRange, calendars: CalendarRef[]): Promise<Partial<Agenda>> {
+    const { events, failed, notice } = await listVisible(range, calendars, useAgenda.getState().events);
+    return {
+        events,
+        range,
+        notice: calendars.length === 0 ? sharingAdvice() : notice,
+        failure: failed.length > 0 ? `Couldn't load ${failed.map(({ title }) => title).join(', ')}` : null,
+    };
 }
 
 async function load(): Promise<void> {
     const calendars = await calendarStore.listCalendars().catch(() => null);
     const range = (asked = wanted);
     if (!calendars) return useAgenda.setState(NOT_LOADED);
+    const { hiddenCalendarIds } = usePreferences.getState();
     const answer = range ? await eventsIn(range, calendars).catch(() => NOT_LOADED) : { failure: null };
     const viewHasLeft = range && !(wanted && fallsIn(range, wanted));
-    if (!viewHasLeft) useAgenda.setState({ calendars, calendarsKnown: true, ...answer });
+    const othersAreVisible = hiddenCalendarIds !== usePreferences.getState().hiddenCalendarIds;
+    if (!viewHasLeft && !othersAreVisible) useAgenda.setState({ calendars, calendarsKnown: true, ...answer });
 }
 
 /** One fetch runs at a time, so answers come in order, and a burst of requests costs one more fetch. */
@@ -106,13 +114,23 @@ function followChanges(): () => void {
     };
 }
 
+/** A hidden calendar goes at once. With one more shown, no range is known until the answer comes. */
+function followVisibility(hidden: string[], hiddenBefore: string[]) {
+    if (hidden === hiddenBefore) return;
+    useAgenda.setState(({ events, range }) => ({
+        events: events.filter(({ calendarId }) => !hidden.includes(calendarId)),
+        range: hiddenBefore.every((id) => hidden.includes(id)) ? range : null,
+    }));
+    void refetchAgenda();
+}
+
 /** Loads now, and whenever the calendar may have changed. Returns the way to stop, which also forgets it. */
 export function followCalendar(): () => void {
     const stops = [
         followChanges(),
         onResume(refetchAgenda),
-        usePreferences.subscribe(
-            (now, before) => now.hiddenCalendarIds !== before.hiddenCalendarIds && refetchAgenda(),
+        usePreferences.subscribe((now, before) =>
+            followVisibility(now.hiddenCalendarIds, before.hiddenCalendarIds),
         ),
     ];
     void refetchAgenda();

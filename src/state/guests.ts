@@ -5,7 +5,7 @@ import type { EventRecord, Guest } from '@/types/Calendar';
 import { useAgenda } from './agenda';
 import { eventOf, useBreakOpen } from './breakOpen';
 
-interface KnownGuests {
+export interface KnownGuests {
     /** The event's. */
     key: string | null;
     guests: Guest[];

@@ -1,13 +1,11 @@
 import { create } from 'zustand';
 import { fallsIn } from '@/events/time/occurrence';
-import { calendarStore } from '@/services/calendar/calendarStore';
 import { neighbourOf, surroundingsOf, widened, type Stretch } from '@/timeline/breakOpen/steps';
 import { covers } from '@/timeline/camera/view';
 import { byStartThenLongest, entryOf, type Entry } from '@/timeline/layout/schedule';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
-import { useAgenda } from './agenda';
+import { listVisible, useAgenda } from './agenda';
 import { eventOf, useBreakOpen } from './breakOpen';
-import { usePreferences } from './preferences';
 import { useRegion } from './region';
 
 export interface Neighbours extends Stretch {
@@ -30,9 +28,10 @@ let readWith: EventRecord[] | null = null;
 
 export const entryFor = (event: EventRecord): Entry => entryOf(event, undefined, useRegion.getState().zone);
 
-const stretchOf = (events: EventRecord[], range: TimeRange): Stretch => ({
+const stretchOf = (events: EventRecord[], range: TimeRange, partial: boolean): Stretch => ({
     entries: events.map(entryFor).sort(byStartThenLongest),
     range,
+    partial,
 });
 
 function publish(stretch: Stretch, agendaEvents: EventRecord[]) {
@@ -58,14 +57,14 @@ function wanting(): Entry | null {
 
 /** The agenda often holds all that is needed. It is sifted by text, as parsing a fortnight would hold up a tap. */
 function takeFromAgenda(own: Entry) {
-    const { events, range: loaded } = useAgenda.getState();
+    const { events, range: loaded, failure } = useAgenda.getState();
     if (!loaded) return;
     const wanted = surroundingsOf(own, true);
     const range = { start: Math.max(loaded.start, wanted.start), end: Math.min(loaded.end, wanted.end) };
     const { start, end } = surroundingsOf(wanted);
     const [from, to] = [start, end].map((time) => new Date(time).toISOString().slice(0, 10));
     const near = events.filter(({ startDate, endDate }) => startDate.slice(0, 10) <= to && endDate >= from);
-    const stretch = stretchOf(near, range);
+    const stretch = stretchOf(near, range, failure !== null);
     const knewNothing = !fallsIn(own, useNeighbours.getState().range);
     if (knewNothing || suffices(stretch, own)) publish(stretch, events);
 }
@@ -80,9 +79,8 @@ export async function loadNeighbours(): Promise<void> {
         for (let own = wanting(); own; own = wanting()) {
             const range = widened(useNeighbours.getState(), own, useRegion.getState().zone);
             const { calendars, events } = useAgenda.getState();
-            const { hiddenCalendarIds } = usePreferences.getState();
-            const ids = calendars.map(({ id }) => id).filter((id) => !hiddenCalendarIds.includes(id));
-            publish(stretchOf((await calendarStore.listEvents(ids, range)).events, range), events);
+            const listed = await listVisible(range, calendars, useNeighbours.getState().events);
+            publish(stretchOf(listed.events, range, listed.failed.length > 0), events);
         }
     } catch {
         useNeighbours.setState({ failed: true });

@@ -9,7 +9,7 @@ export interface OnScreen {
     /** 'empty' once it is known that no event is in sight, and 'loading' while some of the view is not known. */
     content: 'events' | 'empty' | 'loading';
     /** Where each capsule is, in order of time. They catch up when the view is still. */
-    spots: { key: string; name: string; x: number; y: number }[];
+    spots: { key: string; name: string; hint?: string; x: number; y: number }[];
     /** What each of a pool of views shows. They stay mounted, as mounting costs several times a change of text. */
     faces: (LabelFace | null)[];
 }

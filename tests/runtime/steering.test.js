@@ -9,6 +9,7 @@ import {
     showEvent,
     showNow,
     stepDays,
+    stopGlide,
     suggestedStart,
     turnBy,
     zoomBy,
@@ -18,6 +19,7 @@ import { calendarStore as store } from '@/services/calendar/calendarStore';
 import { followCalendar } from '@/state/agenda';
 import { useBreakOpen } from '@/state/breakOpen';
 import { useOnScreen } from '@/state/onScreen';
+import { usePreferences } from '@/state/preferences';
 import { regionOf, useRegion } from '@/state/region';
 import { CALENDAR, eventAt, NOON, OPENING_VIEW } from '../support/timeline';
 
@@ -113,6 +115,52 @@ test('a day that is still loading does not pass for a free one', async () => {
     expect([heading(), useOnScreen.getState().content]).toEqual(['Mon 14 Jun', 'loading']);
     await pass(9000);
     expect([useOnScreen.getState().content, spanHours(), inSight()]).toEqual(['events', 8, ['Far']]);
+});
+
+test('a touch while a day loads does not keep it from being framed', async () => {
+    await openAt(0, { events: [eventAt('Late', 129.5, 1)] });
+    store.setDelay(4000);
+    await after(() => showDay('2027-06-14'));
+    expect(stopGlide()).toBe(false);
+    await pass(9000);
+    expect(inSight()).toEqual(['Late']);
+});
+
+test('on a slow store a hidden calendar goes at once, and one that is shown again is loading', async () => {
+    await openAt(0);
+    store.setDelay(4000);
+    const contentWith = (hiddenCalendarIds) =>
+        after(() => usePreferences.setState({ hiddenCalendarIds })).then(
+            () => useOnScreen.getState().content,
+        );
+    expect(await contentWith([CALENDAR.id])).toBe('empty');
+    await pass(4000);
+    expect(await contentWith([])).toBe('loading');
+    for (let second = 0; second < 20; second++) {
+        await pass(1000);
+        expect(useOnScreen.getState().content).not.toBe('empty');
+    }
+    expect(inSight()).toEqual(['Review', 'Film']);
+});
+
+test('past midnight, the heading and "+" go on to the new day', async () => {
+    await openAt(11.75);
+    jest.setSystemTime(NOON + 12 * HOUR + 10 * MINUTE);
+    await pass(MINUTE);
+    expect([heading(), suggestedStart()]).toEqual(['Thu 10 Jun', NOON + 12.5 * HOUR]);
+});
+
+test('a screen reader hears how an invitation stands', async () => {
+    const invited = (reply) => ({ organizer: { email: 'a@example.com' }, guests: [{ reply, isMe: true }] });
+    const all = [...['yes', 'no', 'maybe', 'none'].map(invited), { status: 'cancelled' }];
+    await openAt(0, { events: all.map((fields, index) => eventAt(`${index}`, index + 1, 1, fields)) });
+    expect(useOnScreen.getState().spots.map(({ hint }) => hint)).toEqual([
+        undefined,
+        'Said no',
+        'Said maybe',
+        'Not answered',
+        'Cancelled',
+    ]);
 });
 
 test('"+" is on the day in sight: at 22:00 today, and tomorrow once side on', async () => {

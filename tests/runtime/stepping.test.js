@@ -156,6 +156,27 @@ test('a load that fails says so, and the next press tries again', async () => {
     expect(await walk(1, 1)).toEqual(['next']);
 });
 
+test('a calendar that cannot be read keeps its last known events, and never passes for empty', async () => {
+    await start(meetings.slice(0, 2), 'm0');
+    store.failCalendars([CALENDAR.id]);
+    store.notify();
+    await pass(1000);
+    const seen = await walk(1, 2);
+    store.failCalendars([]);
+    expect([seen, notice()]).toEqual([['m1', 'm1'], "Couldn't load more events"]);
+});
+
+test('a step that is still loading is dropped once the user turns to the open event', async () => {
+    await start([eventAt('own', 1, 1), eventAt('next', 24 * 3, 1)]);
+    store.setDelay(2000);
+    owner.openCapsule(capsuleOf('own'));
+    await pass(600);
+    owner.step(1);
+    owner.stayOnEvent();
+    await pass(20_000);
+    expect(shownId()).toBe('own');
+});
+
 test('the neighbours cover a long event whole, at a span of one day', async () => {
     await start([eventAt('long', 0, 24 * 9), eventAt('late', 24 * 8, 1)], 'long');
     expect(useNeighbours.getState().events.map(({ id }) => id)).toEqual(['long', 'late']);
@@ -284,6 +305,42 @@ test('any sequence of opens, steps, scrubs, closes and outside changes ends on t
         ).toEqual(open ? [[1, 0, capsuleOf(open).key]] : []);
     }
     await fc.assert(fc.asyncProperty(sequence, play), {
+        seed: 12,
+        numRuns: Number(process.env.RANDOM_STEPS ?? 40),
+    });
+}, 600_000);
+
+test('when removals and moves on a slow store race with the user, the card ends on a real event or closed', async () => {
+    const events = meetings.slice(0, 7);
+    const anyAction = fc.tuple(
+        fc.constantFrom('step', 'step', 'open', 'remove', 'move', 'close'),
+        fc.constantFrom(...events),
+        fc.constantFrom(1, -1),
+        fc.constantFrom(0, 16, 160, 700),
+    );
+    const acts = {
+        step: (_, direction) => owner.step(direction),
+        open: ({ id }) => loaded(id) && owner.openCapsule(capsuleOf(id)),
+        remove: ({ id }) => store.removeEvent(id),
+        move: ({ id }, direction) => store.putEvent(eventAt(id, 1 + 30 * direction, 1)),
+        close: owner.closeBreakOpen,
+    };
+    async function play(delay, actions) {
+        await start(events, 'm3');
+        store.setDelay(delay);
+        for (const [name, event, direction, ms] of actions) {
+            acts[name](event, direction);
+            await pass(ms);
+        }
+        await pass(12 * delay + 2500);
+        store.setDelay(0);
+        const shown = eventOf(useBreakOpen.getState().subject);
+        const stored = await store.listEvents([CALENDAR.id], { start: NOON - 9 * DAY, end: NOON + 9 * DAY });
+        expect(shown).toEqual(shown && stored.events.find(({ id }) => id === shown.id));
+        expect(shellsInFlight().map(({ breakOpen }) => breakOpen.progress)).toEqual(shown ? [1] : []);
+    }
+    const sequence = fc.array(anyAction, { maxLength: 12, size: 'max' });
+    await fc.assert(fc.asyncProperty(fc.constantFrom(0, 100, 600), sequence, play), {
         seed: 12,
         numRuns: Number(process.env.RANDOM_STEPS ?? 40),
     });

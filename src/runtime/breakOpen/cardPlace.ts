@@ -63,12 +63,14 @@ export function reportCardPage(page: string): void {
     wake();
 }
 
+export const isPageRendered = (): boolean => pageOf(onCard()?.subject ?? null) === renderedPage;
+
 /** Returns whether its height or its page is still catching up. */
 export function advanceCardPlace(elapsedMs: number): boolean {
     const holder = onCard();
     const form = breakOpenForm();
     const progress = holder ? presenceOf(holder) : 0;
-    const rendered = holder !== undefined && pageOf(holder.subject) === renderedPage;
+    const rendered = holder !== undefined && isPageRendered();
     const pageShown = rendered ? Math.min(1, sent.pageShown + elapsedMs / EASE_MS) : 0;
     const top = laidOut.bottom - laidOut.height;
     const left = (cardPlace.top - top) * Math.exp(-elapsedMs / EASE_MS);

@@ -16,7 +16,7 @@ import {
     releaseCloses,
 } from '@/timeline/breakOpen/course';
 import { neighbourOf, type Direction } from '@/timeline/breakOpen/steps';
-import { noMoreWords } from '@/timeline/breakOpen/stepWords';
+import { noMoreWords, NOT_LOADED } from '@/timeline/breakOpen/stepWords';
 import {
     advanceWalk,
     hasArrived,
@@ -136,7 +136,7 @@ export const step = (direction: Direction): void =>
         if (typeof neighbour === 'object') return walkTo(active, neighbour, direction);
         active.awaited = neighbour === 'unknown' ? direction : null;
         if (active.awaited) void loadNeighbours();
-        else showNotice(noMoreWords(direction));
+        else showNotice(noMoreWords(useNeighbours.getState(), direction));
     });
 
 useNeighbours.subscribe(({ failed }) => {
@@ -144,8 +144,11 @@ useNeighbours.subscribe(({ failed }) => {
     if (!active?.awaited) return;
     if (!failed) return step(active.awaited);
     active.awaited = null;
-    showNotice("Couldn't load more events");
+    showNotice(NOT_LOADED);
 });
+
+/** The user has turned to the event that is on the card, so a step that is still loading must not take it away. */
+export const stayOnEvent = (): void => steer((active) => (active.awaited = null));
 
 export const stepTo = (event: EventRecord): void =>
     steerStep((active, from) => {

@@ -6,7 +6,7 @@ import { showsOneDay } from '@/timeline/camera/framing';
 import { rangeInSight } from '@/timeline/camera/motion';
 import { middleOf, type Silhouette } from '@/timeline/camera/silhouettes';
 import { covers } from '@/timeline/camera/view';
-import { capsuleName, rangeHeading } from '@/timeline/labels/labelWords';
+import { capsuleHint, capsuleName, rangeHeading } from '@/timeline/labels/labelWords';
 import { planLabels } from '@/timeline/labels/planLabels';
 import { nextStartIn } from '@/timeline/layout/schedule';
 import { bearing } from '../view/steering';
@@ -27,6 +27,7 @@ function spotsOf(silhouettes: Silhouette[]): OnScreen['spots'] {
             ...middleOf(each),
             key: each.capsule.key,
             name: capsuleName(each.capsule, formats),
+            hint: capsuleHint(each.capsule),
         }));
 }
 

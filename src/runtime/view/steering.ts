@@ -75,16 +75,25 @@ export const turnBy = (clockwiseDegrees: number): void => setView(turned(world.v
 
 export function bearing(): Bearing {
     const view = glide?.destination() ?? world.view;
-    const date = world.framing?.date ?? dayInView(view, rangeInSight(view, world.camera), world.now, zone());
+    // The rest of today goes with the clock, also past midnight.
+    const chosen = world.framing?.from === undefined ? world.framing?.date : undefined;
+    const date = chosen ?? dayInView(view, rangeInSight(view, world.camera), world.now, zone());
     return { view, date };
+}
+
+/** A day that is still loading is framed again when it comes. After that, no refetch moves the view. */
+function awaitsEvents(): boolean {
+    const { range } = useAgenda.getState();
+    return world.framing !== null && !(range && covers(range, rangeOfDay(world.framing.date, zone())));
 }
 
 /** Returns whether the view was still moving enough for a touch to mean "stop". */
 export function stopGlide(): boolean {
     const left = Math.abs(bearing().view.centerTime - world.view.centerTime) * unitsPerMs(world.view);
-    if (left <= CORRIDOR_LENGTH / 40) glide = null;
-    else setView(world.view);
-    return left > CORRIDOR_LENGTH / 40;
+    const moving = left > CORRIDOR_LENGTH / 40;
+    if (moving) setView(world.view);
+    else if (!awaitsEvents()) glide = null;
+    return moving;
 }
 
 export function coast(timePerSecond: number): void {
@@ -163,8 +172,6 @@ export function advanceView(elapsedMs: number): boolean {
         return true;
     }
     world.view = destination;
-    // A day that is still loading is framed again when it comes. After that, no refetch moves the view.
-    const { range } = useAgenda.getState();
-    if (!day || (range && covers(range, day))) glide = null;
+    if (!awaitsEvents()) glide = null;
     return false;
 }

@@ -18,8 +18,10 @@ const only = (when: string, exists = true): NeighbourWords => ({ title: '', when
 
 export const NO_STEP_WORDS = { place: '', previous: only(''), next: only('') };
 
-export const noMoreWords = (direction: Direction): string =>
-    `No ${direction > 0 ? 'later' : 'earlier'} events within a year`;
+export const NOT_LOADED = "Couldn't load more events";
+
+export const noMoreWords = ({ partial }: Stretch, direction: Direction): string =>
+    partial ? NOT_LOADED : `No ${direction > 0 ? 'later' : 'earlier'} events within a year`;
 
 /** What the stepping row says. A neighbour's day is named when it is not this event's. */
 export function stepWords(
@@ -32,7 +34,7 @@ export function stepWords(
 
     function wordsFor(direction: Direction): NeighbourWords {
         const event = neighbourOf(known, own, direction);
-        if (event === 'none') return only(noMoreWords(direction), false);
+        if (event === 'none') return only(noMoreWords(known, direction), false);
         if (event === 'unknown') return only(failed ? 'Not loaded. Try again' : 'Loading…');
         const start = startOf(event, zone);
         const date = zone.dateOf(start);

@@ -12,6 +12,8 @@ export type Direction = 1 | -1;
 export interface Stretch {
     entries: Entry[];
     range: TimeRange;
+    /** A calendar could not be read, so it has only its last known events. */
+    partial?: boolean;
 }
 
 /** 'none' is for a whole year. 'unknown' lies beyond what is loaded. */

@@ -1,6 +1,7 @@
 import type { Formats } from '@/events/time/formats';
 import { titleOf } from '@/events/time/occurrence';
 import type { Zone } from '@/events/time/zone';
+import { replyWords } from '@/events/words/guestWords';
 import { DAY } from '@/Limits';
 import type { PlainDate, TimeRange } from '@/types/Calendar';
 import type { Capsule } from '../layout/capsule';
@@ -49,4 +50,11 @@ export function capsuleName({ overflow, entries, start }: Capsule, formats: Form
     if (overflow) return `+${entries.length} more events`;
     const { event } = entries[0];
     return `${titleOf(event)}, ${event.allDay ? 'All day' : formats.time(start)}`;
+}
+
+/** What its look says to the eye. */
+export function capsuleHint({ overflow, entries: [{ event }] }: Capsule): string | undefined {
+    if (overflow) return undefined;
+    if (event.status === 'cancelled') return 'Cancelled';
+    return event.reply && event.reply !== 'yes' ? replyWords(event.reply) : undefined;
 }

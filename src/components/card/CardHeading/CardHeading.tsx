@@ -15,10 +15,13 @@ interface CardHeadingProps {
 }
 
 export default function CardHeading({ title, fit, struck, children }: CardHeadingProps) {
-    const { titleRef } = useCard();
+    const { titleRef, scroll } = useCard();
     const { size, lines, paddingRight } = fit;
     return (
-        <View style={[styles.heading, { paddingRight }]}>
+        <View
+            onLayout={({ nativeEvent }) => scroll.report({ headingHeight: nativeEvent.layout.height })}
+            style={[styles.heading, { paddingRight }]}
+        >
             <View ref={titleRef} accessible role="heading" tabIndex={-1} style={styles.focusable}>
                 <BurntTitle
                     size={size}

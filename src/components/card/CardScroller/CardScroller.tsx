@@ -49,7 +49,7 @@ export default function CardScroller({
         setOverflows(view > 0 && content > view + 1);
     }
 
-    useEffect(() => scroll.reportAtTop(atTop), [scroll, atTop]);
+    useEffect(() => scroll.report({ atTop }), [scroll, atTop]);
     useEffect(() => {
         if (extent.current.page === page) return;
         extent.current.page = page;

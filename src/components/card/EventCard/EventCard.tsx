@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { titleOf } from '@/events/time/occurrence';
-import { reportCardLayout } from '@/runtime/breakOpen/cardPlace';
-import { closeBreakOpen, step } from '@/runtime/breakOpen/openEvent';
+import { isPageRendered, reportCardLayout } from '@/runtime/breakOpen/cardPlace';
+import { closeBreakOpen, stayOnEvent, step } from '@/runtime/breakOpen/openEvent';
 import { announce, moveFocusTo } from '@/services/accessibility';
 import { onArrowKey } from '@/services/arrowKeys';
 import { onBackPress } from '@/services/backPress';
@@ -66,8 +66,10 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
             run(command) {
                 keepsFocus.current = false;
                 if (REPLACES_CONTROLS.includes(command.kind)) shieldLastTap();
-                if (!gestures.wasJustDragged())
-                    runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
+                // Until a step's page is rendered, the footer's buttons belong to two events.
+                if (gestures.wasJustDragged() || (command.kind !== 'close' && !isPageRendered())) return;
+                stayOnEvent();
+                runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
             },
             step(direction) {
                 keepsFocus.current = true;

@@ -23,8 +23,8 @@ const CLICK_AFTER_DRAG_MS = 40;
 /** The card's gestures, and what ties the page's scroll view to them. */
 export function cardGestures() {
     // The worklets plugin rewrites a gesture's callbacks to hold copies of outer variables, so state lives in objects.
-    const page = { atTop: true };
-    const finger = { beganAtTop: false, gripY: NaN, gripX: 0, liftedAt: -Infinity, onTap: () => {} };
+    const page = { atTop: true, headingHeight: 0 };
+    const finger = { mayGrip: false, gripY: NaN, gripX: 0, liftedAt: -Infinity, onTap: () => {} };
     // By default Android ends the scroll, with no fling, as soon as the finger leaves the list.
     const scrolling = Gesture.Native().shouldCancelWhenOutside(false);
     const stepsOf = (points: number) => -points / STEP_TRAVEL;
@@ -35,9 +35,12 @@ export function cardGestures() {
         .activeOffsetY(SLOP)
         .failOffsetY(-SLOP)
         .simultaneousWithExternalGesture(scrolling)
-        .onBegin(() => Object.assign(finger, { beganAtTop: page.atTop, gripY: NaN, liftedAt: -Infinity }))
+        .onBegin(({ y }) => {
+            const mayGrip = page.atTop || y < page.headingHeight;
+            Object.assign(finger, { mayGrip, gripY: NaN, liftedAt: -Infinity });
+        })
         .onUpdate(({ absoluteY }) => {
-            if (!finger.beganAtTop) return;
+            if (!finger.mayGrip) return;
             if (Number.isNaN(finger.gripY)) {
                 if ((onCard()?.progress ?? 0) < GRIP_PROGRESS) return;
                 finger.gripY = absoluteY;
@@ -50,7 +53,7 @@ export function cardGestures() {
             finger.liftedAt = performance.now();
             if (!Number.isNaN(finger.gripY))
                 releaseBreakOpen(lifted ? progressOfSlide(velocityY, cardGeometry()) : 0);
-            else if (lifted && finger.beganAtTop && velocityY > FLICK_SPEED) closeBreakOpen();
+            else if (lifted && finger.mayGrip && velocityY > FLICK_SPEED) closeBreakOpen();
         });
 
     const swipe = Gesture.Pan()
@@ -78,7 +81,10 @@ export function cardGestures() {
     return {
         onCard: Gesture.Race(swipe, dragDown),
         beside,
-        scroll: { gesture: scrolling, reportAtTop: (atTop: boolean) => void (page.atTop = atTop) },
+        scroll: {
+            gesture: scrolling,
+            report: (change: Partial<typeof page>) => void Object.assign(page, change),
+        },
         wasJustDragged: () => performance.now() - finger.liftedAt < CLICK_AFTER_DRAG_MS,
     };
 }

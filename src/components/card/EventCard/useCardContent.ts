@@ -2,17 +2,19 @@ import { startTransition, useEffect, useLayoutEffect, useMemo, useState } from '
 import { reportCardPage } from '@/runtime/breakOpen/cardPlace';
 import { useBetweenFrames } from '@/state/betweenFrames';
 import { pageOf, useBreakOpen, type ShownBreakOpen, type Subject } from '@/state/breakOpen';
+import { useGuests, type KnownGuests } from '@/state/guests';
 import { useNeighbours, type Neighbours } from '@/state/neighbours';
 
 export interface CardContent {
     subject: Subject | null;
     neighbours: Neighbours;
+    guests: KnownGuests;
 }
 
 const LINGER_MS = 400;
 
 const subjectIn = ({ subject }: ShownBreakOpen) => subject;
-const whole = (neighbours: Neighbours) => neighbours;
+const whole = <State>(state: State) => state;
 
 /** The closed card is emptied only after a pause, as the next tap may make that needless. */
 function useLingering(subject: Subject | null): Subject | null {
@@ -32,7 +34,8 @@ function useLingering(subject: Subject | null): Subject | null {
  */
 export function useCardContent(): CardContent {
     const subject = useLingering(useBetweenFrames(useBreakOpen, subjectIn));
-    const neighbours = useBetweenFrames(useNeighbours, whole);
+    const neighbours = useBetweenFrames(useNeighbours, whole<Neighbours>);
+    const guests = useBetweenFrames(useGuests, whole<KnownGuests>);
     useLayoutEffect(() => reportCardPage(pageOf(subject)), [subject]);
-    return useMemo(() => ({ subject, neighbours }), [subject, neighbours]);
+    return useMemo(() => ({ subject, neighbours, guests }), [subject, neighbours, guests]);
 }

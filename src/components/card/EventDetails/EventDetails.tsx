@@ -5,7 +5,7 @@ import { overlapsOf } from '@/events/time/overlaps';
 import { inListOrder } from '@/events/words/guestWords';
 import { isRightToLeft } from '@/events/words/text';
 import { useAgenda } from '@/state/agenda';
-import { useGuests } from '@/state/guests';
+import type { KnownGuests } from '@/state/guests';
 import type { Neighbours } from '@/state/neighbours';
 import { usePreferences } from '@/state/preferences';
 import { useRegion } from '@/state/region';
@@ -38,11 +38,12 @@ interface EventDetailsProps {
     /** Null while the card is closed. */
     event: EventRecord | null;
     neighbours: Neighbours;
+    known: KnownGuests;
     fromList: boolean;
 }
 
 /** The page of one event. Its rows stand in the order in which a hurried reader needs them. */
-export default function EventDetails({ event: open, neighbours, fromList }: EventDetailsProps) {
+export default function EventDetails({ event: open, neighbours, known, fromList }: EventDetailsProps) {
     const event = open ?? blankEvent;
     const page = keyOf(event);
     const { run } = useCard();
@@ -65,9 +66,8 @@ export default function EventDetails({ event: open, neighbours, fromList }: Even
         [event, neighbours.events, viewpoint.zone],
     );
     const moreClashes = folds.list === 'clashes' ? foldedClashes(clashes) : [];
-    const unfoldedGuests = useGuests(({ key, guests }) =>
-        folds.list === 'guests' && key === page ? guests : null,
-    );
+    const ownGuests = known.key === page ? known : null;
+    const unfoldedGuests = folds.list === 'guests' ? ownGuests?.guests : null;
     const guests = useMemo(() => inListOrder(unfoldedGuests ?? [], organizer), [unfoldedGuests, organizer]);
 
     const clashLines: Lines | null =
@@ -111,6 +111,7 @@ export default function EventDetails({ event: open, neighbours, fromList }: Even
             {organizer && (
                 <GuestsRow
                     event={event}
+                    known={ownGuests}
                     organizer={organizer}
                     colleague={colleague}
                     expanded={folds.list === 'guests'}

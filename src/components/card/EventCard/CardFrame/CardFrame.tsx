@@ -22,7 +22,7 @@ interface CardFrameProps {
 
 /** The moving card. Its text is laid out once at full size, and only uncovered and transformed after that. */
 export default memo(function CardFrame({
-    content: { subject, neighbours },
+    content: { subject, neighbours, guests },
     gesture,
     maxHeight,
 }: CardFrameProps) {
@@ -62,7 +62,12 @@ export default memo(function CardFrame({
                         {subject?.kind === 'overflow' && !event ? (
                             <OverflowList events={subject.events} />
                         ) : (
-                            <EventDetails event={event} neighbours={neighbours} fromList={fromList} />
+                            <EventDetails
+                                event={event}
+                                neighbours={neighbours}
+                                known={guests}
+                                fromList={fromList}
+                            />
                         )}
                     </Animated.View>
                 </Animated.View>

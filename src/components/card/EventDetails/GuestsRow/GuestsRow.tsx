@@ -2,15 +2,16 @@ import { memo, useMemo } from 'react';
 import { directions } from '@/components/card/direction';
 import { lineHeightAt, useTextScale } from '@/components/card/textScale';
 import BodyText from '@/components/ui/BodyText/BodyText';
-import { keyOf } from '@/events/time/occurrence';
 import { organizerWords, replyCountWords } from '@/events/words/guestWords';
 import { capitalised, counted } from '@/events/words/phrases';
-import { loadGuests, useGuests } from '@/state/guests';
+import { loadGuests, type KnownGuests } from '@/state/guests';
 import type { EventRecord, Person } from '@/types/Calendar';
 import DetailRow from '../DetailRow/DetailRow';
 
 interface GuestsRowProps {
     event: EventRecord;
+    /** Null while they load. */
+    known: KnownGuests | null;
     organizer: Person;
     colleague: boolean;
     expanded: boolean;
@@ -18,11 +19,16 @@ interface GuestsRowProps {
 }
 
 /** Its lines are there before the guests are, so that nothing moves when they come. */
-export default memo(function GuestsRow({ event, organizer, colleague, expanded, onToggle }: GuestsRowProps) {
+export default memo(function GuestsRow({
+    event,
+    known,
+    organizer,
+    colleague,
+    expanded,
+    onToggle,
+}: GuestsRowProps) {
     const { scale, large } = useTextScale();
-    const key = keyOf(event);
-    const guests = useGuests((known) => (known.key === key ? known.guests : null));
-    const failed = useGuests((known) => known.key === key && known.failed);
+    const { guests, failed } = known ?? {};
     const replies = useMemo(() => guests && replyCountWords(guests), [guests]);
 
     const heading = [guests?.length && counted(guests.length, 'guest'), organizerWords(organizer, colleague)];

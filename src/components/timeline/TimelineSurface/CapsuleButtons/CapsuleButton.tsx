@@ -9,6 +9,7 @@ import { capsuleViews } from './useFocusReturn';
 interface CapsuleButtonProps {
     capsuleKey: string;
     name: string;
+    hint?: string;
     x: number;
     y: number;
 }
@@ -16,7 +17,7 @@ interface CapsuleButtonProps {
 /** VoiceOver would list it as an action of its own, and has onAccessibilityTap instead. */
 const ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : undefined;
 
-function CapsuleButton({ capsuleKey, name, x, y }: CapsuleButtonProps) {
+function CapsuleButton({ capsuleKey, name, hint, x, y }: CapsuleButtonProps) {
     const open = () => {
         const capsule = world.layout.byKey.get(capsuleKey);
         if (capsule) openCapsule(capsule);
@@ -31,6 +32,7 @@ function CapsuleButton({ capsuleKey, name, x, y }: CapsuleButtonProps) {
             accessible
             role="button"
             aria-label={name}
+            accessibilityHint={hint}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={open}
             onAccessibilityTap={open}

@@ -14,8 +14,8 @@ export default function CapsuleButtons() {
     const spots = useBetweenFrames(useOnScreen, spotsIn);
     return (
         <View style={styles.layer}>
-            {spots.map(({ key, name, x, y }) => (
-                <CapsuleButton key={key} capsuleKey={key} name={name} x={x} y={y} />
+            {spots.map(({ key, ...spot }) => (
+                <CapsuleButton key={key} capsuleKey={key} {...spot} />
             ))}
         </View>
     );
