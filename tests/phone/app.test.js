@@ -1,5 +1,6 @@
 import { launch } from './support/phone';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { labelPlaces } from '@/runtime/labels/labelPool';
 import { isBlurred, unsafeGestures } from './support/costs';
@@ -112,4 +113,21 @@ test('Power Saver is not offered when it is the one that fails', async () => {
     await launch({ settings: POWER_SAVER, complaintAbout: () => 'Internal error' });
     expect(screen.getByRole('button', { name: 'Try again' })).toBeTruthy();
     expect(screen.queryByText(/Power Saver/)).toBeNull();
+});
+
+test("the heading opens the phone's date picker, and offers a screen reader the next day", async () => {
+    const { wait } = await launch({ settings: POWER_SAVER });
+    const heading = () => screen.getByTestId('visible-range');
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    fireEvent.press(heading());
+    const picker = open.mock.calls[0]?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
+    act(() => picker.onValueChange({}, new Date('2027-09-20T12:00Z')));
+    if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    await wait(1200);
+    expect(heading()).toHaveTextContent(/20/);
+    expect(heading()).toHaveTextContent(/Mon.*Sep/);
+
+    fireEvent(heading(), 'accessibilityAction', { nativeEvent: { actionName: 'nextDay' } });
+    await wait(1200);
+    expect(heading()).toHaveTextContent(/Tue.*Sep/);
 });
