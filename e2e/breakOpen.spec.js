@@ -4,6 +4,7 @@ import { cardOf, settle } from './support/card';
 import { expect, test } from './support/fixtures';
 import { photograph } from './support/photograph';
 import { capsulesOf, ready } from './support/timeline';
+import { expectFlatUsage } from './support/usage';
 
 const calendar = calendarOf([
     {
@@ -291,8 +292,7 @@ test('backgrounding, a new theme and a new GL context in mid-flight all end with
 test('200 opens and closes leave GL objects, views and memory flat', async ({ open }) => {
     test.slow();
     const app = await start(open);
-    const session = await app.page.context().newCDPSession(app.page);
-    async function usageAfter(cycles) {
+    async function openAndClose(cycles) {
         for (let cycle = 0; cycle < cycles; cycle++) {
             // The card's day strip has other labels at other times.
             await app.page.clock.setSystemTime('2027-06-09T08:00:00Z');
@@ -301,18 +301,11 @@ test('200 opens and closes leave GL objects, views and memory flat', async ({ op
             await close(app);
             await leap(app, 500);
         }
-        const views = await app.page.evaluate(
-            () => (probe.frames.splice(0), document.querySelectorAll('*').length),
-        );
-        await session.send('HeapProfiler.collectGarbage');
-        return {
-            ...(await app.counts()),
-            views,
-            heap: (await session.send('Runtime.getHeapUsage')).usedSize,
-        };
     }
-    const [warm, worn] = [await usageAfter(40), await usageAfter(200)];
-    expect(worn.haptics - warm.haptics).toBe(400);
-    expect([worn.liveObjects, worn.views]).toEqual([warm.liveObjects, warm.views]);
-    expect(worn.heap).toBeLessThan(warm.heap * 1.1);
+    const haptics = await expectFlatUsage(
+        app,
+        () => openAndClose(40),
+        () => openAndClose(200),
+    );
+    expect(haptics).toBe(400);
 });

@@ -3,6 +3,7 @@ import { cardOf, settle } from './support/card';
 import { expect, test } from './support/fixtures';
 import { capsulesOf, ready } from './support/timeline';
 import { pointOf } from './support/touch';
+import { expectFlatUsage } from './support/usage';
 
 const at = (title, from, to, more) => ({
     title,
@@ -231,8 +232,7 @@ test('during the lift a tap on another capsule opens it, and one on the same spo
 test('500 steps leave GL objects, views and memory flat', async ({ open }) => {
     test.slow();
     const app = await opened(open, 'Review');
-    const session = await app.page.context().newCDPSession(app.page);
-    async function usageAfter(steps) {
+    async function walk(steps) {
         for (let step = 0; step < steps; step++) {
             // The card's day strip has other labels at other times.
             await app.page.clock.setSystemTime('2027-06-09T08:00:00Z');
@@ -240,18 +240,11 @@ test('500 steps leave GL objects, views and memory flat', async ({ open }) => {
             for (const ms of [100, 100]) await app.page.clock.fastForward(ms);
         }
         await pass(app, 900);
-        const views = await app.page.evaluate(
-            () => (probe.frames.splice(0), document.querySelectorAll('*').length),
-        );
-        await session.send('HeapProfiler.collectGarbage');
-        return {
-            ...(await app.counts()),
-            views,
-            heap: (await session.send('Runtime.getHeapUsage')).usedSize,
-        };
     }
-    const [warm, worn] = [await usageAfter(100), await usageAfter(500)];
-    expect(worn.haptics - warm.haptics).toBe(500);
-    expect([worn.liveObjects, worn.views]).toEqual([warm.liveObjects, warm.views]);
-    expect(worn.heap).toBeLessThan(warm.heap * 1.1);
+    const haptics = await expectFlatUsage(
+        app,
+        () => walk(100),
+        () => walk(500),
+    );
+    expect(haptics).toBe(500);
 });

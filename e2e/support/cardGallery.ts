@@ -1,3 +1,4 @@
+import { zoomInvitation } from '../../src/services/calendar/preview/sampleInvitations';
 import { calendarOf } from './calendars';
 
 /** Tuesday 11 May 2027, 10:35 in London. */
@@ -35,26 +36,6 @@ export const TEAMS_NOTES = `<html><head><style>p { margin: 0 }</style></head><bo
 <div>Meeting ID: 234 567 890 123 4</div><div>Passcode: aB3cD4eF</div>
 <div>Or call in: +1 202-555-0143,,123456#</div><img src="https://example.com/logo.png"></body></html>`;
 
-const ZOOM_NOTES = `Bring the numbers for both options.
-
-──────────
-Product is inviting you to a scheduled Zoom meeting.
-
-Join Zoom Meeting
-https://us02web.zoom.us/j/5550001111?pwd=c2FtcGxl
-
-Meeting ID: 555 000 1111
-Passcode: 482913
-
----
-
-One tap mobile
-+12025550143,,5550001111#,,,,*482913# US
-+442079460958,,5550001111#,,,,*482913# United Kingdom
-
-Find your local number: https://us02web.zoom.us/u/abc
-──────────`;
-
 const team = (name: string) => ({ name, email: `${name.toLowerCase().replaceAll(' ', '-')}@example.com` });
 const TEAMS = ['Product', 'Design', 'Finance', 'Support', 'Sales', 'Legal', 'Room 4'];
 
@@ -75,7 +56,12 @@ const workingDay = [
     { title: 'Lunch', calendarId: 'home', ...between('12:30', '13:15') },
     { title: 'Interview: backend', ...between('13:15', '14:15') },
 ];
-const roadmap = { title: 'Roadmap review', notes: ZOOM_NOTES, ...invited('yes'), alarms: before(10) };
+const roadmap = {
+    title: 'Roadmap review',
+    notes: zoomInvitation.notes,
+    ...invited('yes'),
+    alarms: before(10),
+};
 
 const crowd = [
     'Keynote',
