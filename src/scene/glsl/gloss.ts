@@ -17,7 +17,9 @@ vec3 lacquer(vec3 color, vec3 normal, vec3 toEye, vec3 axis) {
     shaded = mix(shaded, rim, grazing * grazing * grazing * 0.8);
 
     float fromStrip = length(vec2(max(endward - 0.16, 0.0) * 0.3, height - 0.56));
-    float strip = fall(0.085, 0.125, fromStrip) * mix(0.45, 0.95, rise(0.44, 0.64, height));
+    // On a thin rod the strip is under a pixel wide, and would break into dashes.
+    float soft = clamp(fwidth(height), 0.02, 0.4);
+    float strip = fall(0.105 - soft, 0.105 + soft, fromStrip) * mix(0.45, 0.95, rise(0.44, 0.64, height));
     return mix(shaded, vec3(1.0), unit(strip + 0.2 * bell(fromStrip * 3.2)));
 }
 

@@ -20,7 +20,8 @@ export const BEATS = {
     // The shell rises and cracks
     dent: fromTap(0, 80),
     impact: fromTap(0, 28),
-    lift: untilBurst(0, -30),
+    // Not from 0: the least turn swings the far end of a long shell off the capsule that it replaces.
+    lift: untilBurst(1, -30),
     crack: untilBurst(8, -4),
     char: untilBurst(40, -40),
     aura: untilBurst(80),
