@@ -288,8 +288,8 @@ for (const textScale of [undefined, 2])
                     // A calendar's name and the next event's keep to one line, and end in an ellipsis.
                     const { parentElement } = texts.currentNode;
                     const isOneLine = getComputedStyle(parentElement).textOverflow === 'ellipsis';
-                    range.selectNode(isOneLine ? parentElement : texts.currentNode);
-                    const box = range.getBoundingClientRect();
+                    range.selectNode(texts.currentNode);
+                    const box = (isOneLine ? parentElement : range).getBoundingClientRect();
                     if (box.width && (box.left < left || box.right > right))
                         found.push(texts.currentNode.data);
                 }

@@ -121,7 +121,8 @@ test('the page follows a finger there and back, and a flick steps with one hapti
 for (const settings of [{ displayMode: 'powerSaver' }, { reduceMotion: true }]) {
     test(`with ${JSON.stringify(settings)} a step only cross-fades, and draws no core`, async ({ open }) => {
         const app = await ready(await open({ calendar, settings }));
-        const closed = await app.page.evaluate(() => probe.frames.at(-1).drawCalls);
+        // The first frame has the corridor's programs alone.
+        const closed = await app.page.evaluate(() => probe.frames[0].drawCalls);
         await app.touch.tap(capsulesOf(app.page, 'Review'));
         await settle(app);
         const { x } = await title(app).boundingBox();
