@@ -3,6 +3,7 @@ import { calendarOf } from './support/calendars';
 import { cardOf, enlargeText, openCard, settle } from './support/card';
 import { invited, openingOf } from './support/cardGallery';
 import { expect, test } from './support/fixtures';
+import { pointOf } from './support/touch';
 
 const SMALL = { width: 320, height: 568 };
 const ABOVE_CARD = { x: 195, y: 120 };
@@ -96,6 +97,22 @@ test.describe('closing', () => {
         expect(await app.openedLinks()).toEqual([]);
     });
 });
+
+for (const settings of [{ displayMode: 'powerSaver' }, { reduceMotion: true }])
+    test(`with ${JSON.stringify(settings)}, a double tap on a capsule presses nothing on its card`, async ({
+        open,
+    }) => {
+        const { capsule, ...opening } = openingOf('late');
+        const app = await open({ ...opening, settings });
+        const finger = await pointOf(app.page.getByRole('button', { name: capsule }));
+        await app.clock.pause();
+        await app.touch.tap(finger);
+        for (const ms of [50, 200]) await settle(app, ms);
+        const isOnCard = ({ x, y }) => !!document.elementFromPoint(x, y).closest('[data-testid=event-card]');
+        expect(await app.page.evaluate(isOnCard, finger)).toBe(false);
+        await settle(app, 250);
+        expect(await app.page.evaluate(isOnCard, finger)).toBe(true);
+    });
 
 test('the title is readable by 400 ms', async ({ open }) => {
     const { title } = await show(open, 'everyday', { ms: 400 });

@@ -7,7 +7,7 @@ import { stageFor } from '@/timeline/breakOpen/stage';
 import { offsetOf } from '@/timeline/breakOpen/walk';
 import { wake } from '../loop/frameLoop';
 import { world } from '../view/world';
-import { breakOpenForm } from './inFlight';
+import { breakOpenForm, goalOf } from './inFlight';
 import { onCard } from './openEvent';
 
 /** All that moves on the card. */
@@ -63,14 +63,18 @@ export function reportCardPage(page: string): void {
     wake();
 }
 
-export const isPageRendered = (): boolean => pageOf(onCard()?.subject ?? null) === renderedPage;
+/** Whether the card has its page, and is not on its way to another. */
+export function isPageSettled(): boolean {
+    const holder = onCard();
+    return holder !== undefined && pageOf(goalOf(holder).subject) === renderedPage;
+}
 
 /** Returns whether its height or its page is still catching up. */
 export function advanceCardPlace(elapsedMs: number): boolean {
     const holder = onCard();
     const form = breakOpenForm();
     const progress = holder ? presenceOf(holder) : 0;
-    const rendered = holder !== undefined && isPageRendered();
+    const rendered = holder !== undefined && pageOf(holder.subject) === renderedPage;
     const pageShown = rendered ? Math.min(1, sent.pageShown + elapsedMs / EASE_MS) : 0;
     const top = laidOut.bottom - laidOut.height;
     const left = (cardPlace.top - top) * Math.exp(-elapsedMs / EASE_MS);

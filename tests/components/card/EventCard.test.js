@@ -125,6 +125,16 @@ test.each([
     expect(handlers[handler].mock.calls).toEqual([[event]]);
 });
 
+test('in the first half of a step, a button acts on neither event', async () => {
+    const next = eventWith({ id: 'next' });
+    await open(eventWith({}), { others: [next] });
+    await act(async () => stepTo(next));
+    await press('Delete');
+    await finishMotion();
+    await press('Delete');
+    expect(handlers.onDelete.mock.calls).toEqual([[next]]);
+});
+
 test('a read-only event has no Edit or Delete, and says why', async () => {
     await open(eventWith({}), { calendar: { ...STUDIO, writable: false } });
     expect(footer()).toEqual(['Copy']);

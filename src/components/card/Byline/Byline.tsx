@@ -3,6 +3,7 @@ import BodyText from '@/components/ui/BodyText/BodyText';
 import ColorMark from '@/components/ui/ColorMark/ColorMark';
 import type { Mark } from '@/events/eventFacts';
 import { usePalette } from '@/state/appearance';
+import { useCard } from '../cardContext';
 import { REPLY_TONES } from '../replyTones';
 import { useTextScale } from '../textScale';
 import { styles } from './Byline.styles';
@@ -15,10 +16,13 @@ interface BylineProps {
     style?: StyleProp<ViewStyle>;
 }
 
+const NARROW = 320;
+
 /** Where an event comes from, and how it stands. A screen reader says it in one go. */
 export default function Byline({ color, name, marks = [], onRight, style }: BylineProps) {
     const palette = usePalette();
-    const wraps = useTextScale().large || marks.length > 1;
+    const marksBeside = useCard().width < NARROW ? 0 : 1;
+    const wraps = useTextScale().large || marks.length > marksBeside;
     return (
         <View accessible style={[styles.byline, wraps && styles.wrapping, onRight && styles.onRight, style]}>
             <View style={styles.source}>

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { titleOf } from '@/events/time/occurrence';
-import { isPageRendered, reportCardLayout } from '@/runtime/breakOpen/cardPlace';
+import { isPageSettled, reportCardLayout } from '@/runtime/breakOpen/cardPlace';
 import { closeBreakOpen, stayOnEvent, step } from '@/runtime/breakOpen/openEvent';
 import { announce, moveFocusTo } from '@/services/accessibility';
 import { onArrowKey } from '@/services/arrowKeys';
@@ -66,8 +66,8 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
             run(command) {
                 keepsFocus.current = false;
                 if (REPLACES_CONTROLS.includes(command.kind)) shieldLastTap();
-                // Until a step's page is rendered, the footer's buttons belong to two events.
-                if (gestures.wasJustDragged() || (command.kind !== 'close' && !isPageRendered())) return;
+                // Until a step has its page, it is not clear which event a button is meant for.
+                if (gestures.wasJustDragged() || (command.kind !== 'close' && !isPageSettled())) return;
                 stayOnEvent();
                 runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
             },

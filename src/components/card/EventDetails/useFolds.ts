@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useShieldOnChange } from '@/state/doubleTap';
+import { shieldLastTap } from '@/state/doubleTap';
 
 interface Folds {
     /** The scroller holds one long list, so opening one closes the other. */
@@ -14,14 +14,16 @@ export function useFolds(page: string) {
     const [folds, setFolds] = useState({ ...CLOSED, page });
     const isOpen = folds.list !== null || folds.notes;
     if (isOpen && folds.page !== page) setFolds({ ...CLOSED, page });
-    useShieldOnChange(folds);
     const toggle = useMemo(() => {
-        const list = (name: Folds['list']) => () =>
-            setFolds((now) => ({ ...now, page, list: now.list === name ? null : name }));
+        const toggling = (change: (now: Folds) => Partial<Folds>) => () => {
+            shieldLastTap();
+            setFolds((now) => ({ ...now, ...change(now), page }));
+        };
+        const list = (name: Folds['list']) => toggling(({ list }) => ({ list: list === name ? null : name }));
         return {
             clashes: list('clashes'),
             guests: list('guests'),
-            notes: () => setFolds((now) => ({ ...now, page, notes: !now.notes })),
+            notes: toggling(({ notes }) => ({ notes: !notes })),
         };
     }, [page]);
     return { ...folds, toggle };
