@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import type { LabelFace } from '@/timeline/labels/label';
+import { standsOut } from '@/timeline/labels/titleFaces';
 import type { useStyles } from './SceneLabels.styles';
 
 /** Labels share the screen with the scene, so they follow the user's text size only this far. */
@@ -38,6 +39,7 @@ function Title({ face, styles }: LabelTextProps) {
                 styles.title,
                 stacked ? styles.stacked : styles.line,
                 backed && styles.backed,
+                backed && !color && !standsOut(standing) && styles.padded,
                 lit && styles.running,
                 standing === 'next' && styles.next,
                 color !== undefined && styles.allDay,

@@ -22,6 +22,8 @@ export const useStyles = themed((palette) => {
         title: { flexShrink: 1 },
         stacked: { justifyContent: 'center' },
         backed: { borderRadius: 12, backgroundColor: palette.sceneChip },
+        // Only the backing grows, as the text has no width to spare.
+        padded: { paddingHorizontal: 4, marginHorizontal: -4 },
         allDay: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: TITLE_PADDING },
         running: { paddingHorizontal: TITLE_PADDING, backgroundColor: palette.sceneText },
         next: { paddingHorizontal: TITLE_PADDING - 1, borderWidth: 1, borderColor: palette.accent },
