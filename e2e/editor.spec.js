@@ -237,7 +237,31 @@ async function doubleTap({ page, touch, clock }, target, gapMs = 150) {
     await page.evaluate(() => probe.realFrame());
 }
 
+test('on a slow store, the timeline says that it is loading until a saved event shows', async ({ open }) => {
+    const { page } = await open({ calendar: calendarOf([GYM]) });
+    await button(page, 'Add event').tap();
+    await field(page, 'Title').fill('Dentist');
+    await page.evaluate(() => globalThis.previewStore.setDelay(2000));
+    await save(page);
+    await expect(page.getByText('Loading events')).toBeVisible();
+    await expect(capsules(page, 'Dentist')).toBeVisible();
+    await expect(page.getByText('Loading events')).toBeHidden();
+});
+
 test.describe('the second half of a double tap', () => {
+    test('does not answer a question that a slow store has only just let appear', async ({ open }) => {
+        const app = await open({
+            calendar: calendarOf([{ ...GYM, recurrence: { frequency: 'daily', occurrence: 5 } }]),
+        });
+        const { page, touch } = app;
+        await touch.longPress(capsules(page, 'Gym').first());
+        await page.evaluate(() => globalThis.previewStore.setDelay(1500));
+        await doubleTap(app, button(page, 'Delete'), 1550);
+        await expect(button(page, 'This and following')).toBeVisible();
+        await page.evaluate(() => globalThis.previewStore.setDelay(0));
+        expect(await storedEvents(page)).toHaveLength(5);
+    });
+
     for (const gapMs of [120, 250]) {
         test(`on Delete in the menu, ${gapMs} ms later, does not cut the series`, async ({ open }) => {
             const recurrence = { frequency: 'daily', occurrence: 5 };

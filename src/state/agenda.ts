@@ -20,6 +20,8 @@ export interface Agenda {
     failure: string | null;
     /** Says what is missing although the load worked, so that trying again would not help. */
     notice: string | null;
+    /** The user's own write has yet to show in `events`. */
+    behind: boolean;
 }
 
 export const useAgenda = create<Agenda>(() => ({
@@ -29,6 +31,7 @@ export const useAgenda = create<Agenda>(() => ({
     range: null,
     failure: null,
     notice: null,
+    behind: false,
 }));
 
 /** The visible span, and one more on each side. */
@@ -40,6 +43,8 @@ let wanted: TimeRange | null = null;
 let asked: TimeRange | null = null;
 let fetching = false;
 let outdated = false;
+/** Counts of change notices: all so far, up to the user's last write, and up to the start of the last load. */
+const notices = { heard: 0, atOwnWrite: 0, loaded: 0 };
 
 /** The events of the visible calendars. One that cannot be read keeps those that it has in `lastKnown`. */
 export async function listVisible(range: TimeRange, calendars: CalendarRef[], lastKnown: EventRecord[]) {
@@ -72,13 +77,27 @@ async function load(): Promise<void> {
     if (!viewHasLeft && !othersAreVisible) useAgenda.setState({ calendars, calendarsKnown: true, ...answer });
 }
 
+function publishBehind() {
+    const behind = notices.loaded < notices.atOwnWrite;
+    if (behind !== useAgenda.getState().behind) useAgenda.setState({ behind });
+}
+
+/** On a slow store a saved event is missing for a while. Unless that is said, the user adds it again. */
+export function awaitOwnWrite(): void {
+    notices.atOwnWrite = notices.heard;
+    publishBehind();
+}
+
 /** One fetch runs at a time, so answers come in order, and a burst of requests costs one more fetch. */
 async function catchUp(): Promise<void> {
     if (fetching) return;
     fetching = true;
     while (outdated || (wanted && wanted !== asked)) {
         outdated = false;
+        const { heard } = notices;
         await load();
+        notices.loaded = heard;
+        publishBehind();
     }
     fetching = false;
 }
@@ -105,6 +124,7 @@ function followChanges(): () => void {
         noticed = false;
     };
     const unsubscribe = calendarStore.subscribe(() => {
+        notices.heard++;
         noticed = true;
         if (gap === undefined) reloadIfNoticed();
     });

@@ -1,6 +1,7 @@
 import { eventRemoved, eventSaved } from '@/runtime/breakOpen/openEvent';
 import { showEvent } from '@/runtime/view/steering';
 import { calendarStore } from '@/services/calendar/calendarStore';
+import { awaitOwnWrite } from '@/state/agenda';
 import { duringOwnWrite } from '@/state/breakOpen';
 import { setCalendarShown } from '@/state/preferences';
 import type { EventFields, EventRecord } from '@/types/Calendar';
@@ -19,6 +20,7 @@ async function write(
 export const saveEvent = (task: EditorTask, changes: Partial<EventFields>): Promise<void> =>
     duringOwnWrite(async () => {
         const saved = await write(task, changes);
+        awaitOwnWrite();
         if (task.target) eventSaved(task.target.event, { ...task.target.event, ...changes, ...saved });
         else if (task.copyOf) eventSaved(task.copyOf);
         setCalendarShown(changes.calendarId ?? task.fields.calendarId, true);
@@ -28,5 +30,6 @@ export const saveEvent = (task: EditorTask, changes: Partial<EventFields>): Prom
 export const deleteEvent = (event: EventRecord, scope: Scope): Promise<void> =>
     duringOwnWrite(async () => {
         await calendarStore.delete(event, scope);
+        awaitOwnWrite();
         eventRemoved(event);
     });

@@ -61,6 +61,7 @@ function LoadingBanner() {
 export default function TimelineBanner() {
     const failure = useAgenda((state) => state.failure);
     const notice = useAgenda((state) => state.notice);
+    const behind = useAgenda((state) => state.behind);
     const calendars = useAgenda((state) => state.calendars);
     const hiddenIds = usePreferences((state) => state.hiddenCalendarIds);
     const content = useOnScreen((state) => state.content);
@@ -72,7 +73,7 @@ export default function TimelineBanner() {
             </Banner>
         );
     }
-    if (content === 'loading') return <LoadingBanner />;
+    if (content === 'loading' || behind) return <LoadingBanner />;
     if (notice) return <Banner message={notice} />;
     if (content !== 'empty') return null;
     const allHidden = calendars.length > 0 && calendars.every(({ id }) => hiddenIds.includes(id));
