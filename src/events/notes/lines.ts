@@ -40,11 +40,11 @@ const NEEDS_CLEANING = /[^!-~ ]| {2}/;
 // An override would show an address backwards.
 const DIRECTION_OVERRIDE = /[\u202d\u202e]/g;
 
-export const textOf = (runs: Run[]): string =>
+export const textOfRuns = (runs: Run[]): string =>
     runs.length === 1 ? runs[0].text : runs.map(({ text }) => text).join('');
 
 function lineOf(runs: Run[], budget: { links: number }): Line {
-    const text = textOf(runs);
+    const text = textOfRuns(runs);
     const written = text.includes('/') ? scanAddresses(text, budget.links) : [];
     let words = text;
     for (let index = written.length; index-- > 0;)

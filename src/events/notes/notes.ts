@@ -3,7 +3,7 @@ import type { Notes, Passage, Run } from '@/types/Invitation';
 import { findLinks } from '../invitation/links';
 import { firstCharacters, isRightToLeft } from '../words/text';
 import { withHonestLabels, type LabelledRun } from './labels';
-import { textOf, type Line } from './lines';
+import { textOfRuns, type Line } from './lines';
 
 interface Budget {
     characters: number;
@@ -59,7 +59,7 @@ function takeRuns(runs: LabelledRun[], length: number): Run[] {
 }
 
 function passagesOf(runs: Run[]): Passage[] {
-    const directions = textOf(runs).split('\n').map(isRightToLeft);
+    const directions = textOfRuns(runs).split('\n').map(isRightToLeft);
     const passages: Passage[] = [{ rightToLeft: directions.find((one) => one !== null) ?? false, runs: [] }];
     let line = 0;
     for (const run of runs) {
@@ -99,7 +99,7 @@ function joined(lines: Line[], leftOut: Set<Line> | null, budget: Budget): Label
 
 /** All of the runs if they fit `whole`, and otherwise as much as fits `part`. */
 function fitted(runs: LabelledRun[], finished: boolean, whole: Budget, part: Budget): Omit<Notes, 'folded'> {
-    const text = textOf(runs).slice(0, whole.characters + 1);
+    const text = textOfRuns(runs).slice(0, whole.characters + 1);
     const fits = finished && fittingLength(text, whole) === text.length;
     const shown = takeRuns(
         runs,

@@ -1,3 +1,4 @@
+import { MathUtils } from 'three';
 import { DAY, HOUR, MINUTE } from '@/Limits';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
 import { lengthWords, type Viewpoint } from '../words/phrases';
@@ -58,8 +59,6 @@ const MIN_MARK_WIDTH = 6;
 /** Far enough to hide a capsule's round end. */
 const BLEED = 16;
 
-const clamp = (value: number, low: number, high: number) => Math.max(low, Math.min(high, value));
-
 /** As much of the day as leaves the event `share` of the strip. It leans towards now when both then fit. */
 function hoursWindow({ start, end }: TimeRange, now: number, share: number): TimeRange {
     const length = end - start;
@@ -70,7 +69,7 @@ function hoursWindow({ start, end }: TimeRange, now: number, share: number): Tim
     const showsNow = withNow <= Math.min(widest, 2 * usual);
     const span = showsNow ? withNow : usual;
     const centred = (start + end - span) / 2;
-    const from = showsNow ? clamp(centred, last - 0.88 * span, first - 0.12 * span) : centred;
+    const from = showsNow ? MathUtils.clamp(centred, last - 0.88 * span, first - 0.12 * span) : centred;
     return { start: Math.round(from), end: Math.round(from + span) };
 }
 

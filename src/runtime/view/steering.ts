@@ -149,12 +149,8 @@ export function advanceView(elapsedMs: number): boolean {
     const day = glide && world.framing && rangeOfDay(world.framing.date, zone());
     const destination = glide?.destination() ?? world.view;
     // Framing takes the whole day's events, however little of it will be in sight.
-    const wanted =
-        day && destination.spanDays <= 1
-            ? (day.start + day.end) / 2
-            : day
-              ? destination.centerTime
-              : world.view.centerTime;
+    const wholeDay = day && destination.spanDays <= 1;
+    const wanted = wholeDay ? (day.start + day.end) / 2 : (day ? destination : world.view).centerTime;
     wantRangeOf({ ...destination, centerTime: wanted, spanDays: Math.max(1, destination.spanDays) });
     if (!glide) return false;
 

@@ -1,7 +1,8 @@
 import { startOf } from '@/events/time/occurrence';
 import type { Zone } from '@/events/time/zone';
-import { DAY, HOUR, MINUTE } from '@/Limits';
+import { DAY, HOUR } from '@/Limits';
 import type { EventRecord, TimeRange } from '@/types/Calendar';
+import { rangeOfDay } from '../camera/framing';
 import { covers } from '../camera/view';
 import { byStartThenLongest, type Entry } from '../layout/schedule';
 
@@ -43,8 +44,7 @@ export function neighbourOf({ entries, range }: Stretch, own: Entry, direction: 
 
 /** Counts from 1, among the events that start on the same day. */
 export function placeInDay({ entries }: Stretch, own: Entry, zone: Zone): { place: number; count: number } {
-    const date = zone.dateOf(own.start);
-    const [start, end] = [zone.at(date), zone.at(date, DAY / MINUTE)];
+    const { start, end } = rangeOfDay(zone.dateOf(own.start), zone);
     const others = entries.filter(
         (entry) => entry.start >= start && entry.start < end && entry.key !== own.key,
     );

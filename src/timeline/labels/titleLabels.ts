@@ -1,5 +1,6 @@
 import { MathUtils } from 'three';
 import { isSteep, project, type Projected } from '../camera/camera';
+import { rangeOfDay } from '../camera/framing';
 import type { Silhouette } from '../camera/silhouettes';
 import { CORRIDOR_LENGTH, timeAt } from '../camera/view';
 import type { Entry } from '../layout/schedule';
@@ -51,7 +52,7 @@ function granted(scene: LabelScene, most: number, along: 'x' | 'y'): Wish[] {
     // Within a day the sooner event matters more; over several, the longer one says more about its day.
     const orderOf = ({ entry }: Wish) => (day ? entry.start : entry.start - entry.end);
     const ranked = wishesOf(scene).sort((a, b) => rankOf(a) - rankOf(b) || orderOf(a) - orderOf(b));
-    const dayEnd = day ? zone.at(day, 24 * 60) : -Infinity;
+    const dayEnd = day ? rangeOfDay(day, zone).end : -Infinity;
     const insists = ({ standing, entry, x }: Wish) =>
         standsOut(standing) || (entry.start < dayEnd && (entry.end > now || x > -CORRIDOR_LENGTH / 2));
 

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useCard } from '@/components/card/cardContext';
 import { useTextScale } from '@/components/card/textScale';
+import { webAddressOf } from '@/events/invitation/links';
 import { digitsOf } from '@/events/invitation/phoneNumbers';
 import type { DialIn, Meeting } from '@/types/Invitation';
 import DetailRow from '../DetailRow/DetailRow';
@@ -26,8 +27,6 @@ function briefDialWords(dialIn: DialIn, { id, passcode }: Meeting): string {
     return saysMore ? dialWords(dialIn) : `Dial in on ${dialIn.number}`;
 }
 
-const hostOf = (href: string) => href.split(/[/?#]/)[2];
-
 /** All that it takes to get into a call. */
 export default memo(function MeetingRow({ meeting, joinsBelow }: MeetingRowProps) {
     const { run } = useCard();
@@ -51,7 +50,7 @@ export default memo(function MeetingRow({ meeting, joinsBelow }: MeetingRowProps
             <DetailRow
                 icon="videocam-outline"
                 main={service}
-                detail={dialsFirst ? briefDialWords(dialIn, meeting) : hostOf(href)}
+                detail={dialsFirst ? briefDialWords(dialIn, meeting) : webAddressOf(href)?.host}
                 action={dialsFirst ? dial : open}
             />
             {!!(id || passcode) && (
