@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { calendarOf } from './support/calendars';
 import { cardOf, enlargeText, openCard, settle } from './support/card';
 import { invited, openingOf } from './support/cardGallery';
+import { doubleTap } from './support/editing';
 import { expect, test } from './support/fixtures';
 import { pointOf } from './support/touch';
 
@@ -167,6 +168,20 @@ test('an invitation has Join, clean notes and working links, and loads nothing',
     await expect(app.card.getByRole('link', { name: '+1 202-555-0143,,123456#' })).toBeVisible();
     await expect(app.card).not.toContainText(/[<>_]|margin/);
 });
+
+for (const [name, label] of [
+    ['late', 'Join'],
+    ['lunch', 'Directions'],
+    ['lunch', /open in maps/],
+])
+    test(`a double tap on ${label} opens the other app once, and a later tap again`, async ({ open }) => {
+        const app = await show(open, name);
+        await app.clock.resume();
+        await doubleTap(app, app.button(label));
+        expect(await app.openedLinks()).toHaveLength(1);
+        await app.touch.tap(app.button(label));
+        await expect.poll(app.openedLinks).toHaveLength(2);
+    });
 
 test('two minutes late, one tap shows the way in, and the guests move nothing when they come', async ({
     open,

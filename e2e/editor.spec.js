@@ -1,5 +1,14 @@
 import { calendarOf, HOME, WORK } from './support/calendars';
-import { accessFaults, button, capsules, field, floorPoint, showWeek, storedEvents } from './support/editing';
+import {
+    accessFaults,
+    button,
+    capsules,
+    doubleTap,
+    field,
+    floorPoint,
+    showWeek,
+    storedEvents,
+} from './support/editing';
 import { expect, test } from './support/fixtures';
 import { pointOf } from './support/touch';
 
@@ -223,18 +232,6 @@ for (const colorScheme of ['light', 'dark']) {
         await expect(page.getByText('Enter a number from 1 to 99.')).toBeInViewport();
         expect(await accessFaults(page)).toEqual([]);
     });
-}
-
-async function doubleTap({ page, touch, clock }, target, gapMs = 150) {
-    await target.tap({ trial: true });
-    const point = await pointOf(target);
-    await clock.pause();
-    await touch.tap(point);
-    await clock.step(gapMs);
-    await touch.tap(point);
-    await clock.step(1000);
-    await clock.resume();
-    await page.evaluate(() => probe.realFrame());
 }
 
 test('on a slow store, the timeline says that it is loading until a saved event shows', async ({ open }) => {

@@ -3,6 +3,7 @@ import { cameraFor, project } from '../../src/timeline/camera/camera';
 import { xOf } from '../../src/timeline/camera/view';
 import { sizes } from '../../src/Tokens';
 import { drawnView, goToDate, ready, steer } from './timeline';
+import { pointOf } from './touch';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -10,6 +11,18 @@ export const field = (page, name) => page.getByLabel(name, { exact: true });
 
 /** The capsules on screen with this title. */
 export const capsules = (page, title) => page.getByRole('button', { name: `${title}, ` });
+
+export async function doubleTap({ page, touch, clock }, target, gapMs = 150) {
+    await target.tap({ trial: true });
+    const point = await pointOf(target);
+    await clock.pause();
+    await touch.tap(point);
+    await clock.step(gapMs);
+    await touch.tap(point);
+    await clock.step(1000);
+    await clock.resume();
+    await page.evaluate(() => probe.realFrame());
+}
 
 /** Every occurrence of 2027 in the calendar behind the app, earliest first. */
 export const storedEvents = (page) =>

@@ -32,6 +32,8 @@ interface EventCardProps {
 const MAX_HEIGHT = 500;
 
 const REPLACES_CONTROLS: CardCommand['kind'][] = ['close', 'pick', 'step'];
+/** The other app takes a moment to cover this one, and a second tap in that moment would open it again. */
+const LEAVES_APP: CardCommand['kind'][] = ['link', 'maps', 'directions', 'handOff'];
 
 /** Mounted once over the scene. It shows the open event, and moves with the break-open. */
 export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) {
@@ -68,6 +70,7 @@ export default function EventCard({ onEdit, onCopy, onDelete }: EventCardProps) 
                 if (REPLACES_CONTROLS.includes(command.kind)) shieldLastTap();
                 // Until a step has its page, it is not clear which event a button is meant for.
                 if (gestures.wasJustDragged() || (command.kind !== 'close' && !isPageSettled())) return;
+                if (LEAVES_APP.includes(command.kind)) shieldLastTap();
                 stayOnEvent();
                 runCommand(command, { edit: onEdit, copy: onCopy, delete: onDelete });
             },
