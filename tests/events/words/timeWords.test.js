@@ -1,5 +1,5 @@
 import { overlapsOf } from '@/events/time/overlaps';
-import { durationWords, liveStatus, whenWords } from '@/events/words/timeWords';
+import { durationWords, liveStatus, startWords, whenWords } from '@/events/words/timeWords';
 import { eventFrom, viewpointAt } from '../../support/wording';
 
 const viewpoint = viewpointAt();
@@ -65,6 +65,13 @@ test('times follow the clock setting, not the language', () => {
     expect(said(event, viewpointAt(undefined, { locale: 'en-US', clock24: false }))).toBe(
         'Today, 3:30 PM – 4:00 PM',
     );
+});
+
+test('a line cannot break between a time and its "PM"', () => {
+    const by = viewpointAt(undefined, { locale: 'en-US', clock24: false });
+    const event = eventFrom('2027-05-11T14:30', '2027-05-11T15:00');
+    expect(whenWords(event, by)[1]).toMatch(/^2:30[\u00a0\u202f]PM – 3:00[\u00a0\u202f]PM$/);
+    expect(startWords(event, '2027-05-11', by)).toMatch(/^2:30[\u00a0\u202f]PM$/);
 });
 
 test('a cancelled event has no countdown', () => {
