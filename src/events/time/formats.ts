@@ -42,7 +42,10 @@ export function createFormats(locale: string, uses24HourClock: boolean, zone: Zo
             ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
             : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
     );
-    const clock = remembered((minutes: number) => clockFormatter.format(minutes * MINUTE));
+    // "PM" stays on the line of its time, whichever space the engine puts before it.
+    const clock = remembered((minutes: number) =>
+        clockFormatter.format(minutes * MINUTE).replace(/\s/g, '\u00a0'),
+    );
     const datesIn = remembered((style: DateStyle) => {
         const dateFormatter = formatter(dateStyles[style]);
         return remembered((date: PlainDate) => dateFormatter.format(wallOfDate(date)));

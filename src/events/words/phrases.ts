@@ -30,10 +30,6 @@ export function lengthWords(length: number): string {
     return parts.filter(Boolean).join(' ') || '0 min';
 }
 
-/** A time of day whose "PM" stays on its line. */
-export const clockWords = (time: number, { formats }: Viewpoint): string =>
-    formats.time(time).replaceAll(' ', '\u00a0');
-
 /** A date with its weekday, and with its year when that is not this one. */
 export function dateWords(date: PlainDate, { now, zone, formats }: Viewpoint): string {
     const thisYear = date.slice(0, 4) === zone.dateOf(now).slice(0, 4);

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@/Limits';
 import type { Alarm, EventFields } from '@/types/Calendar';
-import { capitalised, clockWords, counted, dayWords, lengthWords, listed, type Viewpoint } from './phrases';
+import { capitalised, counted, dayWords, lengthWords, listed, type Viewpoint } from './phrases';
 
 type Reminded = Pick<EventFields, 'alarms' | 'allDay'>;
 
@@ -58,7 +58,7 @@ export function reminderWords({ alarms, allDay }: Reminded, viewpoint: Viewpoint
         ...(allDay ? leads.map((lead) => allDayWords(lead, viewpoint)) : timedWords(leads)),
         ...fixedTimesOf(alarms).map((time) =>
             capitalised(
-                `${dayWords(viewpoint.zone.dateOf(time), viewpoint)} at ${clockWords(time, viewpoint)}`,
+                `${dayWords(viewpoint.zone.dateOf(time), viewpoint)} at ${viewpoint.formats.time(time)}`,
             ),
         ),
         ...alarms.flatMap(({ trigger }) => (trigger ? TRIGGER_WORDS[trigger] : [])),

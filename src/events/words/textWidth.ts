@@ -1,6 +1,6 @@
 /** Advances of Inter's bold letters in ems, by class, rounded up. Other scripts and emoji are square. */
 function advanceOf(letter: string): number {
-    if (" ijlI.,:;'!|".includes(letter)) return 0.29;
+    if (" \u00a0ijlI.,:;'!|".includes(letter)) return 0.29;
     if ('frt1()-/'.includes(letter)) return 0.43;
     if ('mwMW@%&'.includes(letter)) return 0.96;
     if (letter >= 'a' && letter <= 'z') return 0.61;

@@ -3,7 +3,7 @@ import type { EventFields, EventRecord, PlainDate, TimeRange } from '@/types/Cal
 import { rangeOf, startOf } from '../time/occurrence';
 import { daysBetween } from '../time/plainDate';
 import type { Zone } from '../time/zone';
-import { capitalised, clockWords, counted, dayWords, lengthWords, type Viewpoint } from './phrases';
+import { capitalised, counted, dayWords, lengthWords, type Viewpoint } from './phrases';
 
 type Timed = Pick<EventFields, 'startDate' | 'endDate' | 'allDay'>;
 
@@ -14,16 +14,16 @@ export function daysOf({ start, end }: TimeRange, zone: Zone): { first: PlainDat
 
 /** The time as a person says it, in phrases. A line may break between them. */
 export function whenWords(event: Timed, viewpoint: Viewpoint): string[] {
-    const { zone } = viewpoint;
+    const { zone, formats } = viewpoint;
     const range = rangeOf(event, zone);
     const { first, last } = daysOf(range, zone);
     const [firstDay, lastDay] = [dayWords(first, viewpoint), dayWords(last, viewpoint)];
     if (event.allDay)
         return first === last ? ['All day', firstDay] : ['All day,', `${firstDay} – ${lastDay}`];
 
-    const from = clockWords(range.start, viewpoint);
+    const from = formats.time(range.start);
     if (range.start === range.end) return [capitalised(firstDay), `at ${from}`];
-    const to = zone.minutesOf(range.end) === 0 ? 'midnight' : clockWords(range.end, viewpoint);
+    const to = zone.minutesOf(range.end) === 0 ? 'midnight' : formats.time(range.end);
     if (first === last) return [`${capitalised(firstDay)},`, `${from} – ${to}`];
     return [`${capitalised(firstDay)}, ${from} –`, `${lastDay}, ${to}`];
 }
@@ -99,6 +99,6 @@ export function briefWhenWords(event: Timed, day: PlainDate | null, viewpoint: V
 export function startWords(event: Timed, day: PlainDate | null, viewpoint: Viewpoint): string {
     const start = startOf(event, viewpoint.zone);
     const date = viewpoint.zone.dateOf(start);
-    const time = clockWords(start, viewpoint);
+    const time = viewpoint.formats.time(start);
     return date === day ? time : `${dayWords(date, viewpoint)} at ${time}`;
 }

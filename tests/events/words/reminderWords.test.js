@@ -31,6 +31,15 @@ test("an all-day event's reminders are clock times", () => {
     ]);
 });
 
+test('a reminder keeps its time and its "PM" on one line', () => {
+    const by = viewpointAt(undefined, { locale: 'en-US', clock24: false });
+    const alarms = [...offsets(-420), { relativeOffsetMinutes: 0, absoluteDate: '2027-05-10T16:00:00Z' }];
+    expect(reminderWords(eventFrom('2027-05-14', '2027-05-14', { alarms }), by)).toEqual([
+        'The day before at 5:00\u00a0PM',
+        'Yesterday at 6:00\u00a0PM',
+    ]);
+});
+
 test('a fixed-time, default or location reminder is not read by its offset', () => {
     const alarms = [
         { relativeOffsetMinutes: 0, trigger: 'location' },

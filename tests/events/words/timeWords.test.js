@@ -1,4 +1,5 @@
 import { overlapsOf } from '@/events/time/overlaps';
+import { textWidth } from '@/events/words/textWidth';
 import { durationWords, liveStatus, startWords, whenWords } from '@/events/words/timeWords';
 import { eventFrom, viewpointAt } from '../../support/wording';
 
@@ -72,6 +73,10 @@ test('a line cannot break between a time and its "PM"', () => {
     const event = eventFrom('2027-05-11T14:30', '2027-05-11T15:00');
     expect(whenWords(event, by)[1]).toMatch(/^2:30[\u00a0\u202f]PM – 3:00[\u00a0\u202f]PM$/);
     expect(startWords(event, '2027-05-11', by)).toMatch(/^2:30[\u00a0\u202f]PM$/);
+});
+
+test('a space that cannot break is as wide as one that can', () => {
+    expect(textWidth('2:30\u00a0PM', 13)).toBe(textWidth('2:30 PM', 13));
 });
 
 test('a cancelled event has no countdown', () => {
